@@ -6,6 +6,8 @@ export interface PickedFile {
     readHeader(byteCount: number): Promise<Uint8Array>;
     /** Decodes the whole file as UTF-8. */
     readText(): Promise<string>;
+    /** Deletes the app's temporary copy. The user's own file is not touched. */
+    deleteCopy(): void;
 }
 
 export type SharedFileFormat = 'json' | 'markdown' | 'png';
