@@ -1,0 +1,35 @@
+import { fileURLToPath } from 'node:url';
+import { defineConfig, loadEnv } from 'vite';
+
+import { createHeadPlugin } from './build/headPlugin';
+
+const resolvePath = (path: string) => fileURLToPath(new URL(path, import.meta.url));
+
+const API_URL_VARIABLE = 'EXPO_PUBLIC_API_URL';
+
+export default defineConfig(({ mode }) => {
+    const envDir = resolvePath('..');
+    const apiUrl = loadEnv(mode, envDir, API_URL_VARIABLE)[API_URL_VARIABLE];
+
+    return {
+        appType: 'mpa',
+        // Relative asset URLs let the build be served from any path.
+        base: './',
+        envDir,
+        envPrefix: API_URL_VARIABLE,
+        plugins: [createHeadPlugin(apiUrl)],
+        resolve: { alias: { '@': resolvePath('../src') } },
+        oxc: { jsx: { runtime: 'automatic' } },
+        server: { port: 5173, strictPort: true },
+        // Only the worker imports it, so the dependency scan misses it and reloads the page later.
+        optimizeDeps: { include: ['@sqlite.org/sqlite-wasm', 'base64-js', 'zod'] },
+        worker: { format: 'es' },
+        build: {
+            rolldownOptions: {
+                input: ['index.html', 'setup/index.html', 'compatibility/index.html'].map(
+                    resolvePath,
+                ),
+            },
+        },
+    };
+});
