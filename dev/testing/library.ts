@@ -1,0 +1,50 @@
+import { openLibrary, type Library } from '@/services/database/library';
+import { mergeBooks, mergeNotes } from '@/services/database/merge/mergeRecords';
+import type { MergeMode } from '@/services/database/merge/mergeRules';
+import type { Clock } from '@/services/system';
+import type { Book, Note } from '@/types/library';
+import { openNodeDatabase } from '@dev/node/nodeDatabase';
+
+interface LibraryRecords {
+    books?: readonly Book[];
+    notes?: readonly Note[];
+}
+
+interface TestLibraryOptions extends LibraryRecords {
+    clock?: Clock;
+    isReadOnly?: boolean;
+}
+
+export function createTestClock(initialTime = Date.UTC(2027, 0, 10, 12)) {
+    let currentTime = initialTime;
+    return {
+        getTime: () => currentTime,
+        setTime(time: number) {
+            currentTime = time;
+        },
+    };
+}
+
+/** Merges the records in one transaction, without notifying subscribers. */
+export function mergeIntoLibrary(
+    library: Library,
+    { books = [], notes = [] }: LibraryRecords,
+    mode: MergeMode = 'file',
+) {
+    return library.database.runTransaction(async (transaction) => ({
+        books: await mergeBooks(transaction, books, mode),
+        notes: await mergeNotes(transaction, notes, mode),
+    }));
+}
+
+/** Opens an in-memory library that holds the given records. */
+export async function createTestLibrary({
+    clock = createTestClock(),
+    isReadOnly = false,
+    ...records
+}: TestLibraryOptions = {}): Promise<Library> {
+    const connection = openNodeDatabase();
+    const library = await openLibrary({ id: 'test', connection, clock, isReadOnly });
+    await mergeIntoLibrary(library, records);
+    return library;
+}

@@ -1,0 +1,56 @@
+/** Han, kana and Hangul: scripts in which every character is indexed as its own token. */
+export const CJK_CHARACTER =
+    '[\\u3005-\\u3007\\u3041-\\u30ff\\u31f0-\\u31ff\\u3400-\\u9fff\\uac00-\\ud7a3\\uf900-\\ufaff\\u{20000}-\\u{323af}]';
+
+const CJK_CHARACTERS = new RegExp(CJK_CHARACTER, 'gu');
+const SEPARATORS = /[^\p{L}\p{N}\p{M}]+/u;
+
+/** Accents, the soft hyphen, zero-width joiners and variation selectors. */
+const IGNORED_CHARACTERS = /[\u0300-\u036f\ufe00-\ufe0f]|[\u00ad\u200c\u200d\u2060]/g;
+
+/** Letters that NFKD does not decompose. */
+const FOLDED_LETTERS: Record<string, string> = {
+    ß: 'ss',
+    ø: 'o',
+    ł: 'l',
+    đ: 'd',
+    ı: 'i',
+    æ: 'ae',
+    œ: 'oe',
+    ς: 'σ',
+};
+const FOLDABLE_LETTERS = new RegExp(`[${Object.keys(FOLDED_LETTERS).join('')}]`, 'g');
+
+/** ASCII, dashes, curly quotes and the ellipsis. */
+const SIMPLE_TEXT = /^[\t\n\r -~\u2010-\u2026]*$/;
+
+/** Removes case and accents, and puts spaces around each CJK character. */
+export function foldText(text: string): string {
+    return text
+        .normalize('NFKD')
+        .toLowerCase()
+        .replace(IGNORED_CHARACTERS, '')
+        .normalize('NFC')
+        .replace(FOLDABLE_LETTERS, (letter) => FOLDED_LETTERS[letter] ?? letter)
+        .replace(CJK_CHARACTERS, ' $& ');
+}
+
+export function splitTokens(foldedText: string): string[] {
+    return foldedText.split(SEPARATORS).filter((token) => token !== '');
+}
+
+/** Returns the tokens of `text`, separated by single spaces. Texts and queries both use it. */
+export function normalizeText(text: string): string {
+    return splitTokens(foldText(text)).join(' ');
+}
+
+/** False when SQLite's tokenizer reads the same tokens from `text` as from its normalized form. */
+export function needsNormalization(text: string): boolean {
+    return !SIMPLE_TEXT.test(text);
+}
+
+/** Returns one normalized phrase for each typed word that contains a letter or a digit. */
+export function parseQueryPhrases(queryText: string): string[] {
+    const phrases = queryText.split(/\s+/).map(normalizeText);
+    return [...new Set(phrases)].filter((phrase) => phrase !== '');
+}

@@ -1,0 +1,115 @@
+import type { BookSummary, NoteWithBook } from '@/types/library';
+import type { Page, SearchQuery, SearchScope } from '@/types/query';
+
+import { buildFilterCondition } from '../noteFilter';
+import { createPage, PAGE_SIZE, parseCursor } from '../paging';
+import {
+    BOOK_SUMMARY_COLUMNS,
+    NOTE_WITH_BOOK_COLUMNS,
+    toBookSummary,
+    toNoteWithBook,
+    type BookSummaryRow,
+    type NoteWithBookRow,
+} from '../rows';
+import { countRows } from '../sqlDatabase';
+import type { RepositoryContext } from '../userEdits';
+import { parseQueryPhrases } from './normalizeText';
+import { buildNoteRowIdExpression } from './searchIndex';
+
+/** `countNotes` stops one above this value. */
+export const MAX_SEARCH_COUNT = 1_000;
+
+const MAX_BOOK_RESULTS = 20;
+
+const COLUMNS_BY_SCOPE: Record<SearchScope, string | null> = {
+    all: null,
+    title: 'title',
+    author: 'author',
+    highlight: 'highlight',
+    note: 'annotation',
+};
+
+const MATCHING_NOTES = `(SELECT rowid AS index_rowid FROM note_index WHERE note_index MATCH ?)
+    CROSS JOIN visible_notes ON row_id = ${buildNoteRowIdExpression('index_rowid')}`;
+
+/** Returns an FTS5 query, or null when `query` has no word. Phrases hold no quotation mark. */
+function buildMatchExpression({ text, scope }: SearchQuery): string | null {
+    const phrases = parseQueryPhrases(text).map((phrase) => `"${phrase}"*`);
+    if (phrases.length === 0) {
+        return null;
+    }
+    const column = COLUMNS_BY_SCOPE[scope];
+    return `${column === null ? '' : `${column}: `}(${phrases.join(' ')})`;
+}
+
+/** Splits the matches into ranks: those in the note's own text, then those through its book. */
+function buildRankExpressions(query: SearchQuery): string[] {
+    const expression = buildMatchExpression(query);
+    if (expression === null) {
+        return [];
+    }
+    if (query.scope !== 'all') {
+        return [expression];
+    }
+    const ownTextExpression = `{highlight annotation}: ${expression}`;
+    return [ownTextExpression, `${expression} NOT ${ownTextExpression}`];
+}
+
+export function createSearchRepository({ database }: RepositoryContext) {
+    return {
+        /** Lists the matches by rank, and within a rank newest first. */
+        async searchNotes(query: SearchQuery, cursor: string | null): Promise<Page<NoteWithBook>> {
+            const filter = buildFilterCondition(query.filter);
+            const [cursorRank = 0, cursorRowid] = parseCursor(cursor);
+            const rows: (NoteWithBookRow & { match_rank: number; rowid_text: string })[] = [];
+
+            for (const [rank, expression] of buildRankExpressions(query).entries()) {
+                if (rank < Number(cursorRank) || rows.length > PAGE_SIZE) {
+                    continue;
+                }
+                const bound = rank === cursorRank && cursorRowid ? [cursorRowid] : [];
+                const rankRows = await database.selectAll<(typeof rows)[number]>(
+                    `SELECT ${NOTE_WITH_BOOK_COLUMNS}, ${rank} AS match_rank,
+                        CAST(index_rowid AS TEXT) AS rowid_text
+                    FROM ${MATCHING_NOTES} WHERE ${filter.sql}
+                        ${bound.length === 0 ? '' : 'AND index_rowid < CAST(? AS INTEGER)'}
+                    ORDER BY index_rowid DESC LIMIT ${PAGE_SIZE + 1 - rows.length}`,
+                    [expression, ...filter.parameters, ...bound],
+                );
+                rows.push(...rankRows);
+            }
+            return createPage(rows, {
+                toItem: toNoteWithBook,
+                getSortKey: (row) => [row.match_rank, row.rowid_text],
+            });
+        },
+
+        async countNotes(query: SearchQuery): Promise<number> {
+            const expression = buildMatchExpression(query);
+            if (expression === null) {
+                return 0;
+            }
+            const filter = buildFilterCondition(query.filter);
+            return countRows(
+                database,
+                `SELECT 1 FROM ${MATCHING_NOTES} WHERE ${filter.sql} LIMIT ${MAX_SEARCH_COUNT + 1}`,
+                [expression, ...filter.parameters],
+            );
+        },
+
+        /** Lists the most recently highlighted books whose title or author matches. */
+        async searchBooks(query: SearchQuery): Promise<BookSummary[]> {
+            const expression = buildMatchExpression(query);
+            if (expression === null || query.scope === 'highlight' || query.scope === 'note') {
+                return [];
+            }
+            const rows = await database.selectAll<BookSummaryRow>(
+                `SELECT ${BOOK_SUMMARY_COLUMNS} FROM visible_books
+                WHERE row_id IN (SELECT rowid FROM book_index WHERE book_index MATCH ?)
+                ORDER BY last_highlighted_at DESC, row_id DESC LIMIT ${MAX_BOOK_RESULTS}`,
+                [expression],
+            );
+            return rows.map(toBookSummary);
+        },
+    };
+}
