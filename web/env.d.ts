@@ -1,3 +1,6 @@
+/// <reference lib="dom.asynciterable" />
+/// <reference lib="dom.iterable" />
+
 interface ImportMeta {
     readonly env: { readonly EXPO_PUBLIC_API_URL?: string; readonly DEV: boolean };
 }
@@ -10,4 +13,16 @@ declare module '*?worker&url' {
 declare module '*?url&inline' {
     const dataUrl: string;
     export default dataUrl;
+}
+
+// File System Access API members that TypeScript's DOM library lacks.
+interface Window {
+    showDirectoryPicker(options?: {
+        id?: string;
+        mode?: 'read' | 'readwrite';
+    }): Promise<FileSystemDirectoryHandle>;
+}
+
+interface DataTransferItem {
+    getAsFileSystemHandle(): Promise<FileSystemHandle | null>;
 }

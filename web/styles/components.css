@@ -199,3 +199,12 @@ progress::-webkit-progress-value {
     background: var(--color-action);
     transition: width 200ms;
 }
+
+.address {
+    padding: var(--space-sm) var(--space-m);
+    border-radius: var(--radius-card);
+    background: var(--color-surface-muted);
+    text-align: center;
+    overflow-wrap: anywhere;
+    user-select: all;
+}
