@@ -1,4 +1,4 @@
-import type { Book, ImportSource, Note } from './library';
+import type { Book, BookPreview, ImportSource, Note } from './library';
 
 export const SKIPPED_TYPES = [
     'handwritten',
@@ -64,6 +64,10 @@ export interface ImportRun {
     updated: number;
     skippedByType: SkippedByType;
     warnings: ImportWarning[];
+    /** Up to three of the source's books, for the result's illustration. */
+    previewBooks: BookPreview[];
+    /** Books that the user had removed and that gained a note. */
+    removedBookIds: string[];
 }
 
 export interface ImportProgress {
@@ -72,6 +76,8 @@ export interface ImportProgress {
     skippedCount: number;
     /** In [0, 1]; null while the total is unknown. */
     fraction: number | null;
+    /** Up to three books, the one read last at the end. */
+    previewBooks: BookPreview[];
 }
 
 export interface Cover {

@@ -1,0 +1,108 @@
+import { createBookOutline, type Section } from './bookOutline';
+import { compareTexts, parseTarget, stripVolumeId, toNaturalSortKey } from './contentId';
+import { toNumber, toText, type BookmarkRow, type ContentRow } from './koboRows';
+
+export interface BookmarkLocation {
+    chapter: string | null;
+    /** Section index, file rank within the section, then the position within the file. */
+    locationKey: string;
+}
+
+/** A file of one section. A section that is a TOC entry can span several. */
+interface SectionFile {
+    filePath: string;
+    isSectionStart: boolean;
+    /** Least progress through the whole book among its bookmarks; 0 in layouts that store none. */
+    bookProgress: number;
+    rank: number;
+}
+
+const KEY_DIGIT_COUNT = 8;
+const MAX_KEY_INTEGER = 10 ** KEY_DIGIT_COUNT - 1;
+const MAX_POINT_STEP_COUNT = 48;
+const PROGRESS_SCALE = 100_000;
+const POINT_MARKER = '#point(';
+const KEPUB_SPAN = /#kobo\\?\.(\d+)\\?\.(\d+)/;
+
+/** Returns the location of each of `bookmarkRows`, in the same order. */
+export function locateBookmarks(
+    volumeId: string,
+    contentRows: readonly ContentRow[],
+    bookmarkRows: readonly BookmarkRow[],
+): BookmarkLocation[] {
+    const outline = createBookOutline(volumeId, contentRows);
+    const filesBySectionIndex = new Map<number, Map<string, SectionFile>>();
+
+    function getFile(section: Section, filePath: string, bookProgress: number): SectionFile {
+        const files = filesBySectionIndex.get(section.index) ?? new Map<string, SectionFile>();
+        filesBySectionIndex.set(section.index, files);
+        const isSectionStart = isSameFile(filePath, section.filePath);
+        const fileKey = isSectionStart ? section.filePath : filePath;
+        const file = files.get(fileKey) ?? { filePath, isSectionStart, bookProgress, rank: 0 };
+        files.set(fileKey, file);
+        file.bookProgress = Math.min(file.bookProgress, bookProgress);
+        return file;
+    }
+
+    const placements = bookmarkRows.map((row) => {
+        const contentId = toText(row.ContentID);
+        const target = parseTarget(stripVolumeId(contentId, volumeId) ?? contentId);
+        const section = outline.findSection(target);
+        const { href, position } = parsePosition(row);
+        const filePath = href === '' ? target.filePath : parseTarget(href).filePath;
+        const bookProgress = target.tocIndex === null ? 0 : toNumber(row.ChapterProgress);
+        return { section, file: getFile(section, filePath, bookProgress), position };
+    });
+    for (const files of filesBySectionIndex.values()) rankFiles([...files.values()]);
+
+    return placements.map(({ section, file, position }) => ({
+        chapter: section.chapter,
+        locationKey: [section.index, file.rank, ...position].map(formatKeyInteger).join('.'),
+    }));
+}
+
+function isSameFile(first: string, second: string): boolean {
+    return first === second || first.endsWith(`/${second}`) || second.endsWith(`/${first}`);
+}
+
+/** The section's first file keeps rank 0, so that its keys do not depend on other bookmarks. */
+function rankFiles(files: SectionFile[]): void {
+    files
+        .filter((file) => !file.isSectionStart)
+        .sort(
+            (first, second) =>
+                first.bookProgress - second.bookProgress ||
+                compareTexts(toNaturalSortKey(first.filePath), toNaturalSortKey(second.filePath)) ||
+                compareTexts(first.filePath, second.filePath),
+        )
+        .forEach((file, index) => {
+            file.rank = index + 1;
+        });
+}
+
+/** Reads `href#point(/1/4/56/3:388)` (EPUB) or `span#kobo\.N\.M` with an offset (KEPUB). */
+function parsePosition(row: BookmarkRow): { href: string; position: number[] } {
+    const containerPath = toText(row.StartContainerPath);
+    const pointIndex = containerPath.lastIndexOf(POINT_MARKER);
+    if (pointIndex >= 0) {
+        const steps = containerPath.slice(pointIndex).match(/\d+/g) ?? [];
+        return {
+            href: containerPath.slice(0, pointIndex),
+            position: steps.slice(0, MAX_POINT_STEP_COUNT).map(Number),
+        };
+    }
+    const span = KEPUB_SPAN.exec(containerPath);
+    // ChapterProgress is per page and not always monotonic, so it only breaks ties.
+    const progress = toNumber(row.ChapterProgress) * PROGRESS_SCALE;
+    return {
+        href: '',
+        position: span
+            ? [Number(span[1]), Number(span[2]), toNumber(row.StartOffset), progress]
+            : [0, 0, 0, progress],
+    };
+}
+
+function formatKeyInteger(value: number): string {
+    const integer = value > 0 ? Math.min(Math.round(value), MAX_KEY_INTEGER) : 0;
+    return String(integer).padStart(KEY_DIGIT_COUNT, '0');
+}
