@@ -1,0 +1,88 @@
+import type { Book, Note } from '@/types/library';
+
+import type { BookRecord, NoteRecord } from './exportFileSchema';
+
+const EPOCH_TIMESTAMP = new Date(0).toISOString();
+
+function formatTimestamp(time: number): string {
+    return time === 0 ? EPOCH_TIMESTAMP : new Date(time).toISOString();
+}
+
+function parseTimestamp(timestamp: string | null | undefined): number {
+    return timestamp ? Date.parse(timestamp) : 0;
+}
+
+/** The result is undefined, and so left out of the JSON, for a record that was never removed. */
+function toRemovalFields({ deleted, deletedChangedAt }: Book | Note) {
+    if (!deleted && deletedChangedAt === 0) return undefined;
+    return { deleted, deletedChangedAt: formatTimestamp(deletedChangedAt) };
+}
+
+export function toBookRecord(book: Book, coverJpegBase64: string | undefined): BookRecord {
+    return {
+        id: book.id,
+        sourceBookId: book.sourceBookId,
+        title: book.title,
+        author: book.author,
+        format: book.format,
+        updatedAt: formatTimestamp(book.updatedAt),
+        hasFallbackTitle: book.hasFallbackTitle || undefined,
+        ...toRemovalFields(book),
+        coverJpegBase64,
+    };
+}
+
+export function toNoteRecord(note: Note): NoteRecord {
+    return {
+        id: note.id,
+        bookId: note.bookId,
+        sourceNoteId: note.sourceNoteId,
+        highlight: note.highlight,
+        annotation: note.annotation,
+        chapter: note.chapter,
+        locationKey: note.locationKey,
+        color: note.color,
+        createdAt: formatTimestamp(note.createdAt),
+        modifiedAt: formatTimestamp(note.modifiedAt),
+        importedAt: formatTimestamp(note.importedAt),
+        favorite: note.favorite,
+        favoriteChangedAt: formatTimestamp(note.favoriteChangedAt),
+        ...toRemovalFields(note),
+    };
+}
+
+export function fromBookRecord(record: BookRecord, coverHash: string | null): Book {
+    return {
+        id: record.id,
+        sourceBookId: record.sourceBookId,
+        title: record.title,
+        author: record.author ?? '',
+        format: record.format,
+        hasFallbackTitle: record.hasFallbackTitle ?? false,
+        coverHash,
+        updatedAt: parseTimestamp(record.updatedAt),
+        deleted: record.deleted ?? false,
+        deletedChangedAt: parseTimestamp(record.deletedChangedAt),
+    };
+}
+
+export function fromNoteRecord(record: NoteRecord): Note {
+    return {
+        id: record.id,
+        bookId: record.bookId,
+        sourceNoteId: record.sourceNoteId,
+        highlight: record.highlight.trim(),
+        annotation: record.annotation?.trim() || null,
+        chapter: record.chapter || null,
+        locationKey: record.locationKey,
+        color: record.color ?? null,
+        createdAt: parseTimestamp(record.createdAt),
+        modifiedAt: parseTimestamp(record.modifiedAt),
+        importedAt: parseTimestamp(record.importedAt),
+        favorite: record.favorite ?? false,
+        favoriteChangedAt: parseTimestamp(record.favoriteChangedAt),
+        source: 'file',
+        deleted: record.deleted ?? false,
+        deletedChangedAt: parseTimestamp(record.deletedChangedAt),
+    };
+}
