@@ -1,0 +1,81 @@
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+
+import { importFromEReader } from '@/services/import/importFromEReader';
+import type { ImportServices } from '@/services/import/runImport';
+import {
+    BOOK_LAYOUTS,
+    createFakeJpeg,
+    createKoboFixture,
+    SECRET_MARKER,
+} from '@dev/kobo/koboFixture';
+import { writeKoboVolume } from '@dev/kobo/writeKoboVolume';
+import { nodeHasher } from '@dev/node/nodeHasher';
+import { createNodeVolume } from '@dev/node/nodeVolume';
+import { createExportServices, exportToText, readRecords } from '@dev/testing/exportFile';
+import { createPickedFile, joinChunks } from '@dev/testing/files';
+
+import { convertVolume } from './convertVolume';
+import { importExportFile } from './importExportFile';
+
+let volumeDirectory: string;
+
+beforeAll(async () => {
+    volumeDirectory = await mkdtemp(join(tmpdir(), 'linekept-test-'));
+    const fixture = createKoboFixture();
+    for (const layout of BOOK_LAYOUTS) {
+        const book = fixture.addBook({ layout, coverJpeg: createFakeJpeg(layout) });
+        book.addBookmark(`In ${layout} 📚`, { columns: { Annotation: 'say "no"', Type: 'note' } });
+        book.addBookmark('Undated', {
+            paragraph: 2,
+            columns: { DateCreated: null, DateModified: null },
+        });
+        book.addMarkup();
+    }
+    await writeKoboVolume(volumeDirectory, fixture, { corruptObjects: ['WordList'] });
+});
+
+afterAll(() => rm(volumeDirectory, { recursive: true }));
+
+const importByCable = (services: ImportServices) =>
+    importFromEReader(services, createNodeVolume(volumeDirectory));
+const convert = (services: ImportServices) =>
+    joinChunks(convertVolume(createNodeVolume(volumeDirectory), services));
+
+it('gives the records and the result of a cable import', async () => {
+    const [cable, file] = [await createExportServices(), await createExportServices()];
+    const { added, skippedByType, warnings } = await importByCable(cable);
+
+    const run = await importExportFile(file, createPickedFile(await convert(file)));
+
+    expect([added, skippedByType, warnings]).toEqual([8, { handwritten: 4 }, ['unrelatedDamage']]);
+    expect(run).toMatchObject({ added, skippedByType, warnings });
+    expect(await readRecords(file.library)).toEqual(await readRecords(cable.library));
+});
+
+it('writes no account token or serial number', async () => {
+    expect(await convert(await createExportServices())).not.toContain(SECRET_MARKER);
+});
+
+it.each(['before', 'after'])(
+    'restores favorites, removals and covers from a backup imported %s a cable import',
+    async (order) => {
+        const original = await createExportServices();
+        await importByCable(original);
+        const noteIds = (await readRecords(original.library)).notes.map(({ id }) => id);
+        await original.library.notes.setFavorite(String(noteIds[0]), true);
+        await original.library.notes.setRemoved(String(noteIds[1]), true);
+        const backup = createPickedFile(await exportToText(original, 'json'));
+        const restored = await createExportServices();
+
+        if (order === 'after') await importByCable(restored);
+        await importExportFile(restored, backup);
+        if (order === 'before') await importByCable(restored);
+
+        const jpegBytes = createFakeJpeg('epub');
+        const restoredCover = await restored.coverStore.read(await nodeHasher.hashBytes(jpegBytes));
+        expect(await readRecords(restored.library)).toEqual(await readRecords(original.library));
+        expect(Uint8Array.from(restoredCover ?? [])).toEqual(jpegBytes);
+    },
+);
