@@ -44,6 +44,7 @@ const nativeProjects = ['ios', 'android'].map((platform) => ({
         '@shopify/flash-list/jestSetup.js',
         '<rootDir>/dev/testing/mockNativeModules.ts',
     ],
+    setupFilesAfterEnv: ['<rootDir>/dev/testing/setUpComponentTests.ts'],
     moduleNameMapper: {
         ...pathAliases,
         // The react-native export condition selects .mjs files, which the preset does not transform.

@@ -12,3 +12,4 @@ jest.mock(
 jest.mock('@react-native-async-storage/async-storage', () =>
     jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
+jest.mock('react-native-view-shot', () => ({ captureRef: async () => 'file:///cache/card.png' }));

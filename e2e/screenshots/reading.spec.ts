@@ -1,0 +1,87 @@
+import { expect, test } from '@playwright/test';
+
+import { buildSampleRecords } from '@/services/sample/sampleLibrary';
+import { hardContentRecords } from '@dev/testing/hardContent';
+
+import { openPreview, openTab, press } from '../support/preview';
+import { captureScreen } from '../support/screenshots';
+
+const records = buildSampleRecords(Date.now());
+
+test('reading', async ({ page }) => {
+    await openPreview(page, { records });
+    await captureScreen(page, 'home');
+    await openTab(page, 'Favorites');
+    await captureScreen(page, 'favorites');
+    await openTab(page, 'Library');
+    await captureScreen(page, 'library');
+    await press(page, /^The Tide Clerk/);
+    await captureScreen(page, 'book');
+    await press(page, /^I was hired/);
+    await captureScreen(page, 'note');
+    await press(page, 'Share');
+    await captureScreen(page, 'share-ink');
+    await press(page, 'Paper', 'radio');
+    await press(page, 'Include my note', 'switch');
+    await captureScreen(page, 'share-paper');
+});
+
+test('search', async ({ page }) => {
+    await openPreview(page, { records });
+    await press(page, 'Search');
+    await captureScreen(page, 'search-prompt');
+    await page.getByRole('searchbox').fill('look');
+    await captureScreen(page, 'search');
+    await page.getByRole('searchbox').fill('zeppelin');
+    await captureScreen(page, 'search-no-results');
+});
+
+test('first launch and the sample library', async ({ page }) => {
+    await openPreview(page, { isFirstLaunch: true });
+    await captureScreen(page, 'onboarding');
+    await press(page, 'Explore the sample library');
+    await expect(page.getByTestId('featured-card')).toBeVisible();
+    await captureScreen(page, 'sample-home');
+    await press(page, 'Leave the sample library');
+    await captureScreen(page, 'home-empty');
+    await openTab(page, 'Library');
+    await captureScreen(page, 'library-empty');
+    await openTab(page, 'Favorites');
+    await captureScreen(page, 'favorites-empty');
+    await page.evaluate(() => window.linekept.openLink('linekept://note/unknown'));
+    await captureScreen(page, 'note-missing');
+});
+
+test('settings', async ({ page }) => {
+    await openPreview(page, { records });
+    await openTab(page, 'Settings');
+    await captureScreen(page, 'settings');
+    await press(page, /^Appearance/);
+    await captureScreen(page, 'settings-appearance');
+});
+
+test('hard content', async ({ page }) => {
+    const { books, notes } = hardContentRecords;
+    await openPreview(page, { records: { books, notes: notes.slice(0, 1) } });
+    await expect(page.getByText('Read all')).toBeAttached();
+    await page.evaluate((seed) => window.linekept.seedLibrary(seed), hardContentRecords);
+    await captureScreen(page, 'hard-home');
+    await press(page, /^Today’s pick/i);
+    await captureScreen(page, 'hard-book');
+    await press(page, /^A long paragraph/);
+    for (const name of ['long', 'annotation-only', 'chinese', 'arabic']) {
+        await captureScreen(page, `hard-note-${name}`);
+        await press(page, 'Next note');
+    }
+    await captureScreen(page, 'hard-note-emoji');
+});
+
+for (const outcome of ['slow', 'failing'] as const) {
+    test(`${outcome} library reads`, async ({ page }) => {
+        await openPreview(page, { records });
+        await expect(page.getByTestId('featured-card')).toBeVisible();
+        await page.evaluate((value) => window.linekept.setReadOutcome(value), outcome);
+        await openTab(page, 'Favorites');
+        await captureScreen(page, outcome === 'slow' ? 'list-loading' : 'list-error');
+    });
+}

@@ -1,0 +1,24 @@
+import { Box } from './Box';
+import { Button } from './Button';
+import { Text } from './Text';
+
+interface BannerProps {
+    message: string;
+    action?: { label: string; onPress: () => void };
+}
+
+/** A notice that stays on screen while its condition holds. */
+export function Banner({ message, action }: BannerProps) {
+    return (
+        <Box gap="sm" padding="m" borderRadius="card" backgroundColor="textHighlight">
+            <Text variant="caption" color="contentPrimary">
+                {message}
+            </Text>
+            {action && (
+                <Box flexDirection="row">
+                    <Button shape="pill" {...action} />
+                </Box>
+            )}
+        </Box>
+    );
+}

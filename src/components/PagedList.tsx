@@ -1,0 +1,71 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useScrollToTop } from '@react-navigation/native';
+import { type ReactNode, useEffect, useRef } from 'react';
+import type { ScrollViewProps } from 'react-native';
+
+import { useBottomInset } from '@/hooks/useBottomInset';
+import type { PagedQuery } from '@/hooks/usePagedQuery';
+import { spacing } from '@/theme/tokens';
+
+import { Column } from './Column';
+import { ErrorState } from './ErrorState';
+import { Skeleton } from './Skeleton';
+
+interface PagedListProps<Item> {
+    query: PagedQuery<Item>;
+    getKey: (item: Item) => string;
+    renderItem: (item: Item, previousItem: Item | undefined) => ReactNode;
+    header?: ReactNode;
+    emptyState: ReactNode;
+    refreshControl?: ScrollViewProps['refreshControl'];
+    /** A change scrolls back to the top. */
+    scrollResetKey?: unknown;
+}
+
+/** A virtualized list that loads pages as it scrolls, with loading, empty and error states. */
+export function PagedList<Item>({
+    query,
+    getKey,
+    renderItem,
+    header,
+    emptyState,
+    refreshControl,
+    scrollResetKey,
+}: PagedListProps<Item>) {
+    const bottomInset = useBottomInset();
+    const items = query.data ?? [];
+    const list = useRef<FlashListRef<Item>>(null);
+
+    useScrollToTop(list);
+    useEffect(() => list.current?.scrollToTop(), [scrollResetKey]);
+
+    function renderFooter() {
+        if (query.isError) return <ErrorState onRetry={query.refetch} />;
+        if (query.isPending) return <Skeleton />;
+        if (query.hasNextPage) return <Skeleton cardCount={1} />;
+        return items.length === 0 ? emptyState : null;
+    }
+
+    function loadNextPage() {
+        if (query.hasNextPage) void query.fetchNextPage({ cancelRefetch: false });
+    }
+
+    return (
+        <FlashList
+            ref={list}
+            data={items}
+            keyExtractor={getKey}
+            renderItem={({ item, index }) => <Column>{renderItem(item, items[index - 1])}</Column>}
+            ListHeaderComponent={<Column>{header}</Column>}
+            ListFooterComponent={<Column>{renderFooter()}</Column>}
+            onEndReached={loadNextPage}
+            onEndReachedThreshold={2}
+            // Anchoring would follow the first visible item to its new index after a sort change.
+            maintainVisibleContentPosition={{ disabled: true }}
+            contentContainerStyle={{ paddingBottom: bottomInset + spacing.l }}
+            keyboardDismissMode="on-drag"
+            keyboardShouldPersistTaps="handled"
+            refreshControl={refreshControl}
+        />
+    );
+}

@@ -1,0 +1,17 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+
+import { ErrorState } from './ErrorState';
+import { Skeleton } from './Skeleton';
+
+interface QueryViewProps<Data> {
+    query: UseQueryResult<Data>;
+    children: (data: Data) => ReactNode;
+}
+
+/** Renders the loading or error state of `query`, or `children` with its data. */
+export function QueryView<Data>({ query, children }: QueryViewProps<Data>) {
+    if (query.isPending) return <Skeleton />;
+    if (query.isError) return <ErrorState onRetry={query.refetch} />;
+    return children(query.data);
+}

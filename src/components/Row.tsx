@@ -1,0 +1,76 @@
+import type { LucideIcon } from 'lucide-react-native';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactNode } from 'react';
+
+import { Box } from './Box';
+import { Icon } from './Icon';
+import { IconTile } from './IconTile';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+const MIN_ROW_HEIGHT = 60;
+
+interface RowProps {
+    label: string;
+    description?: string;
+    value?: string;
+    icon?: LucideIcon;
+    /** Takes the position of the icon tile. */
+    leading?: ReactNode;
+    /** A control beside the pressable area, such as a `Toggle`; it replaces the chevron. */
+    trailing?: ReactNode;
+    onPress?: () => void;
+    hasChevron?: boolean;
+    isDestructive?: boolean;
+}
+
+export function Row({
+    label,
+    description,
+    value,
+    icon,
+    leading,
+    trailing,
+    onPress,
+    hasChevron = Boolean(onPress) && !trailing,
+    isDestructive = false,
+}: RowProps) {
+    const color = isDestructive ? 'danger' : 'contentPrimary';
+    const layout = {
+        flex: 1,
+        flexDirection: 'row',
+        alignItems: 'center',
+        gap: 'sm',
+        minHeight: MIN_ROW_HEIGHT,
+        paddingVertical: 'sm',
+    } as const;
+    const content = (
+        <>
+            {leading ?? (icon && <IconTile icon={icon} color={color} />)}
+            <Box flexGrow={1} flexShrink={1}>
+                <Text variant="bodyMedium" color={color}>
+                    {label}
+                </Text>
+                {description ? <Text variant="caption">{description}</Text> : null}
+            </Box>
+            {value ? (
+                <Text variant="caption" maxWidth="50%" numberOfLines={1}>
+                    {value}
+                </Text>
+            ) : null}
+            {hasChevron && <Icon icon={ChevronRight} color="contentMuted" />}
+        </>
+    );
+    return (
+        <Box flexDirection="row" alignItems="center" gap="sm" paddingHorizontal="m">
+            {onPress ? (
+                <Touchable onPress={onPress} {...layout}>
+                    {content}
+                </Touchable>
+            ) : (
+                <Box {...layout}>{content}</Box>
+            )}
+            {trailing}
+        </Box>
+    );
+}

@@ -1,0 +1,119 @@
+import {
+    BottomSheetBackdrop,
+    type BottomSheetBackdropProps,
+    BottomSheetModal,
+    BottomSheetScrollView,
+} from '@gorhom/bottom-sheet';
+import X from 'lucide-react-native/icons/x';
+import { type ReactNode, useEffect, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { BackHandler, Platform, useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { sizes, useAppTheme } from '@/theme/theme';
+import { radii, spacing } from '@/theme/tokens';
+
+import { Box } from './Box';
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+
+export interface SheetProps {
+    isOpen: boolean;
+    /** Called when the user dismisses the sheet. */
+    onClose: () => void;
+    /** With a title, the sheet has a header row with a close button. */
+    title?: string;
+    children: ReactNode;
+}
+
+function Backdrop(props: BottomSheetBackdropProps) {
+    const { t } = useTranslation();
+    const { colors } = useAppTheme();
+    return (
+        <BottomSheetBackdrop
+            {...props}
+            style={[props.style, { backgroundColor: colors.scrim }]}
+            opacity={1}
+            appearsOnIndex={0}
+            disappearsOnIndex={-1}
+            accessibilityLabel={t('common.dismiss')}
+            accessibilityHint=""
+        />
+    );
+}
+
+function PresentedSheet({
+    isOpen,
+    onClose,
+    title,
+    children,
+    onDismissed,
+}: SheetProps & { onDismissed: () => void }) {
+    const { t } = useTranslation();
+    const { colors } = useAppTheme();
+    const { width } = useWindowDimensions();
+    const insets = useSafeAreaInsets();
+    const modal = useRef<BottomSheetModal>(null);
+
+    useEffect(() => {
+        if (isOpen) modal.current?.present();
+        else modal.current?.dismiss();
+    }, [isOpen]);
+
+    useEffect(() => {
+        if (!isOpen || Platform.OS !== 'android') return;
+        const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+            onClose();
+            return true;
+        });
+        return () => subscription.remove();
+    }, [isOpen, onClose]);
+
+    return (
+        <BottomSheetModal
+            ref={modal}
+            onDismiss={() => {
+                onDismissed();
+                if (isOpen) onClose();
+            }}
+            stackBehavior="push"
+            // An accessible container would hide its controls from VoiceOver.
+            accessible={false}
+            accessibilityRole="none"
+            topInset={insets.top + spacing.l}
+            backdropComponent={Backdrop}
+            style={{ marginHorizontal: Math.max(0, (width - sizes.column) / 2) }}
+            backgroundStyle={{ backgroundColor: colors.surfaceRaised, borderRadius: radii.sheet }}
+            handleIndicatorStyle={{ backgroundColor: colors.neutral }}
+        >
+            <BottomSheetScrollView>
+                <Box
+                    role="dialog"
+                    aria-modal
+                    aria-label={title}
+                    gap="sm"
+                    paddingHorizontal="m"
+                    paddingTop="xs"
+                    style={{ paddingBottom: Math.max(insets.bottom, spacing.m) }}
+                >
+                    {title && (
+                        <Box flexDirection="row" alignItems="center" gap="sm">
+                            <Text role="heading" variant="title" flex={1} numberOfLines={2}>
+                                {title}
+                            </Text>
+                            <IconButton icon={X} label={t('common.close')} onPress={onClose} />
+                        </Box>
+                    )}
+                    {children}
+                </Box>
+            </BottomSheetScrollView>
+        </BottomSheetModal>
+    );
+}
+
+/** A bottom sheet as tall as its content. It mounts nothing while closed. */
+export function Sheet(props: SheetProps) {
+    const [isMounted, setIsMounted] = useState(props.isOpen);
+    if (props.isOpen && !isMounted) setIsMounted(true);
+    return isMounted ? <PresentedSheet {...props} onDismissed={() => setIsMounted(false)} /> : null;
+}

@@ -1,0 +1,20 @@
+import { type BoxProps, createBox } from '@shopify/restyle';
+import { Pressable, type PressableProps } from 'react-native';
+
+import type { Theme } from '@/theme/theme';
+
+type TouchableProps = BoxProps<Theme> & Omit<PressableProps, 'style'>;
+
+const PressableBox = createBox<Theme, PressableProps>(Pressable);
+
+/** A pressable `Box` that dims while pressed or disabled. */
+export function Touchable({ role = 'button', disabled, ...props }: TouchableProps) {
+    return (
+        <PressableBox
+            role={role}
+            disabled={disabled}
+            style={({ pressed }) => ({ opacity: disabled ? 0.4 : pressed ? 0.65 : 1 })}
+            {...props}
+        />
+    );
+}

@@ -1,0 +1,80 @@
+import { AccessibilityInfo } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
+
+import { sizes } from '@/theme/theme';
+import { shadows } from '@/theme/tokens';
+
+import { Box } from './Box';
+import { Column } from './Column';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+/** Clears the tab bar and the action row of Note Detail. */
+const BOTTOM_OFFSET = 72;
+const VISIBLE_MS = 3000;
+const VISIBLE_WITH_ACTION_MS = 6000;
+
+interface ToastAction {
+    label: string;
+    onPress: () => void;
+}
+
+export function showToast(message: string, action?: ToastAction): void {
+    AccessibilityInfo.announceForAccessibility(message);
+    Toast.show({
+        type: 'notice',
+        text1: message,
+        props: { action },
+        visibilityTime: action ? VISIBLE_WITH_ACTION_MS : VISIBLE_MS,
+    });
+}
+
+function renderNotice({
+    text1,
+    isVisible,
+    hide,
+    props: { action },
+}: ToastConfigParams<{ action?: ToastAction }>) {
+    return (
+        <Column aria-hidden={!isVisible}>
+            <Box
+                role="alert"
+                flexDirection="row"
+                alignItems="center"
+                gap="sm"
+                minHeight={sizes.button}
+                paddingHorizontal="m"
+                borderRadius="card"
+                backgroundColor="action"
+                style={{ boxShadow: shadows.cover }}
+            >
+                <Text variant="captionStrong" color="onAction" flex={1} paddingVertical="sm">
+                    {text1}
+                </Text>
+                {action && (
+                    <Touchable
+                        minHeight={sizes.touchTarget}
+                        minWidth={sizes.touchTarget}
+                        justifyContent="center"
+                        onPress={() => {
+                            hide();
+                            action.onPress();
+                        }}
+                    >
+                        <Text variant="captionStrong" color="textHighlight" textAlign="right">
+                            {action.label}
+                        </Text>
+                    </Touchable>
+                )}
+            </Box>
+        </Column>
+    );
+}
+
+const toastConfig: ToastConfig = { notice: renderNotice };
+
+export function ToastHost() {
+    const { bottom } = useSafeAreaInsets();
+    return <Toast config={toastConfig} position="bottom" bottomOffset={bottom + BOTTOM_OFFSET} />;
+}

@@ -1,0 +1,52 @@
+import { useNavigation } from '@react-navigation/native';
+import Search from 'lucide-react-native/icons/search';
+import { useTranslation } from 'react-i18next';
+
+import { IconButton } from '@/components/IconButton';
+import { PageHeader } from '@/components/PageHeader';
+import { QueryView } from '@/components/QueryView';
+import { ScrollScreen } from '@/components/ScrollScreen';
+import { ImportPrompt } from '@/features/library/components/ImportPrompt';
+import { FeaturedCard } from '@/features/note/components/FeaturedCard';
+import { useCurrentTime } from '@/hooks/useCurrentTime';
+import { useFormatters } from '@/hooks/useFormatters';
+
+import { RecentBooks } from '../components/RecentBooks';
+import { useDailyPick } from '../hooks/useDailyPick';
+
+export function HomeScreen() {
+    const { t } = useTranslation();
+    const navigation = useNavigation();
+    const { formatWeekdayAndDate } = useFormatters();
+    const now = useCurrentTime();
+    const pickQuery = useDailyPick(now);
+
+    const searchButton = (
+        <IconButton
+            icon={Search}
+            label={t('search.title')}
+            onPress={() => navigation.navigate('Search')}
+        />
+    );
+    return (
+        <ScrollScreen>
+            <PageHeader
+                title={t('common.today')}
+                subtitle={formatWeekdayAndDate(now)}
+                action={pickQuery.data && searchButton}
+            />
+            <QueryView query={pickQuery}>
+                {(note) =>
+                    note ? (
+                        <>
+                            <FeaturedCard note={note} label={t('home.pick')} />
+                            <RecentBooks />
+                        </>
+                    ) : (
+                        <ImportPrompt title={t('home.empty')} />
+                    )
+                }
+            </QueryView>
+        </ScrollScreen>
+    );
+}

@@ -1,0 +1,17 @@
+import PenLine from 'lucide-react-native/icons/pen-line';
+
+import { Box } from '@/components/Box';
+import { Icon } from '@/components/Icon';
+import { MarkedText } from '@/components/MarkedText';
+import type { TextRange } from '@/types/query';
+
+export function AnnotationLine({ text, ranges }: { text: string; ranges?: TextRange[] }) {
+    return (
+        <Box flexDirection="row" gap="s">
+            <Box paddingTop="xxs">
+                <Icon icon={PenLine} size="small" color="contentMuted" />
+            </Box>
+            <MarkedText text={text} ranges={ranges} variant="caption" flex={1} numberOfLines={4} />
+        </Box>
+    );
+}

@@ -1,0 +1,51 @@
+import { useNavigation } from '@react-navigation/native';
+import BookOpen from 'lucide-react-native/icons/book-open';
+import Cable from 'lucide-react-native/icons/cable';
+import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
+import { useTranslation } from 'react-i18next';
+
+import { PageHeader } from '@/components/PageHeader';
+import { Row } from '@/components/Row';
+import { RowGroup } from '@/components/RowGroup';
+import { ScrollScreen } from '@/components/ScrollScreen';
+import { useOpenMyLibrary } from '@/features/sample/hooks/useOpenMyLibrary';
+import { useOpenSampleLibrary } from '@/features/sample/hooks/useOpenSampleLibrary';
+import { useLibrary } from '@/hooks/useLibrary';
+
+import { AppearanceRow, LanguageRow } from '../components/DisplayRows';
+
+export function SettingsScreen() {
+    const { t } = useTranslation();
+    const navigation = useNavigation();
+    const { isReadOnly } = useLibrary();
+    const openMyLibrary = useOpenMyLibrary();
+    const openSampleLibrary = useOpenSampleLibrary();
+    return (
+        <ScrollScreen>
+            <PageHeader title={t('common.tabs.Settings')} />
+            <RowGroup label={t('settings.library')}>
+                <Row
+                    icon={Cable}
+                    label={t('library.import')}
+                    onPress={() => openMyLibrary('ChooseImport')}
+                />
+                <Row
+                    icon={BookOpen}
+                    label={t(isReadOnly ? 'settings.backToMyLibrary' : 'onboarding.sample.title')}
+                    onPress={isReadOnly ? () => openMyLibrary('Tabs') : openSampleLibrary}
+                />
+            </RowGroup>
+            <RowGroup label={t('settings.thisDevice')}>
+                <AppearanceRow />
+                <LanguageRow />
+            </RowGroup>
+            <RowGroup label={t('settings.about')}>
+                <Row
+                    icon={CircleQuestionMark}
+                    label={t('settings.compatibility')}
+                    onPress={() => navigation.navigate('Compatibility')}
+                />
+            </RowGroup>
+        </ScrollScreen>
+    );
+}

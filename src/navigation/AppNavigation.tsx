@@ -1,0 +1,26 @@
+import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
+import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { useState } from 'react';
+
+import { SampleBannerLayout } from '@/features/sample/components/SampleBannerLayout';
+import { useAppTheme } from '@/theme/theme';
+
+import { IncomingLinkHandler } from './IncomingLinkHandler';
+import { RootNavigator } from './RootNavigator';
+
+export function AppNavigation() {
+    const { colors, isDark } = useAppTheme();
+    const [isReady, setIsReady] = useState(false);
+    const baseTheme = isDark ? DarkTheme : DefaultTheme;
+    const theme = { ...baseTheme, colors: { ...baseTheme.colors, background: colors.surfaceBase } };
+    return (
+        <NavigationContainer theme={theme} onReady={() => setIsReady(true)}>
+            <BottomSheetModalProvider>
+                <SampleBannerLayout>
+                    <RootNavigator />
+                </SampleBannerLayout>
+                {isReady && <IncomingLinkHandler />}
+            </BottomSheetModalProvider>
+        </NavigationContainer>
+    );
+}

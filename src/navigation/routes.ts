@@ -1,0 +1,34 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { StackScreenProps } from '@react-navigation/stack';
+
+export type TabParamList = {
+    Home: undefined;
+    Library: undefined;
+    Favorites: undefined;
+    Settings: undefined;
+};
+
+export type RootStackParamList = {
+    Onboarding: undefined;
+    Tabs: NavigatorScreenParams<TabParamList> | undefined;
+    Book: { bookId: string };
+    NoteDetail: { noteId: string };
+    Search: undefined;
+    ChooseImport: undefined;
+    CableImport: undefined;
+    FileImport: undefined;
+    ImportHistory: undefined;
+    Compatibility: undefined;
+};
+
+export type ScreenProps<Name extends keyof RootStackParamList> = StackScreenProps<
+    RootStackParamList,
+    Name
+>;
+
+declare global {
+    namespace ReactNavigation {
+        // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- declaration merging
+        interface RootParamList extends RootStackParamList {}
+    }
+}
