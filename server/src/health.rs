@@ -1,0 +1,23 @@
+use axum::{extract::State, http::StatusCode};
+use utoipa_axum::{router::OpenApiRouter, routes};
+
+use crate::{error::ApiResult, state::AppState};
+
+pub fn build_routes() -> OpenApiRouter<AppState> {
+    OpenApiRouter::new()
+        .routes(routes!(check_liveness))
+        .routes(routes!(check_readiness))
+}
+
+/// Reports that the process responds.
+#[utoipa::path(get, path = "/health/live", tag = "health", security(()), responses((status = 204)))]
+async fn check_liveness() -> StatusCode {
+    StatusCode::NO_CONTENT
+}
+
+/// Reports that MySQL responds. S3 and SMTP are not checked: notes sync without them.
+#[utoipa::path(get, path = "/health/ready", tag = "health", security(()), responses((status = 204)))]
+async fn check_readiness(State(state): State<AppState>) -> ApiResult<StatusCode> {
+    sqlx::query("SELECT 1").execute(&state.pool).await?;
+    Ok(StatusCode::NO_CONTENT)
+}
