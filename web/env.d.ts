@@ -23,6 +23,10 @@ interface Window {
     }): Promise<FileSystemDirectoryHandle>;
 }
 
+interface FileSystemFileHandle {
+    move(directory: FileSystemDirectoryHandle, name: string): Promise<void>;
+}
+
 interface DataTransferItem {
     getAsFileSystemHandle(): Promise<FileSystemHandle | null>;
 }

@@ -2,6 +2,7 @@ import { fileURLToPath } from 'node:url';
 import { defineConfig, loadEnv } from 'vite';
 
 import { createHeadPlugin } from './build/headPlugin';
+import { createUploaderPlugin } from './setup/uploaderPlugin';
 
 const resolvePath = (path: string) => fileURLToPath(new URL(path, import.meta.url));
 
@@ -10,6 +11,7 @@ const API_URL_VARIABLE = 'EXPO_PUBLIC_API_URL';
 export default defineConfig(({ mode }) => {
     const envDir = resolvePath('..');
     const apiUrl = loadEnv(mode, envDir, API_URL_VARIABLE)[API_URL_VARIABLE];
+    const uploaderDirectory = process.env.UPLOADER_DIRECTORY ?? resolvePath('../uploader/dist');
 
     return {
         appType: 'mpa',
@@ -17,7 +19,7 @@ export default defineConfig(({ mode }) => {
         base: './',
         envDir,
         envPrefix: API_URL_VARIABLE,
-        plugins: [createHeadPlugin(apiUrl)],
+        plugins: [createHeadPlugin(apiUrl), createUploaderPlugin(uploaderDirectory)],
         resolve: { alias: { '@': resolvePath('../src') } },
         oxc: { jsx: { runtime: 'automatic' } },
         server: { port: 5173, strictPort: true },
