@@ -1,0 +1,5 @@
+import { mountPage } from '../frame/mountPage';
+import { CompatibilityPage } from './CompatibilityPage';
+import './compatibilityPage.css';
+
+mountPage('compatibility', <CompatibilityPage />);
