@@ -3,7 +3,8 @@ import { DatabaseSync } from 'node:sqlite';
 import type { SqlConnection, SqlValue } from '@/services/database/sqlDatabase';
 
 export function openNodeDatabase(path = ':memory:', { readOnly = false } = {}): SqlConnection {
-    const database = new DatabaseSync(path, { readOnly });
+    // expo-sqlite is not defensive either. Defensive mode ignores PRAGMA writable_schema.
+    const database = new DatabaseSync(path, { readOnly, defensive: false });
 
     return {
         executeScript: async (sql) => database.exec(sql),

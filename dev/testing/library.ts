@@ -3,6 +3,7 @@ import { mergeBooks, mergeNotes } from '@/services/database/merge/mergeRecords';
 import type { MergeMode } from '@/services/database/merge/mergeRules';
 import type { Clock } from '@/services/system';
 import type { Book, Note } from '@/types/library';
+import type { Page } from '@/types/query';
 import { openNodeDatabase } from '@dev/node/nodeDatabase';
 
 interface LibraryRecords {
@@ -47,4 +48,22 @@ export async function createTestLibrary({
     const library = await openLibrary({ id: 'test', connection, clock, isReadOnly });
     await mergeIntoLibrary(library, records);
     return library;
+}
+
+/** Follows the cursors of a paged query and returns all its items. */
+export async function collectPages<Item>(
+    readPage: (cursor: string | null) => Promise<Page<Item>>,
+): Promise<Item[]> {
+    const items: Item[] = [];
+    let cursor: string | null = null;
+    do {
+        const page: Page<Item> = await readPage(cursor);
+        items.push(...page.items);
+        cursor = page.nextCursor;
+    } while (cursor !== null);
+    return items;
+}
+
+export function getIds(records: readonly { id: string }[]): string[] {
+    return records.map((record) => record.id);
 }

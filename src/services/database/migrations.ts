@@ -89,16 +89,16 @@ ON notes BEGIN
     WHERE row_id IN (OLD.book_row_id, NEW.book_row_id);
 END;
 
--- Both indexes hold the output of normalizeText. searchIndex.ts defines their rowids.
+-- Both indexes take text prepared by normalizeText.ts. searchIndex.ts defines their rowids.
 CREATE VIRTUAL TABLE note_index USING fts5 (
     highlight, annotation, title, author,
     content = '', contentless_delete = 1,
-    tokenize = "unicode61 remove_diacritics 0 categories 'L* N* M*'"
+    tokenize = "unicode61 remove_diacritics 2 categories 'L* N* M*'"
 );
 CREATE VIRTUAL TABLE book_index USING fts5 (
     title, author,
     content = '', contentless_delete = 1,
-    tokenize = "unicode61 remove_diacritics 0 categories 'L* N* M*'"
+    tokenize = "unicode61 remove_diacritics 2 categories 'L* N* M*'"
 );
 
 CREATE VIEW visible_books AS SELECT * FROM books WHERE NOT deleted AND note_count > 0;

@@ -8,6 +8,8 @@ import type {
     NoteWithBook,
 } from '@/types/library';
 
+import type { SqlValue } from './sqlDatabase';
+
 export const BOOK_COLUMNS = `id, source_book_id, title, author, format, has_fallback_title,
     cover_hash, updated_at, deleted, deleted_changed_at`;
 
@@ -37,6 +39,22 @@ export function toBook(row: BookRow): Book {
         deleted: row.deleted === 1,
         deletedChangedAt: row.deleted_changed_at,
     };
+}
+
+/** In the order of `BOOK_COLUMNS`. */
+export function toBookValues(book: Book): SqlValue[] {
+    return [
+        book.id,
+        book.sourceBookId,
+        book.title,
+        book.author,
+        book.format,
+        Number(book.hasFallbackTitle),
+        book.coverHash,
+        book.updatedAt,
+        Number(book.deleted),
+        book.deletedChangedAt,
+    ];
 }
 
 export const BOOK_SUMMARY_COLUMNS =
@@ -102,6 +120,28 @@ export function toNote(row: NoteRow): Note {
         deleted: row.deleted === 1,
         deletedChangedAt: row.deleted_changed_at,
     };
+}
+
+/** In the order of `NOTE_COLUMNS`. */
+export function toNoteValues(note: Note): SqlValue[] {
+    return [
+        note.id,
+        note.bookId,
+        note.sourceNoteId,
+        note.highlight,
+        note.annotation,
+        note.chapter,
+        note.locationKey,
+        note.color,
+        note.createdAt,
+        note.modifiedAt,
+        note.importedAt,
+        Number(note.favorite),
+        note.favoriteChangedAt,
+        note.source,
+        Number(note.deleted),
+        note.deletedChangedAt,
+    ];
 }
 
 /** Columns of the `visible_notes` view. */

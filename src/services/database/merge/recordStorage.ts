@@ -1,6 +1,15 @@
 import type { Book, Note } from '@/types/library';
 
-import { BOOK_COLUMNS, NOTE_COLUMNS, toBook, toNote, type BookRow, type NoteRow } from '../rows';
+import {
+    BOOK_COLUMNS,
+    NOTE_COLUMNS,
+    toBook,
+    toBookValues,
+    toNote,
+    toNoteValues,
+    type BookRow,
+    type NoteRow,
+} from '../rows';
 import { normalizeText } from '../search/normalizeText';
 import type { SqlExecutor } from '../sqlDatabase';
 
@@ -22,49 +31,34 @@ export async function readNotes(executor: SqlExecutor, ids: readonly string[]): 
     return rows.map(toNote);
 }
 
-/** Builds a statement that takes `is_pending` and a JSON array of records, in that order. */
-function buildUpsert(table: string, expressionByColumn: Record<string, string>): string {
-    const columns = Object.keys(expressionByColumn);
-    const assignments = columns.map((column) => `${column} = excluded.${column}`);
-    return `INSERT INTO ${table} (is_pending, id, ${columns.join(', ')})
-        SELECT ?, value ->> 'id', ${Object.values(expressionByColumn).join(', ')}
-        FROM json_each(?) WHERE TRUE
+/** Builds a statement whose parameters are a JSON array of value arrays and `is_pending`. */
+function buildUpsert(
+    table: string,
+    columnList: string,
+    computedColumns: Record<string, string> = {},
+) {
+    const boundColumns = columnList.split(/,\s*/);
+    const columns = [...boundColumns, ...Object.keys(computedColumns)];
+    const expressions = [
+        ...boundColumns.map((_, index) => `value ->> ${index}`),
+        ...Object.values(computedColumns),
+    ];
+    const assignments = columns
+        .filter((column) => column !== 'id')
+        .map((column) => `${column} = excluded.${column}`);
+    // Without MATERIALIZED, json_each renders `value` as text again for every column.
+    return `WITH records AS MATERIALIZED (SELECT jsonb(value) AS value FROM json_each(?))
+        INSERT INTO ${table} (is_pending, ${columns.join(', ')})
+        SELECT ?, ${expressions.join(', ')} FROM records WHERE TRUE
         ON CONFLICT (id) DO UPDATE SET ${assignments.join(', ')},
             is_pending = is_pending OR excluded.is_pending,
             revision = revision + excluded.is_pending`;
 }
 
-const UPSERT_BOOKS = buildUpsert('books', {
-    source_book_id: "value ->> 'sourceBookId'",
-    title: "value ->> 'title'",
-    author: "value ->> 'author'",
-    format: "value ->> 'format'",
-    has_fallback_title: "value ->> 'hasFallbackTitle'",
-    cover_hash: "value ->> 'coverHash'",
-    updated_at: "value ->> 'updatedAt'",
-    deleted: "value ->> 'deleted'",
-    deleted_changed_at: "value ->> 'deletedChangedAt'",
-    normalized_title: "value ->> 'normalizedTitle'",
-    normalized_author: "value ->> 'normalizedAuthor'",
-});
+const UPSERT_BOOKS = buildUpsert('books', `${BOOK_COLUMNS}, normalized_title, normalized_author`);
 
-const UPSERT_NOTES = buildUpsert('notes', {
-    book_row_id: "(SELECT row_id FROM books WHERE books.id = value ->> 'bookId')",
-    book_id: "value ->> 'bookId'",
-    source_note_id: "value ->> 'sourceNoteId'",
-    highlight: "value ->> 'highlight'",
-    annotation: "value ->> 'annotation'",
-    chapter: "value ->> 'chapter'",
-    location_key: "value ->> 'locationKey'",
-    color: "value ->> 'color'",
-    created_at: "value ->> 'createdAt'",
-    modified_at: "value ->> 'modifiedAt'",
-    imported_at: "value ->> 'importedAt'",
-    favorite: "value ->> 'favorite'",
-    favorite_changed_at: "value ->> 'favoriteChangedAt'",
-    source: "value ->> 'source'",
-    deleted: "value ->> 'deleted'",
-    deleted_changed_at: "value ->> 'deletedChangedAt'",
+const UPSERT_NOTES = buildUpsert('notes', NOTE_COLUMNS, {
+    book_row_id: '(SELECT row_id FROM books WHERE books.id = value ->> 1)',
 });
 
 /** With `isLocalChange` false, the sync state of existing rows stays as it is. */
@@ -73,12 +67,12 @@ export async function writeBooks(
     books: readonly Book[],
     isLocalChange: boolean,
 ): Promise<void> {
-    const records = books.map((book) => ({
-        ...book,
-        normalizedTitle: normalizeText(book.title),
-        normalizedAuthor: normalizeText(book.author),
-    }));
-    await executor.execute(UPSERT_BOOKS, [Number(isLocalChange), JSON.stringify(records)]);
+    const rows = books.map((book) => [
+        ...toBookValues(book),
+        normalizeText(book.title),
+        normalizeText(book.author),
+    ]);
+    await executor.execute(UPSERT_BOOKS, [JSON.stringify(rows), Number(isLocalChange)]);
 }
 
 export async function writeNotes(
@@ -86,5 +80,6 @@ export async function writeNotes(
     notes: readonly Note[],
     isLocalChange: boolean,
 ): Promise<void> {
-    await executor.execute(UPSERT_NOTES, [Number(isLocalChange), JSON.stringify(notes)]);
+    const rows = notes.map(toNoteValues);
+    await executor.execute(UPSERT_NOTES, [JSON.stringify(rows), Number(isLocalChange)]);
 }

@@ -1,7 +1,7 @@
 import type { Note } from '@/types/library';
 
 import type { SqlExecutor } from '../sqlDatabase';
-import { needsNormalization, normalizeText } from './normalizeText';
+import { foldText, needsFolding } from './normalizeText';
 
 /**
  * A `note_index` rowid holds the note's creation time in seconds above its 24-bit `row_id`. FTS5
@@ -20,16 +20,16 @@ const REINDEX_BATCH_SIZE = 1_000;
 type NoteText = Pick<Note, 'id' | 'highlight' | 'annotation'>;
 
 /** Returns null when SQLite can index the stored text as it is. */
-function normalizeIfNeeded(text: string | null): string | null {
-    return text !== null && needsNormalization(text) ? normalizeText(text) : null;
+function foldIfNeeded(text: string | null): string | null {
+    return text !== null && needsFolding(text) ? foldText(text) : null;
 }
 
 /** Adds stored notes to the index. One whose book is missing is added when the book arrives. */
 export async function indexNotes(executor: SqlExecutor, notes: readonly NoteText[]): Promise<void> {
     const entries = notes.map((note) => [
         note.id,
-        normalizeIfNeeded(note.highlight),
-        normalizeIfNeeded(note.annotation),
+        foldIfNeeded(note.highlight),
+        foldIfNeeded(note.annotation),
     ]);
     // Without ORDER BY, FTS5 writes a new segment whenever a rowid is below the previous one.
     await executor.execute(
