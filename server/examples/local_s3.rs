@@ -1,5 +1,5 @@
 //! An S3 server on loopback for development and end-to-end tests. It reads the server's own
-//! `S3_*` variables and prints its endpoint.
+//! `S3_*` variables and prints its address.
 
 #[path = "../tests/api/support/s3.rs"]
 mod s3;
@@ -12,9 +12,6 @@ use tokio::net::TcpListener;
 #[derive(Parser)]
 struct Arguments {
     data_directory: PathBuf,
-    /// 0 selects a free port
-    #[arg(long, default_value_t = 0)]
-    port: u16,
     #[arg(long, env)]
     s3_bucket: String,
     #[arg(long, env)]
@@ -32,7 +29,7 @@ async fn main() -> anyhow::Result<()> {
         &arguments.s3_access_key_id,
         &arguments.s3_secret_access_key,
     )?;
-    let listener = TcpListener::bind(("127.0.0.1", arguments.port)).await?;
-    println!("http://{}", listener.local_addr()?);
+    let listener = TcpListener::bind(("127.0.0.1", 0)).await?;
+    println!("listening address={}", listener.local_addr()?);
     Ok(axum::serve(listener, router).await?)
 }
