@@ -76,6 +76,7 @@
 .task-introduction h1 mark {
     display: block;
     width: fit-content;
+    margin-top: var(--space-xs);
 }
 
 .task-introduction > p {

@@ -1,0 +1,44 @@
+import Braces from 'lucide-react-native/icons/braces';
+import FileText from 'lucide-react-native/icons/file-text';
+import { useTranslation } from 'react-i18next';
+
+import { playSelectionHaptic } from '@/components/haptics';
+import { IconTile } from '@/components/IconTile';
+import { Text } from '@/components/Text';
+import { Touchable } from '@/components/Touchable';
+import type { ExportFormat } from '@/services/exportFile/exportFileName';
+
+const FORMAT_ICONS = { markdown: FileText, json: Braces };
+const TILE_BORDER_WIDTH = 2;
+
+interface FormatTileProps {
+    format: ExportFormat;
+    isSelected: boolean;
+    onPress: () => void;
+}
+
+export function FormatTile({ format, isSelected, onPress }: FormatTileProps) {
+    const { t } = useTranslation();
+    return (
+        <Touchable
+            role="radio"
+            aria-checked={isSelected}
+            onPress={() => {
+                playSelectionHaptic();
+                onPress();
+            }}
+            flex={1}
+            gap="xs"
+            padding="m"
+            borderRadius="tile"
+            borderWidth={TILE_BORDER_WIDTH}
+            borderColor={isSelected ? 'action' : 'outline'}
+        >
+            <IconTile icon={FORMAT_ICONS[format]} color={isSelected ? 'accent' : undefined} />
+            <Text variant="bodyStrong" marginTop="xs">
+                {t(`export.format.${format}.title`)}
+            </Text>
+            <Text variant="caption">{t(`export.format.${format}.description`)}</Text>
+        </Touchable>
+    );
+}
