@@ -28,7 +28,6 @@ interface OutlineRow {
 
 const CHILD_CONTENT_TYPE = '9';
 const KEPUB_TOC_CONTENT_TYPE = '899';
-const DEPTH_SUFFIX = /-\d+$/;
 
 export function createBookOutline(volumeId: string, rows: readonly ContentRow[]): BookOutline {
     const { spine, toc } = splitRows(volumeId, rows);
@@ -132,8 +131,9 @@ function splitRows(volumeId: string, rows: readonly ContentRow[]) {
         stripVolumeId(toText(row.ContentID), volumeId) ?? toText(row.adobe_location ?? row.Title);
 
     function getKepubTocReference(row: ContentRow): string {
-        const reference = stripVolumeId(toText(row.ContentID).replace(DEPTH_SUFFIX, ''), volumeId);
-        if (reference !== null) return reference;
+        const reference = stripVolumeId(toText(row.ContentID), volumeId);
+        // The ContentID is the target followed by `-<depth>`.
+        if (reference !== null) return reference.slice(0, reference.lastIndexOf('-'));
         if (row.adobe_location) return toText(row.adobe_location);
         const spineRow = childRows.find((child) => child.ContentID === row.ChapterIDBookmarked);
         return spineRow ? getChildReference(spineRow) : '';

@@ -9,21 +9,19 @@ export interface ContentTarget {
 }
 
 const FILE_SCHEME = 'file://';
-const TOC_INDEX_LAYOUT = /^#\((\d+)\)(.*)$/s;
-const OPF_DIRECTORY_LAYOUT = /^!([^!]*)!(.*)$/s;
-const UNNORMALIZED_PATH = /^[./]|\/[./]/;
+const TOC_INDEX_LAYOUT = /^#\((\d+)\)/;
 
 /**
  * Returns what follows `volumeId` in `contentId`, or null when it does not start with it. The
  * prefix must go before any split, since a book's file name can contain `!` and `#`.
  */
 export function stripVolumeId(contentId: string, volumeId: string): string | null {
-    if (contentId.startsWith(volumeId)) return contentId.slice(volumeId.length);
-    const bookPath = volumeId.slice(FILE_SCHEME.length);
-    if (isSideloaded(volumeId) && contentId.startsWith(bookPath)) {
-        return contentId.slice(bookPath.length);
-    }
-    return null;
+    if (contentId.slice(0, volumeId.length) === volumeId) return contentId.slice(volumeId.length);
+    // A sideloaded KEPUB's ContentID omits the scheme.
+    const prefixLength = volumeId.length - FILE_SCHEME.length;
+    const hasPrefix =
+        prefixLength > 0 && FILE_SCHEME + contentId.slice(0, prefixLength) === volumeId;
+    return hasPrefix ? contentId.slice(prefixLength) : null;
 }
 
 export function isSideloaded(volumeId: string): boolean {
@@ -32,10 +30,10 @@ export function isSideloaded(volumeId: string): boolean {
 
 /** Accepts `!opfdir!href`, `#(tocIndex)href` and a bare `href`, each with an optional fragment. */
 export function parseTarget(reference: string): ContentTarget {
-    const opfMatch = OPF_DIRECTORY_LAYOUT.exec(reference);
-    if (opfMatch) return parseHref(`${opfMatch[1]}/${opfMatch[2]}`, null);
+    if (reference.startsWith('!!')) return parseHref(reference.slice(2), null);
+    if (reference.startsWith('!')) return parseHref(reference.slice(1).replace('!', '/'), null);
     const tocMatch = TOC_INDEX_LAYOUT.exec(reference);
-    if (tocMatch) return parseHref(tocMatch[2] ?? '', Number(tocMatch[1]));
+    if (tocMatch) return parseHref(reference.slice(tocMatch[0].length), Number(tocMatch[1]));
     return parseHref(reference, null);
 }
 
@@ -50,7 +48,7 @@ function parseHref(href: string, tocIndex: number | null): ContentTarget {
 
 function normalizePath(encodedPath: string): string {
     const path = encodedPath.includes('%') ? decodePath(encodedPath) : encodedPath;
-    if (!UNNORMALIZED_PATH.test(path)) return path;
+    if (!path.includes('./') && !path.includes('//') && !path.startsWith('/')) return path;
     const segments: string[] = [];
     for (const segment of path.split('/')) {
         if (segment === '..') segments.pop();

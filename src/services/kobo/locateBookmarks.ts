@@ -1,5 +1,11 @@
 import { createBookOutline, type Section } from './bookOutline';
-import { compareTexts, parseTarget, stripVolumeId, toNaturalSortKey } from './contentId';
+import {
+    compareTexts,
+    parseTarget,
+    stripVolumeId,
+    toNaturalSortKey,
+    type ContentTarget,
+} from './contentId';
 import { toNumber, toText, type BookmarkRow, type ContentRow } from './koboRows';
 
 export interface BookmarkLocation {
@@ -32,6 +38,17 @@ export function locateBookmarks(
 ): BookmarkLocation[] {
     const outline = createBookOutline(volumeId, contentRows);
     const filesBySectionIndex = new Map<number, Map<string, SectionFile>>();
+    const resolvedByContentId = new Map<string, { target: ContentTarget; section: Section }>();
+
+    function resolveContentId(contentId: string) {
+        let resolved = resolvedByContentId.get(contentId);
+        if (!resolved) {
+            const target = parseTarget(stripVolumeId(contentId, volumeId) ?? contentId);
+            resolved = { target, section: outline.findSection(target) };
+            resolvedByContentId.set(contentId, resolved);
+        }
+        return resolved;
+    }
 
     function getFile(section: Section, filePath: string, bookProgress: number): SectionFile {
         const files = filesBySectionIndex.get(section.index) ?? new Map<string, SectionFile>();
@@ -45,9 +62,7 @@ export function locateBookmarks(
     }
 
     const placements = bookmarkRows.map((row) => {
-        const contentId = toText(row.ContentID);
-        const target = parseTarget(stripVolumeId(contentId, volumeId) ?? contentId);
-        const section = outline.findSection(target);
+        const { target, section } = resolveContentId(toText(row.ContentID));
         const { href, position } = parsePosition(row);
         const filePath = href === '' ? target.filePath : parseTarget(href).filePath;
         const bookProgress = target.tocIndex === null ? 0 : toNumber(row.ChapterProgress);

@@ -1,0 +1,45 @@
+import { useMutation } from '@tanstack/react-query';
+import Copy from 'lucide-react-native/icons/copy';
+import Share from 'lucide-react-native/icons/share';
+import { useTranslation } from 'react-i18next';
+
+import { Box } from '@/components/Box';
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { Text } from '@/components/Text';
+import { useCopyText } from '@/hooks/useCopyText';
+import { useServices } from '@/hooks/useServices';
+
+/** The address of a desktop page, with ways to get it to a computer. */
+export function PageAddressCard({ url }: { url: string }) {
+    const { t } = useTranslation();
+    const { files } = useServices();
+    const copyText = useCopyText();
+    const share = useMutation({ mutationFn: () => files.shareText(url) });
+    return (
+        <Card alignItems="center" gap="s" padding="m" borderRadius="tile">
+            <Text variant="label" textAlign="center">
+                {t('import.file.addressLabel')}
+            </Text>
+            <Text selectable variant="headline" textAlign="center">
+                {url.replace(/^https:\/\/|\/$/g, '')}
+            </Text>
+            <Box flexDirection="row" flexWrap="wrap" justifyContent="center" gap="s" marginTop="xs">
+                <Button
+                    variant="secondary"
+                    shape="pill"
+                    icon={Copy}
+                    label={t('common.copy')}
+                    onPress={() => copyText(url)}
+                />
+                <Button
+                    variant="secondary"
+                    shape="pill"
+                    icon={Share}
+                    label={t('import.file.share')}
+                    onPress={() => share.mutate()}
+                />
+            </Box>
+        </Card>
+    );
+}
