@@ -1,24 +1,13 @@
-import { expect, type Page } from '@playwright/test';
+import { expect } from '@playwright/test';
 
 import { buildSampleRecords } from '@/services/sample/sampleLibrary';
 import { createKoboFixture } from '@dev/kobo/koboFixture';
 import { getDatabasePath } from '@dev/kobo/writeKoboVolume';
 
+import { capturePage } from '../support/desktopScreenshots';
 import { dropPaths, saveExportFile, test } from '../web/exportPage';
 
 test.use({ viewport: { width: 1180, height: 760 }, contextOptions: { reducedMotion: 'reduce' } });
-
-async function capturePage(page: Page, name: string) {
-    await page.mouse.move(0, 0);
-    await page.evaluate(() => document.fonts.ready);
-    for (const colorScheme of ['dark', 'light'] as const) {
-        await page.emulateMedia({ colorScheme });
-        await page.screenshot({
-            path: `screenshots/desktop-${colorScheme}/${name}.png`,
-            fullPage: true,
-        });
-    }
-}
 
 function createSampleFixture() {
     const fixture = createKoboFixture();

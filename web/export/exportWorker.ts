@@ -1,6 +1,3 @@
-import initializeSqlite from '@sqlite.org/sqlite-wasm';
-import wasmDataUrl from '@sqlite.org/sqlite-wasm/sqlite3.wasm?url&inline';
-
 import {
     readVolumeContents,
     writeVolumeContents,
@@ -14,15 +11,11 @@ import type { ImportProgress } from '@/types/import';
 import { createDirectoryFromHandle, createDirectoryFromPaths } from './browserDirectory';
 import { createBrowserVolume } from './browserVolume';
 import type { ExportSource } from './exportSource';
+import { loadSqlite } from './loadSqlite';
 import { webCryptoHasher } from './webCryptoHasher';
 import type { ExportedBook, ExportResult, WorkerMessage } from './workerMessages';
 
 const PROGRESS_INTERVAL_MS = 50;
-
-// The package's types leave out Emscripten's options.
-const sqlitePromise = (
-    initializeSqlite as (options: { locateFile(): string }) => ReturnType<typeof initializeSqlite>
-)({ locateFile: () => wasmDataUrl });
 
 let lastProgressTime = -Infinity;
 
@@ -52,7 +45,7 @@ async function exportVolume(source: ExportSource): Promise<ExportResult> {
             ? createDirectoryFromHandle(source.handle)
             : createDirectoryFromPaths(source.fileByPath);
     const contents = await readVolumeContents(
-        createBrowserVolume(await sqlitePromise, directory),
+        createBrowserVolume(await loadSqlite(), directory),
         { hasher: webCryptoHasher, clock: systemClock },
         reportProgress,
     );

@@ -2,11 +2,23 @@ import type { Book, Note } from '@/types/library';
 
 import type { BookRecord, NoteRecord } from './exportFileSchema';
 
-const EPOCH_TIMESTAMP = new Date(0).toISOString();
-
-function formatTimestamp(time: number): string {
-    return time === 0 ? EPOCH_TIMESTAMP : new Date(time).toISOString();
+/** Returns a formatter that remembers its last result, since toISOString is slow. */
+function createTimestampFormatter(): (time: number) => string {
+    let lastTime: number | undefined;
+    let lastTimestamp = '';
+    return (time) => {
+        if (time !== lastTime) {
+            lastTime = time;
+            lastTimestamp = new Date(time).toISOString();
+        }
+        return lastTimestamp;
+    };
 }
+
+// Each formats a group of fields whose consecutive values are usually equal.
+const formatContentTime = createTimestampFormatter();
+const formatReadTime = createTimestampFormatter();
+const formatEditTime = createTimestampFormatter();
 
 function parseTimestamp(timestamp: string | null | undefined): number {
     return timestamp ? Date.parse(timestamp) : 0;
@@ -15,7 +27,7 @@ function parseTimestamp(timestamp: string | null | undefined): number {
 /** The result is undefined, and so left out of the JSON, for a record that was never removed. */
 function toRemovalFields({ deleted, deletedChangedAt }: Book | Note) {
     if (!deleted && deletedChangedAt === 0) return undefined;
-    return { deleted, deletedChangedAt: formatTimestamp(deletedChangedAt) };
+    return { deleted, deletedChangedAt: formatEditTime(deletedChangedAt) };
 }
 
 export function toBookRecord(book: Book, coverJpegBase64: string | undefined): BookRecord {
@@ -25,7 +37,7 @@ export function toBookRecord(book: Book, coverJpegBase64: string | undefined): B
         title: book.title,
         author: book.author,
         format: book.format,
-        updatedAt: formatTimestamp(book.updatedAt),
+        updatedAt: formatReadTime(book.updatedAt),
         hasFallbackTitle: book.hasFallbackTitle || undefined,
         ...toRemovalFields(book),
         coverJpegBase64,
@@ -42,11 +54,11 @@ export function toNoteRecord(note: Note): NoteRecord {
         chapter: note.chapter,
         locationKey: note.locationKey,
         color: note.color,
-        createdAt: formatTimestamp(note.createdAt),
-        modifiedAt: formatTimestamp(note.modifiedAt),
-        importedAt: formatTimestamp(note.importedAt),
+        createdAt: formatContentTime(note.createdAt),
+        modifiedAt: formatContentTime(note.modifiedAt),
+        importedAt: formatReadTime(note.importedAt),
         favorite: note.favorite,
-        favoriteChangedAt: formatTimestamp(note.favoriteChangedAt),
+        favoriteChangedAt: formatEditTime(note.favoriteChangedAt),
         ...toRemovalFields(note),
     };
 }
