@@ -1,0 +1,32 @@
+import { addDays } from 'date-fns/addDays';
+
+export const FIRST_INTERVAL_DAYS = 1;
+const MAX_INTERVAL_DAYS = 60;
+
+export type ReviewState = 'active' | 'paused';
+
+export interface ReviewItem {
+    noteId: string;
+    state: ReviewState;
+    addedAt: number;
+    nextDueAt: number;
+    /** The wait that the next showing starts. */
+    intervalDays: number;
+    timesShown: number;
+}
+
+export function isReviewDue(item: ReviewItem, time: number): boolean {
+    return item.state === 'active' && item.nextDueAt <= time;
+}
+
+/** Returns `item` as it is after being shown at `time`. An item that is not due does not change. */
+export function advanceReviewItem(item: ReviewItem, time: number): ReviewItem {
+    if (!isReviewDue(item, time)) return item;
+    return {
+        ...item,
+        // Calendar days keep the local time of day across a daylight-saving change.
+        nextDueAt: addDays(time, item.intervalDays).getTime(),
+        intervalDays: Math.min(item.intervalDays * 2, MAX_INTERVAL_DAYS),
+        timesShown: item.timesShown + 1,
+    };
+}
