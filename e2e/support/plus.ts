@@ -12,6 +12,6 @@ export function buildEntitlementStores(preset: EntitlementPreset) {
 
 /** Subscribes on the open paywall, and leaves it. */
 export async function buyPlus(page: Page): Promise<void> {
-    await press(page, /^(Start your free month|Subscribe)$/);
+    await press(page, /^(Start free trial|Subscribe)$/);
     await press(page, 'Continue');
 }

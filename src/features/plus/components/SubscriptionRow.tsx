@@ -1,0 +1,21 @@
+import { useNavigation } from '@react-navigation/native';
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import { useTranslation } from 'react-i18next';
+
+import { IconTile } from '@/components/IconTile';
+import { Row } from '@/components/Row';
+
+import { useStatusDescription } from '../hooks/useStatusDescription';
+
+export function SubscriptionRow() {
+    const { t } = useTranslation();
+    const navigation = useNavigation();
+    return (
+        <Row
+            leading={<IconTile icon={Sparkles} size="large" color="accent" />}
+            label={t('plus.name')}
+            description={useStatusDescription()}
+            onPress={() => navigation.navigate('Paywall')}
+        />
+    );
+}

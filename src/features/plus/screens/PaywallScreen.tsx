@@ -1,0 +1,72 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Box } from '@/components/Box';
+import { Button } from '@/components/Button';
+import { Mark } from '@/components/MarkedText';
+import { NavigationBar } from '@/components/NavigationBar';
+import { ScrollScreen } from '@/components/ScrollScreen';
+import { Text } from '@/components/Text';
+import type { ScreenProps } from '@/navigation/routes';
+import { isSubscribed } from '@/services/entitlement/permissions';
+
+import { BenefitList } from '../components/BenefitList';
+import { Checkout } from '../components/Checkout';
+import { usePendingAction } from '../hooks/usePendingAction';
+import { useStatusDescription } from '../hooks/useStatusDescription';
+import { useSubscriptionStatus } from '../hooks/useSubscriptionStatus';
+
+function SubscriberFooter({ label, onPress }: { label: string; onPress: () => void }) {
+    const { t } = useTranslation();
+    return (
+        <>
+            <Box role="alert" gap="xxs" marginBottom="xs">
+                <Text variant="bodyStrong" color="positive" textAlign="center">
+                    {useStatusDescription()}
+                </Text>
+                <Text variant="small" textAlign="center">
+                    {t('plus.afterLapse')}
+                </Text>
+            </Box>
+            <Button label={label} onPress={onPress} />
+        </>
+    );
+}
+
+/** Offers the subscription, confirms a purchase, or shows a subscriber's status. */
+export function PaywallScreen({ route, navigation }: ScreenProps<'Paywall'>) {
+    const { t } = useTranslation();
+    const hasPlus = isSubscribed(useSubscriptionStatus());
+    const [hadPlusOnOpen] = useState(hasPlus);
+    usePendingAction();
+
+    const subscriberHeadline = hadPlusOnOpen ? 'member' : 'welcome';
+    const headline = hasPlus ? subscriberHeadline : 'offer';
+    const footer = hasPlus ? (
+        <SubscriberFooter
+            label={hadPlusOnOpen ? t('common.done') : t('plus.continue')}
+            onPress={() => navigation.goBack()}
+        />
+    ) : (
+        <Checkout />
+    );
+    return (
+        <ScrollScreen
+            bar={<NavigationBar dismissIcon="close" />}
+            footer={footer}
+            contentKey={headline}
+        >
+            <Box paddingHorizontal="s">
+                <Text variant="label" color="accent" marginBottom="s">
+                    {t('plus.name')}
+                </Text>
+                <Text role="heading" variant="display" maxFontSizeMultiplier={1.4} marginBottom="l">
+                    {t(`plus.headline.${headline}.plain`)}
+                    {'\n'}
+                    <Mark>{t(`plus.headline.${headline}.marked`)}</Mark>
+                </Text>
+                <BenefitList firstFeature={route.params?.feature} />
+            </Box>
+        </ScrollScreen>
+    );
+}
