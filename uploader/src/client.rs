@@ -65,7 +65,7 @@ impl ApiClient {
         })
     }
 
-    pub fn fetch_missing_items(
+    pub fn compare_hashes(
         &self,
         device: &DeviceInfo,
         batches: &[Batch],

@@ -5,6 +5,7 @@
 
 mod batch;
 mod client;
+mod concurrency;
 mod cover;
 mod database;
 mod error;

@@ -42,7 +42,7 @@ pub fn describe_error(error: &SyncError) -> &'static str {
     match error {
         SyncError::Configuration(_) => "Setup is incomplete.\nRun setup again on your computer.",
         SyncError::Database(_) | SyncError::Encoding(_) => {
-            "Couldn't read your highlights.\nRestart the eReader and try again."
+            "Couldn't read your highlights.\nRestart the eReader and try again,\nor import by cable."
         }
         SyncError::Connection(_) => "Couldn't connect.\nCheck Wi-Fi and try again.",
         SyncError::CertificateTime => "Check the date and time in Settings.",

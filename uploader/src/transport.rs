@@ -8,6 +8,7 @@ use ureq::http::Uri;
 use ureq::tls::{PemItem, RootCerts, TlsConfig, parse_pem};
 
 use crate::SyncError;
+use crate::concurrency::MAX_CONCURRENT_UPLOADS;
 
 const CONNECT_TIMEOUT: Duration = Duration::from_secs(10);
 const RESPONSE_TIMEOUT: Duration = Duration::from_secs(30);
@@ -27,6 +28,7 @@ pub fn create_agent(api_url: &str) -> Result<Agent, SyncError> {
     Ok(Agent::config_builder()
         .tls_config(tls_config)
         .proxy(None)
+        .max_idle_connections_per_host(MAX_CONCURRENT_UPLOADS)
         .max_redirects(0)
         .http_status_as_error(false)
         .timeout_resolve(Some(CONNECT_TIMEOUT))

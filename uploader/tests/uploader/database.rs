@@ -6,7 +6,8 @@ use serde_json::{Value, json};
 use crate::support::volume::TestVolume;
 use crate::{SENT_ONE_BOOK, create_fixture, take_batch};
 
-const UNREADABLE: &str = "Couldn't read your highlights.\nRestart the eReader and try again.";
+const UNREADABLE: &str =
+    "Couldn't read your highlights.\nRestart the eReader and try again,\nor import by cable.";
 
 /// Overwrites the root page of a table or index with zeros.
 fn corrupt_root_page(volume: &TestVolume, name: &str) {

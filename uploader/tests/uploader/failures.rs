@@ -39,6 +39,29 @@ fn each_refusal_has_its_own_result() {
 }
 
 #[test]
+fn unpairing_during_a_sync_stops_the_uploads() {
+    let (server, volume) = create_fixture();
+    for index in 2..=20 {
+        volume.add_book(&format!("book-{index}"), &["Highlight"]);
+    }
+    server.intercept(|request| {
+        let fault = Fault::ErrorResponse {
+            status: 401,
+            code: "unauthenticated",
+        };
+        request.path.contains("/batches/").then_some(fault)
+    });
+
+    assert_eq!(
+        volume.sync(),
+        "This eReader is no longer paired.\nRun setup again to pair it."
+    );
+
+    let concurrent_upload_count = 4;
+    assert!(server.take_requests("/batches/").len() <= concurrent_upload_count);
+}
+
+#[test]
 fn redirect_is_not_followed() {
     let (server, volume) = create_fixture();
     server.intercept(|_| {
