@@ -21,23 +21,18 @@
 }
 
 .setup-progress progress::-webkit-progress-bar {
-    background: linear-gradient(
-            90deg,
-            transparent 35%,
-            var(--color-action) 35% 65%,
-            transparent 65%
-        )
-        50% 0 / 200% 100% var(--color-surface-muted);
-    animation: setup-progress 1.2s linear infinite;
+    background: linear-gradient(var(--color-action) 0 0) center / 30% 100% no-repeat
+        var(--color-surface-muted);
+    animation: setup-progress 1.2s ease-in-out infinite;
 }
 
 @keyframes setup-progress {
     from {
-        background-position: 150% 0;
+        background-position-x: -45%;
     }
 
     to {
-        background-position: -50% 0;
+        background-position-x: 145%;
     }
 }
 

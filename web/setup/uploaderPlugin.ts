@@ -24,9 +24,11 @@ function isArmExecutable(path: string): boolean {
 
 /**
  * Serves the files in `uploaderDirectory` beside the setup page, and copies them into a build.
- * A build in `production` mode fails without the ARM binary; other modes take what is there.
+ * In `production` mode a build of that page fails without the ARM binary; other modes take what
+ * is there.
  */
 export function createUploaderPlugin(uploaderDirectory: string): Plugin {
+    let isReleaseBuild = false;
     const listFiles = () =>
         Object.entries(SITE_PATH_BY_FILE_NAME)
             .map(([name, sitePath]) => ({ sourcePath: join(uploaderDirectory, name), sitePath }))
@@ -35,7 +37,10 @@ export function createUploaderPlugin(uploaderDirectory: string): Plugin {
     return {
         name: 'linekept-uploader',
         configResolved({ command, mode }) {
-            if (command !== 'build' || mode !== 'production') return;
+            isReleaseBuild = command === 'build' && mode === 'production';
+        },
+        transformIndexHtml(_html, { path }) {
+            if (!isReleaseBuild || path !== '/setup/index.html') return;
             const isComplete = listFiles().length === Object.keys(SITE_PATH_BY_FILE_NAME).length;
             if (!isComplete || !isArmExecutable(join(uploaderDirectory, 'uploader'))) {
                 throw new Error(

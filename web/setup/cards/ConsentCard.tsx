@@ -1,4 +1,4 @@
-import { CircleCheck, CloudUpload, Package, RefreshCw, TriangleAlert } from 'lucide-react';
+import { Check, CloudUpload, Package, RefreshCw, TriangleAlert } from 'lucide-react';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -25,7 +25,7 @@ export function ConsentCard({ setup, eReader }: { setup: Setup; eReader: EReader
 
     return (
         <>
-            <CardHeading icon={CircleCheck} tone="positive" title={t('setupPage.consent.title')} />
+            <CardHeading icon={Check} tone="positive" title={t('setupPage.consent.title')} />
             <DetailList
                 details={[
                     {

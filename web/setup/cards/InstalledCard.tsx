@@ -1,4 +1,4 @@
-import { CircleCheck, Menu, RotateCw, Smartphone, Unplug } from 'lucide-react';
+import { Check, Menu, RotateCw, Smartphone, Unplug } from 'lucide-react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/Button';
@@ -34,7 +34,7 @@ export function InstalledCard({ setup, plan }: PlanCardProps) {
     const details = useFirstSyncDetails(plan);
     return (
         <>
-            <CardHeading icon={CircleCheck} tone="positive" title={t('setupPage.installed.title')}>
+            <CardHeading icon={Check} tone="positive" title={t('setupPage.installed.title')}>
                 {t('setupPage.installed.message')}
             </CardHeading>
             <DetailList details={details} />

@@ -1,4 +1,4 @@
-import { CircleCheck, RotateCw, Smartphone, Trash2, Unplug } from 'lucide-react';
+import { Check, RotateCw, Smartphone, Trash2, Unplug } from 'lucide-react';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -63,7 +63,7 @@ export function UninstalledCard({ setup, result }: UninstalledCardProps) {
     return (
         <>
             <CardHeading
-                icon={hasRemainingFiles ? Trash2 : CircleCheck}
+                icon={hasRemainingFiles ? Trash2 : Check}
                 tone={hasRemainingFiles ? 'neutral' : 'positive'}
                 title={t(`setupPage.uninstalled.${hasRemainingFiles ? 'manualTitle' : 'title'}`)}
             >
