@@ -12,8 +12,9 @@ import { nodeHasher } from '@dev/node/nodeHasher';
 import { createNodeVolume } from '@dev/node/nodeVolume';
 import { joinChunks } from '@dev/testing/files';
 
+import { chooseFiles } from '../support/import';
 import { expectAccessible } from './accessibility';
-import { chooseFiles, dropPaths, parseWithoutReadTimes, saveExportFile, test } from './exportPage';
+import { dropPaths, parseWithoutReadTimes, saveExportFile, test } from './exportPage';
 
 const WAL_WARNING = /your newest highlights may be missing/;
 

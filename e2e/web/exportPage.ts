@@ -57,13 +57,6 @@ export async function dropPaths(page: Page, paths: string[]): Promise<void> {
     }
 }
 
-/** Clicks the button `name` and gives `paths` to the file chooser that it opens. */
-export async function chooseFiles(page: Page, name: string, paths: string | string[]) {
-    const fileChooser = page.waitForEvent('filechooser');
-    await page.getByRole('button', { name }).click();
-    await (await fileChooser).setFiles(paths);
-}
-
 /** Clicks the button `name` and resolves to the file that it downloads. */
 export async function downloadFile(page: Page, name: string | RegExp) {
     const downloadEvent = page.waitForEvent('download');

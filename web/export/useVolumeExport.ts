@@ -20,7 +20,7 @@ const INITIAL_STATE: ExportState = { status: 'choosing', isFallbackOpen: false }
 const REFUSED_STATE: ExportState = { status: 'choosing', isFallbackOpen: true };
 const STARTED_STATE: ExportState = {
     status: 'reading',
-    progress: { bookCount: 0, noteCount: 0, skippedCount: 0, fraction: null },
+    progress: { bookCount: 0, noteCount: 0, skippedCount: 0, fraction: null, previewBooks: [] },
 };
 
 export function useVolumeExport() {

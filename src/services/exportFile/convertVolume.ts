@@ -1,8 +1,8 @@
-import { addSkippedCounts, countSkipped } from '@/services/import/skippedCounts';
+import { addChunkToRun, createImportRun, toImportProgress } from '@/services/import/importRun';
 import type { EReaderVolume } from '@/services/kobo/eReaderVolume';
 import { openEReader } from '@/services/kobo/openEReader';
 import type { Clock, Hasher } from '@/services/system';
-import type { ImportProgress, ImportWarning, SkippedByType } from '@/types/import';
+import type { ImportProgress, ImportRun } from '@/types/import';
 import type { Book, Note } from '@/types/library';
 
 import { writeJson } from './writeJson';
@@ -12,13 +12,12 @@ interface ConversionServices {
     clock: Clock;
 }
 
-export interface VolumeContents {
-    eReaderModel: string | null;
+export interface VolumeContents extends Pick<
+    ImportRun,
+    'eReaderModel' | 'noteCount' | 'skippedByType' | 'warnings'
+> {
     books: { book: Book; notes: Note[] }[];
     jpegBytesByHash: Map<string, Uint8Array>;
-    noteCount: number;
-    skippedByType: SkippedByType;
-    warnings: ImportWarning[];
 }
 
 /** Reads the records that a cable import of `volume` would merge. Throws an ImportError. */
@@ -28,38 +27,21 @@ export async function readVolumeContents(
     onProgress?: (progress: ImportProgress) => void,
 ): Promise<VolumeContents> {
     const eReader = await openEReader(volume, services);
-    const contents: VolumeContents = {
-        eReaderModel: eReader.model,
-        books: [],
-        jpegBytesByHash: new Map(),
-        noteCount: 0,
-        skippedByType: {},
-        warnings: [],
-    };
+    const books: VolumeContents['books'] = [];
+    const jpegBytesByHash = new Map<string, Uint8Array>();
+    let run = createImportRun('cable', services.clock.getTime(), eReader.model);
     try {
-        for await (const { books, notes, covers, skippedByType, warnings } of eReader.readBooks()) {
-            const [book] = books;
-            if (book) contents.books.push({ book, notes });
-            for (const cover of covers) contents.jpegBytesByHash.set(cover.hash, cover.jpegBytes);
-            contents.noteCount += notes.length;
-            contents.skippedByType = addSkippedCounts(contents.skippedByType, skippedByType);
-            contents.warnings = [...new Set([...contents.warnings, ...warnings])];
-
-            const skippedCount = countSkipped(contents.skippedByType);
-            onProgress?.({
-                bookCount: contents.books.length,
-                noteCount: contents.noteCount,
-                skippedCount,
-                fraction: Math.min(
-                    1,
-                    (contents.noteCount + skippedCount) / (eReader.recordCount || 1),
-                ),
-            });
+        for await (const chunk of eReader.readBooks()) {
+            const [book] = chunk.books;
+            if (book) books.push({ book, notes: chunk.notes });
+            for (const cover of chunk.covers) jpegBytesByHash.set(cover.hash, cover.jpegBytes);
+            run = addChunkToRun(run, chunk);
+            onProgress?.(toImportProgress(run, eReader.recordCount));
         }
     } finally {
         await eReader.close();
     }
-    return contents;
+    return { ...run, books, jpegBytesByHash };
 }
 
 export function writeVolumeContents(

@@ -215,6 +215,12 @@ it('accepts the export of an empty library', async () => {
     expect(run).toMatchObject({ status: 'done', added: 0 });
 });
 
+it('titles a book from its file name when its title is blank', async () => {
+    const { books } = await importFile({ books: [{ ...bookRecord, title: ' ' }] });
+
+    expect(books).toMatchObject([{ title: 'The Salt Road', hasFallbackTitle: true }]);
+});
+
 it('adds a repeated record once', async () => {
     const { run } = await importFile({ notes: [noteRecord, noteRecord] });
 

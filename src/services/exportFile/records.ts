@@ -1,3 +1,4 @@
+import { createFallbackTitle } from '@/services/kobo/bookMetadata';
 import type { Book, Note } from '@/types/library';
 
 import type { BookRecord, NoteRecord } from './exportFileSchema';
@@ -64,13 +65,14 @@ export function toNoteRecord(note: Note): NoteRecord {
 }
 
 export function fromBookRecord(record: BookRecord, coverHash: string | null): Book {
+    const title = record.title.trim();
     return {
         id: record.id,
         sourceBookId: record.sourceBookId,
-        title: record.title,
+        title: title || createFallbackTitle(record.sourceBookId),
         author: record.author ?? '',
         format: record.format,
-        hasFallbackTitle: record.hasFallbackTitle ?? false,
+        hasFallbackTitle: !title || (record.hasFallbackTitle ?? false),
         coverHash,
         updatedAt: parseTimestamp(record.updatedAt),
         deleted: record.deleted ?? false,
@@ -85,7 +87,7 @@ export function fromNoteRecord(record: NoteRecord): Note {
         sourceNoteId: record.sourceNoteId,
         highlight: record.highlight.trim(),
         annotation: record.annotation?.trim() || null,
-        chapter: record.chapter || null,
+        chapter: record.chapter?.trim() || null,
         locationKey: record.locationKey,
         color: record.color ?? null,
         createdAt: parseTimestamp(record.createdAt),
