@@ -2,6 +2,7 @@ import type { CoverStore } from '@/services/covers/coverStore';
 import type { Library } from '@/services/database/library';
 import { mergeBooks, mergeNotes } from '@/services/database/merge/mergeRecords';
 import type { SqlExecutor } from '@/services/database/sqlDatabase';
+import { createDuplicateFinder } from '@/services/duplicates/duplicateFinder';
 import type { Clock, Hasher } from '@/services/system';
 import type { ImportChunk, ImportProgress, ImportRun } from '@/types/import';
 import type { Book, ImportSource, Note } from '@/types/library';
@@ -75,6 +76,7 @@ async function mergeChunks(
     let changedBookCount = 0;
     const pendingBooks: Book[] = [];
     const pendingNotes: Note[] = [];
+    const duplicateFinder = await createDuplicateFinder(transaction);
 
     async function mergePendingRecords(): Promise<void> {
         while (pendingBooks.length > 0) {
@@ -83,6 +85,7 @@ async function mergeChunks(
             changedBookCount += addedCount + updatedCount;
         }
         if (pendingNotes.length === 0) return;
+        await duplicateFinder.addImportedNotes(pendingNotes);
         const result = await mergeNotes(transaction, pendingNotes.splice(0), source);
         run = {
             ...run,
@@ -105,6 +108,7 @@ async function mergeChunks(
         }
     }
     await mergePendingRecords();
+    await duplicateFinder.savePairs();
     return {
         run: { ...run, status: 'done' },
         hasChanges: changedBookCount + run.added + run.updated > 0,
