@@ -52,7 +52,7 @@ export async function startBackendServices(options: BackendOptions) {
                 MAIL_FROM: 'Linekept <notices@linekept.test>',
                 // `startRustProgram` reads the address from a text log line at level info.
                 LOG_FORMAT: 'text',
-                RUST_LOG: `${process.env.RUST_LOG ?? 'warn,linekept_server=info'},linekept_server::server=info`,
+                LOG_LEVEL: 'info',
                 ...(allowedOrigins.length > 0 && { CORS_ALLOWED_ORIGINS: allowedOrigins.join() }),
                 ...options.serverEnvironment,
             };

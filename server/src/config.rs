@@ -19,6 +19,8 @@ pub struct ServerConfig {
     pub client_address_header: Option<HeaderName>,
     #[arg(long, env, default_value = "text")]
     pub log_format: LogFormat,
+    #[arg(long, env, default_value = "info")]
+    pub log_level: tracing::Level,
     #[command(flatten)]
     pub database: DatabaseConfig,
     #[command(flatten)]

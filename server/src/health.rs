@@ -1,7 +1,14 @@
+use std::time::Duration;
+
 use axum::{extract::State, http::StatusCode};
 use utoipa_axum::{router::OpenApiRouter, routes};
 
-use crate::{error::ApiResult, state::AppState};
+use crate::{
+    error::{ApiError, ApiResult},
+    state::AppState,
+};
+
+const READINESS_TIMEOUT: Duration = Duration::from_secs(3);
 
 pub fn build_routes() -> OpenApiRouter<AppState> {
     OpenApiRouter::new()
@@ -18,6 +25,8 @@ async fn check_liveness() -> StatusCode {
 /// Reports that MySQL responds. S3 and SMTP are not checked: notes sync without them.
 #[utoipa::path(get, path = "/health/ready", tag = "health", security(()), responses((status = 204)))]
 async fn check_readiness(State(state): State<AppState>) -> ApiResult<StatusCode> {
-    sqlx::query("SELECT 1").execute(&state.pool).await?;
+    let query = sqlx::query("SELECT 1").execute(&state.pool);
+    let result = tokio::time::timeout(READINESS_TIMEOUT, query).await;
+    result.map_err(|elapsed| ApiError::unavailable("the database", elapsed))??;
     Ok(StatusCode::NO_CONTENT)
 }

@@ -24,7 +24,7 @@ use crate::{
 };
 
 pub async fn serve(config: ServerConfig) -> anyhow::Result<()> {
-    init_logging(config.log_format);
+    init_logging(config.log_format, config.log_level);
     let state = Arc::new(Services {
         token_verifier: TokenVerifier::new(config.oidc)?,
         object_store: ObjectStore::new(config.s3),
@@ -72,9 +72,9 @@ pub async fn serve(config: ServerConfig) -> anyhow::Result<()> {
     Ok(())
 }
 
-fn init_logging(format: LogFormat) {
-    let filter = EnvFilter::try_from_default_env()
-        .unwrap_or_else(|_| EnvFilter::new("warn,linekept_server=info"));
+/// Dependencies log only warnings: at lower levels they print frames and mail, tokens included.
+fn init_logging(format: LogFormat, level: tracing::Level) {
+    let filter = EnvFilter::new(format!("warn,linekept_server={level}"));
     let subscriber = tracing_subscriber::fmt().with_env_filter(filter);
     match format {
         LogFormat::Text => subscriber.with_ansi(std::io::stdout().is_terminal()).init(),

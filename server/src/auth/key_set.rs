@@ -34,9 +34,10 @@ struct JwksDocument {
     keys: Vec<serde_json::Value>,
 }
 
-struct FetchOutcome {
+struct Fetch {
     start_time: Instant,
-    result: Result<(), String>,
+    /// `None` if the request that started the fetch was cancelled.
+    result: Option<Result<(), String>>,
 }
 
 pub struct KeySet {
@@ -44,7 +45,7 @@ pub struct KeySet {
     discovery_url: String,
     keys: RwLock<KeysById>,
     /// Locked for the duration of a fetch.
-    last_fetch: Mutex<Option<FetchOutcome>>,
+    last_fetch: Mutex<Option<Fetch>>,
 }
 
 impl KeySet {
@@ -83,21 +84,24 @@ impl KeySet {
     async fn refresh(&self) -> Result<(), String> {
         let request_time = Instant::now();
         let mut last_fetch = self.last_fetch.lock().await;
-        if let Some(outcome) = &*last_fetch {
-            if outcome.start_time >= request_time {
-                return outcome.result.clone();
+        if let Some(fetch) = &*last_fetch {
+            if fetch.start_time >= request_time
+                && let Some(result) = &fetch.result
+            {
+                return result.clone();
             }
-            tokio::time::sleep_until(outcome.start_time + MIN_FETCH_INTERVAL).await;
+            tokio::time::sleep_until(fetch.start_time + MIN_FETCH_INTERVAL).await;
         }
-        let start_time = Instant::now();
+        let fetch = last_fetch.insert(Fetch {
+            start_time: Instant::now(),
+            result: None,
+        });
         let result = self
             .fetch_keys()
             .await
             .map_err(|error| format!("{error:#}"));
-        last_fetch
-            .insert(FetchOutcome { start_time, result })
-            .result
-            .clone()
+        fetch.result = Some(result.clone());
+        result
     }
 
     async fn fetch_keys(&self) -> anyhow::Result<()> {

@@ -10,6 +10,7 @@ mod favorites;
 mod hashes;
 mod pairings;
 mod refresh;
+mod row;
 mod upload;
 
 use utoipa_axum::{router::OpenApiRouter, routes};

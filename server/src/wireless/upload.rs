@@ -3,12 +3,12 @@
 use axum::{extract::State, http::StatusCode};
 use serde::Deserialize;
 use sqlx::MySqlExecutor;
-use utoipa::{
-    PartialSchema, ToSchema,
-    openapi::{ObjectBuilder, RefOr, Schema, Type, schema::SchemaType},
-};
+use utoipa::ToSchema;
 
-use super::device::{Device, parse_versioned_body};
+use super::{
+    device::{Device, parse_versioned_body},
+    row::EReaderRow,
+};
 use crate::{
     account::{AccountTransaction, Usage, check_usage},
     clock::now_ms,
@@ -21,25 +21,6 @@ use crate::{
     objects::{get_charged_byte_count, release_object},
     state::AppState,
 };
-
-/// A database row keyed by the eReader's column names. Parsing it allocates nothing.
-#[derive(Deserialize)]
-pub struct EReaderRow {}
-
-impl PartialSchema for EReaderRow {
-    fn schema() -> RefOr<Schema> {
-        let cell = ObjectBuilder::new().schema_type(SchemaType::from_iter([
-            Type::String,
-            Type::Number,
-            Type::Null,
-        ]));
-        ObjectBuilder::new()
-            .additional_properties(Some(cell))
-            .into()
-    }
-}
-
-impl ToSchema for EReaderRow {}
 
 /// The rows of one book.
 #[derive(Deserialize, ToSchema)]
