@@ -24,10 +24,12 @@ export interface ReviewEntry {
     note: NoteWithBook;
 }
 
-export interface ReviewCounts {
+export interface ReviewSummary {
     activeCount: number;
     pausedCount: number;
     dueCount: number;
+    /** The earliest due time of an active item. */
+    nextDueAt: number | null;
 }
 
 interface DueQuery {
@@ -46,7 +48,14 @@ const ITEM_COLUMNS = `note_id AS noteId, state, added_at AS addedAt, next_due_at
 const VISIBLE_ITEMS = 'review_items CROSS JOIN visible_notes ON id = note_id';
 const SELECT_ENTRIES = `SELECT ${ITEM_COLUMNS}, review_items.rowid AS item_row_id,
     ${NOTE_WITH_BOOK_COLUMNS} FROM ${VISIBLE_ITEMS}`;
-const DUE_ORDER = 'next_due_at, review_items.rowid';
+// 'active' sorts before 'paused'.
+const ENTRY_ORDER = 'state, next_due_at, review_items.rowid';
+const EMPTY_SUMMARY: ReviewSummary = {
+    activeCount: 0,
+    pausedCount: 0,
+    dueCount: 0,
+    nextDueAt: null,
+};
 
 function toItem(row: ReviewItem): ReviewItem {
     const { noteId, state, addedAt, nextDueAt, intervalDays, timesShown } = row;
@@ -81,17 +90,16 @@ export function createReviewRepository({ database, applyUserEdit }: RepositoryCo
     return {
         getItem: (noteId: string) => selectItem(database, noteId),
 
-        /** Lists the entries in `state`, earliest due time first. */
-        async listEntries(state: ReviewState, cursor: string | null): Promise<Page<ReviewEntry>> {
+        /** Lists the active entries, then the paused ones, each by due time. */
+        async listEntries(cursor: string | null): Promise<Page<ReviewEntry>> {
             const rows = await database.selectAll<EntryRow>(
-                `${SELECT_ENTRIES}
-                WHERE state = ? ${cursor === null ? '' : `AND (${DUE_ORDER}) > (?, ?)`}
-                ORDER BY ${DUE_ORDER} LIMIT ${PAGE_SIZE + 1}`,
-                [state, ...parseCursor(cursor)],
+                `${SELECT_ENTRIES} ${cursor === null ? '' : `WHERE (${ENTRY_ORDER}) > (?, ?, ?)`}
+                ORDER BY ${ENTRY_ORDER} LIMIT ${PAGE_SIZE + 1}`,
+                parseCursor(cursor),
             );
             return createPage(rows, {
                 toItem: toEntry,
-                getSortKey: (row) => [row.nextDueAt, row.item_row_id],
+                getSortKey: (row) => [row.state, row.nextDueAt, row.item_row_id],
             });
         },
 
@@ -101,39 +109,45 @@ export function createReviewRepository({ database, applyUserEdit }: RepositoryCo
                 `${SELECT_ENTRIES}
                 WHERE state = 'active' AND next_due_at <= ?
                     ${query.skipsExcludedBooks ? 'AND book_id NOT IN excluded_books' : ''}
-                ORDER BY ${DUE_ORDER} LIMIT ?`,
+                ORDER BY ${ENTRY_ORDER} LIMIT ?`,
                 [query.time, query.limit],
             );
             return rows.map(toEntry);
         },
 
-        async countItems(time: number): Promise<ReviewCounts> {
-            const row = await selectFirst<ReviewCounts>(
+        async getSummary(time: number): Promise<ReviewSummary> {
+            const row = await selectFirst<ReviewSummary>(
                 database,
                 `SELECT count(*) FILTER (WHERE state = 'active') AS activeCount,
                     count(*) FILTER (WHERE state = 'paused') AS pausedCount,
-                    count(*) FILTER (WHERE state = 'active' AND next_due_at <= ?) AS dueCount
+                    count(*) FILTER (WHERE state = 'active' AND next_due_at <= ?) AS dueCount,
+                    min(next_due_at) FILTER (WHERE state = 'active') AS nextDueAt
                 FROM ${VISIBLE_ITEMS}`,
                 [time],
             );
-            return { activeCount: 0, pausedCount: 0, dueCount: 0, ...row };
+            return { ...EMPTY_SUMMARY, ...row };
         },
 
-        /** Adds the notes that have no item yet, due at once, and resolves to their count. */
-        async addNotes(scope: ReviewScope): Promise<number> {
+        /** Adds the notes that have no item yet, due at once, and resolves to their ids. */
+        async addNotes(scope: ReviewScope): Promise<string[]> {
             const condition = buildScopeCondition(scope);
-            let addedCount = 0;
+            let noteIds: string[] = [];
             await applyUserEdit(async (transaction, editTime) => {
                 // Equal due times sort by rowid, so a book is reviewed in reading order.
-                addedCount = await transaction.execute(
-                    `INSERT OR IGNORE INTO review_items
-                    SELECT id, 'active', ?, ?, ${FIRST_INTERVAL_DAYS}, 0 FROM visible_notes
-                    WHERE ${condition.sql} ORDER BY book_row_id, location_key, created_at`,
-                    [editTime, editTime, ...condition.parameters],
+                const rows = await transaction.selectAll<{ id: string }>(
+                    `SELECT id FROM visible_notes
+                    WHERE ${condition.sql} AND id NOT IN (SELECT note_id FROM review_items)
+                    ORDER BY book_row_id, location_key, created_at`,
+                    condition.parameters,
                 );
-                return addedCount;
+                noteIds = rows.map((row) => row.id);
+                return transaction.execute(
+                    `INSERT INTO review_items
+                    SELECT value, 'active', ?, ?, ${FIRST_INTERVAL_DAYS}, 0 FROM json_each(?)`,
+                    [editTime, editTime, JSON.stringify(noteIds)],
+                );
             });
-            return addedCount;
+            return noteIds;
         },
 
         setState: (noteId: string, state: ReviewState) =>
@@ -158,12 +172,15 @@ export function createReviewRepository({ database, applyUserEdit }: RepositoryCo
                 );
             }),
 
-        removeItem: (noteId: string) =>
+        removeItems: (noteIds: readonly string[]) =>
             applyUserEdit((transaction) =>
-                transaction.execute('DELETE FROM review_items WHERE note_id = ?', [noteId]),
+                transaction.execute(
+                    'DELETE FROM review_items WHERE note_id IN (SELECT value FROM json_each(?))',
+                    [JSON.stringify(noteIds)],
+                ),
             ),
 
-        /** Undoes `removeItem`, with the schedule that `item` had. */
+        /** Puts a removed item back with the schedule that it had. */
         restoreItem: (item: ReviewItem) =>
             applyUserEdit((transaction) =>
                 transaction.execute('REPLACE INTO review_items VALUES (?, ?, ?, ?, ?, ?)', [
@@ -177,3 +194,5 @@ export function createReviewRepository({ database, applyUserEdit }: RepositoryCo
             ),
     };
 }
+
+export type ReviewRepository = ReturnType<typeof createReviewRepository>;

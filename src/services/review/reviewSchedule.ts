@@ -3,6 +3,9 @@ import { addDays } from 'date-fns/addDays';
 export const FIRST_INTERVAL_DAYS = 1;
 const MAX_INTERVAL_DAYS = 60;
 
+/** The most notes that one round of review shows. */
+export const ROUND_SIZE = 10;
+
 export type ReviewState = 'active' | 'paused';
 
 export interface ReviewItem {
@@ -29,4 +32,14 @@ export function advanceReviewItem(item: ReviewItem, time: number): ReviewItem {
         intervalDays: Math.min(item.intervalDays * 2, MAX_INTERVAL_DAYS),
         timesShown: item.timesShown + 1,
     };
+}
+
+/** Returns when `item` was last shown, or null if it never was. */
+export function getLastShownTime({ nextDueAt, timesShown }: ReviewItem): number | null {
+    if (timesShown === 0) return null;
+    const lastIntervalDays = Math.min(
+        FIRST_INTERVAL_DAYS * 2 ** (timesShown - 1),
+        MAX_INTERVAL_DAYS,
+    );
+    return addDays(nextDueAt, -lastIntervalDays).getTime();
 }

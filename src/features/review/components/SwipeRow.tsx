@@ -1,0 +1,122 @@
+import type { LucideIcon } from 'lucide-react-native';
+import { type ReactNode, type RefObject, useRef, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { Pressable } from 'react-native-gesture-handler';
+import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
+import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
+
+import { playSelectionHaptic } from '@/components/haptics';
+import { Icon } from '@/components/Icon';
+import { Text } from '@/components/Text';
+import { Touchable } from '@/components/Touchable';
+import { spacing } from '@/theme/tokens';
+
+const ACTION_MIN_WIDTH = 72;
+const PRESSED_OPACITY = 0.65;
+
+export interface SwipeAction {
+    label: string;
+    icon: LucideIcon;
+    isDestructive?: boolean;
+    onPress: () => void;
+}
+
+interface ActionButtonsProps {
+    actions: SwipeAction[];
+    progress: SharedValue<number>;
+    isOpen: boolean;
+}
+
+function ActionButtons({ actions, progress, isOpen }: ActionButtonsProps) {
+    // While the row is closed, the buttons would show behind its rounded corners.
+    const fadeStyle = useAnimatedStyle(() => ({ opacity: Math.min(progress.get() * 2, 1) }));
+    return (
+        <Animated.View aria-hidden={!isOpen} style={[styles.actions, fadeStyle]}>
+            {actions.map(({ label, icon, isDestructive, onPress }) => (
+                <Touchable
+                    key={label}
+                    onPress={onPress}
+                    tabIndex={isOpen ? 0 : -1}
+                    minWidth={ACTION_MIN_WIDTH}
+                    alignItems="center"
+                    justifyContent="center"
+                    gap="xs"
+                    marginLeft="s"
+                    paddingHorizontal="s"
+                    borderRadius="card"
+                    backgroundColor={isDestructive ? 'danger' : 'action'}
+                >
+                    <Icon icon={icon} color="onAction" />
+                    <Text variant="smallStrong" color="onAction" maxFontSizeMultiplier={1.4}>
+                        {label}
+                    </Text>
+                </Touchable>
+            ))}
+        </Animated.View>
+    );
+}
+
+interface SwipeRowProps {
+    /** Without actions, the row does not move. */
+    actions: SwipeAction[];
+    /** Shared by the rows of a list, so that opening one closes the previous one. */
+    openRowRef: RefObject<SwipeableMethods | null>;
+    accessibilityHint: string;
+    onPress: () => void;
+    children: ReactNode;
+}
+
+/** A row whose actions appear on a swipe or a long press, and in a screen reader's action menu. */
+export function SwipeRow({
+    actions,
+    openRowRef,
+    accessibilityHint,
+    onPress,
+    children,
+}: SwipeRowProps) {
+    const swipeable = useRef<SwipeableMethods>(null);
+    const [isOpen, setIsOpen] = useState(false);
+    const hasActions = actions.length > 0;
+
+    function handleOpen() {
+        playSelectionHaptic();
+        setIsOpen(true);
+        if (openRowRef.current !== swipeable.current) openRowRef.current?.close();
+        openRowRef.current = swipeable.current;
+    }
+
+    return (
+        <Swipeable
+            ref={swipeable}
+            enabled={hasActions}
+            overshootRight={false}
+            containerStyle={styles.container}
+            onSwipeableWillOpen={handleOpen}
+            onSwipeableWillClose={() => setIsOpen(false)}
+            renderRightActions={(progress) => (
+                <ActionButtons actions={actions} progress={progress} isOpen={isOpen} />
+            )}
+        >
+            <Pressable
+                testID="swipe-row"
+                role="button"
+                accessibilityHint={accessibilityHint}
+                accessibilityActions={actions.map(({ label }) => ({ name: label, label }))}
+                onAccessibilityAction={({ nativeEvent }) =>
+                    actions.find(({ label }) => label === nativeEvent.actionName)?.onPress()
+                }
+                onPress={onPress}
+                onLongPress={hasActions ? () => swipeable.current?.openRight() : undefined}
+                style={({ pressed }) => ({ opacity: pressed ? PRESSED_OPACITY : 1 })}
+            >
+                {children}
+            </Pressable>
+        </Swipeable>
+    );
+}
+
+const styles = StyleSheet.create({
+    // The row slides into the page margin instead of being clipped at its own edge.
+    container: { overflow: 'visible', marginBottom: spacing.sm },
+    actions: { flexDirection: 'row' },
+});
