@@ -2,7 +2,7 @@ import { expect, type Page } from '@playwright/test';
 
 import { createKoboFixture } from '@dev/kobo/koboFixture';
 
-import { chooseFiles } from '../web/exportPage';
+import { chooseFiles } from './import';
 import { press } from './preview';
 import {
     acceptRisks,

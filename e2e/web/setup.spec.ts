@@ -6,6 +6,7 @@ import { SECRET_MARKER } from '@dev/kobo/koboFixture';
 import { writeKoboVolume } from '@dev/kobo/writeKoboVolume';
 import { NICKEL_MENU_STAND_IN } from '@dev/testing/setupPage';
 
+import { chooseFiles } from '../support/import';
 import { press } from '../support/preview';
 import {
     acceptRisks,
@@ -24,7 +25,7 @@ import {
 } from '../support/setupPage';
 import { visitSetupStates } from '../support/setupStates';
 import { expectAccessible } from './accessibility';
-import { chooseFiles, createThreeBookFixture, downloadFile } from './exportPage';
+import { createThreeBookFixture, downloadFile } from './exportPage';
 
 // One worker, and so one server and one build, for the whole file.
 test.describe.configure({ mode: 'default' });
