@@ -66,14 +66,14 @@ function isTrialEligible(): boolean {
     return useFakeBillingStore.getState().entitlement.expiresAt === null;
 }
 
+export function readFakeEntitlement(clock: Clock): Entitlement {
+    const { entitlement } = useFakeBillingStore.getState();
+    const hasExpired = clock.getTime() >= (entitlement.expiresAt ?? Infinity);
+    return hasExpired ? { ...entitlement, active: false, trial: false } : entitlement;
+}
+
 /** A store whose subscription never renews: it expires when `clock` reaches `expiresAt`. */
 export function createFakeBilling(clock: Clock): Billing {
-    function readEntitlement(): Entitlement {
-        const { entitlement } = useFakeBillingStore.getState();
-        const hasExpired = clock.getTime() >= (entitlement.expiresAt ?? Infinity);
-        return hasExpired ? { ...entitlement, active: false, trial: false } : entitlement;
-    }
-
     return {
         async getOffer() {
             await applyOutcome(['offline', 'pending']);
@@ -84,15 +84,15 @@ export function createFakeBilling(clock: Clock): Billing {
             await applyOutcome(['offline', 'pending', 'cancelled', 'failed', 'noOffer']);
             const preset = isTrialEligible() ? 'trial' : 'subscriber';
             await setFakeEntitlement(buildEntitlement(preset, clock.getTime()));
-            return readEntitlement();
+            return readFakeEntitlement(clock);
         },
         async restore() {
             await applyOutcome(['offline', 'pending', 'cancelled', 'failed']);
-            return readEntitlement();
+            return readFakeEntitlement(clock);
         },
         async getEntitlement() {
             await applyOutcome(['offline']);
-            return readEntitlement();
+            return readFakeEntitlement(clock);
         },
     };
 }
