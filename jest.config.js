@@ -6,6 +6,7 @@ const esModulePackages = [
     '@react-navigation',
     'standard-navigation',
     '@shopify/flash-list',
+    '@gorhom/bottom-sheet',
     'react-error-boundary',
     'fast-check',
     'pure-rand',
@@ -47,6 +48,8 @@ const nativeProjects = ['ios', 'android'].map((platform) => ({
     setupFilesAfterEnv: ['<rootDir>/dev/testing/setUpComponentTests.ts'],
     moduleNameMapper: {
         ...pathAliases,
+        // The entry that Metro uses. Worklets in the CommonJS build capture all of react-native.
+        '^@gorhom/bottom-sheet$': '<rootDir>/node_modules/@gorhom/bottom-sheet/src/index.ts',
         // The react-native export condition selects .mjs files, which the preset does not transform.
         '^lucide-react-native/icons/(.*)$':
             '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',

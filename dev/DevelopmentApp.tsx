@@ -4,6 +4,7 @@ import type { ComponentType } from 'react';
 import type { AppServices } from '@/types/appServices';
 
 import { App } from '../App';
+import { BillingSection } from './billing/BillingSection';
 import { ClockSection } from './clock/ClockSection';
 import { useClockStore } from './clock/developmentClock';
 import { DevelopmentMenu } from './menu/DevelopmentMenu';
@@ -17,6 +18,7 @@ export function registerDevelopmentApp(services: AppServices, menuSections: Comp
             <>
                 <App key={clockOffsetMs} services={services} />
                 <DevelopmentMenu>
+                    <BillingSection services={services} />
                     {[ClockSection, ...menuSections].map((Section, index) => (
                         <Section key={index} />
                     ))}

@@ -2,10 +2,13 @@ import { expoHasher } from '@/services/platform/expoHasher';
 import type { AppServices } from '@/types/appServices';
 
 import { openWasmConnection } from '../../web/sqlite/wasmConnection';
+import { createFakeBilling } from '../billing/fakeBilling';
 import { developmentClock } from '../clock/developmentClock';
 import { createFakeLinks } from '../links/fakeLinks';
-import { createMemoryCoverStore } from '../node/memoryCoverStore';
+import { loadPreviewCovers, previewCoverStore } from './eReader/coverStore';
+import { previewEReaderPicker } from './eReader/eReaderPicker';
 import { browserFiles } from './files';
+import { FrameHtmlView } from './FrameHtmlView';
 import { openPreviewLibrary } from './library';
 import { loadSqlite } from './sqlite';
 
@@ -13,10 +16,17 @@ export const previewServices = {
     clock: developmentClock,
     random: Math.random,
     hasher: expoHasher,
-    getLibrary: async () => (await openPreviewLibrary()).library,
+    async getLibrary() {
+        await loadPreviewCovers();
+        return (await openPreviewLibrary()).library;
+    },
     openMemoryConnection: async () => openWasmConnection(await loadSqlite()),
-    coverStore: createMemoryCoverStore(),
+    billing: createFakeBilling(developmentClock),
+    coverStore: previewCoverStore,
+    eReaderPicker: previewEReaderPicker,
     files: browserFiles,
+    HtmlView: FrameHtmlView,
+    webUrl: process.env.EXPO_PUBLIC_WEB_URL || 'http://localhost:5173',
     // `?link=linekept://note/ID` launches the preview as that link would launch the app.
     links: createFakeLinks(new URLSearchParams(location.search).get('link')),
 } satisfies AppServices;

@@ -28,7 +28,7 @@ export async function renderApp<Overrides extends Partial<AppServices> = object>
     const services = Object.assign(createTestServices(library, clock), overrides);
     useSettingsStore.setState({ hasSeenOnboarding: !isFirstLaunch });
     await render(<App services={services} />);
-    await screen.findAllByRole('heading');
+    await screen.findAllByRole('button');
     await waitFor(() => expect(screen.queryByRole('progressbar', { name: 'Loading' })).toBeNull());
     return { library, services };
 }

@@ -1,10 +1,13 @@
 import type { Library } from '@/services/database/library';
 import type { AppServices } from '@/types/appServices';
 
+import { createFakeBilling } from '../billing/fakeBilling';
 import { createFakeLinks } from '../links/fakeLinks';
 import { createMemoryCoverStore } from '../node/memoryCoverStore';
 import { openNodeDatabase } from '../node/nodeDatabase';
 import { nodeHasher } from '../node/nodeHasher';
+import { createFakeEReaderPicker } from './fakeEReaderPicker';
+import { FakeHtmlView } from './FakeHtmlView';
 import { createFakeFiles } from './files';
 import type { createTestClock } from './library';
 
@@ -15,8 +18,12 @@ export function createTestServices(library: Library, clock: ReturnType<typeof cr
         hasher: nodeHasher,
         getLibrary: async () => library,
         openMemoryConnection: async () => openNodeDatabase(),
+        billing: createFakeBilling(clock),
         coverStore: createMemoryCoverStore(),
+        eReaderPicker: createFakeEReaderPicker(),
         files: createFakeFiles(),
+        HtmlView: FakeHtmlView,
+        webUrl: 'https://linekept.example/',
         links: createFakeLinks(),
     } satisfies AppServices;
 }

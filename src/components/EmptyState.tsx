@@ -29,7 +29,7 @@ export function EmptyState({ title, message, icon, illustration, children }: Emp
             <Box alignItems="center" marginBottom="l">
                 {illustration ?? (icon && <IconTile icon={icon} size="extraLarge" />)}
             </Box>
-            <Text role="heading" variant="headline" textAlign="center">
+            <Text role="heading" variant="headline" textAlign="center" paddingHorizontal="m">
                 {title}
             </Text>
             <Text color="contentSecondary" textAlign="center" marginTop="s">

@@ -2,6 +2,7 @@ import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { useState } from 'react';
 
+import { EntitlementMonitor } from '@/features/plus/components/EntitlementMonitor';
 import { SampleBannerLayout } from '@/features/sample/components/SampleBannerLayout';
 import { useAppTheme } from '@/theme/theme';
 
@@ -19,6 +20,7 @@ export function AppNavigation() {
                 <SampleBannerLayout>
                     <RootNavigator />
                 </SampleBannerLayout>
+                <EntitlementMonitor />
                 {isReady && <IncomingLinkHandler />}
             </BottomSheetModalProvider>
         </NavigationContainer>

@@ -6,6 +6,7 @@ import { BlurView } from 'expo-blur';
 import type { LucideIcon } from 'lucide-react-native';
 import Heart from 'lucide-react-native/icons/heart';
 import Library from 'lucide-react-native/icons/library';
+import Repeat from 'lucide-react-native/icons/repeat';
 import Settings from 'lucide-react-native/icons/settings';
 import Sun from 'lucide-react-native/icons/sun';
 import { use } from 'react';
@@ -27,6 +28,7 @@ const TAB_ICONS: Record<keyof TabParamList, LucideIcon> = {
     Home: Sun,
     Library,
     Favorites: Heart,
+    Review: Repeat,
     Settings,
 };
 

@@ -3,6 +3,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { FavoritesScreen } from '@/features/favorites/screens/FavoritesScreen';
 import { HomeScreen } from '@/features/home/screens/HomeScreen';
 import { LibraryScreen } from '@/features/library/screens/LibraryScreen';
+import { ReviewScreen } from '@/features/review/screens/ReviewScreen';
 import { SettingsScreen } from '@/features/settings/screens/SettingsScreen';
 import { useIsTablet } from '@/hooks/useIsTablet';
 
@@ -21,6 +22,7 @@ export function TabNavigator() {
             <Tab.Screen name="Home" component={HomeScreen} />
             <Tab.Screen name="Library" component={LibraryScreen} />
             <Tab.Screen name="Favorites" component={FavoritesScreen} />
+            <Tab.Screen name="Review" component={ReviewScreen} />
             <Tab.Screen name="Settings" component={SettingsScreen} />
         </Tab.Navigator>
     );

@@ -1,10 +1,13 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { StackScreenProps } from '@react-navigation/stack';
 
+import type { PlusFeature } from '@/services/entitlement/permissions';
+
 export type TabParamList = {
     Home: undefined;
     Library: undefined;
     Favorites: undefined;
+    Review: undefined;
     Settings: undefined;
 };
 
@@ -14,6 +17,13 @@ export type RootStackParamList = {
     Book: { bookId: string };
     NoteDetail: { noteId: string };
     Search: undefined;
+    ReviewSession: undefined;
+    Insights: undefined;
+    PickSettings: undefined;
+    Duplicates: undefined;
+    Removed: undefined;
+    Paywall: { feature: PlusFeature } | undefined;
+    Privacy: undefined;
     ChooseImport: undefined;
     CableImport: undefined;
     FileImport: undefined;

@@ -1,9 +1,15 @@
+import type { ComponentType } from 'react';
+
 import type { CoverStore } from '@/services/covers/coverStore';
 import type { Library } from '@/services/database/library';
 import type { SqlConnection } from '@/services/database/sqlDatabase';
+import type { Billing } from '@/services/entitlement/billing';
 import type { Files } from '@/services/files/files';
+import type { EReaderPicker } from '@/services/kobo/eReaderVolume';
 import type { IncomingLinks } from '@/services/links/links';
 import type { Clock, Hasher, RandomSource } from '@/services/system';
+
+import type { HtmlViewProps } from './htmlView';
 
 /** Everything outside the app. An entry point builds it once and hands it to `App`. */
 export interface AppServices {
@@ -13,7 +19,12 @@ export interface AppServices {
     /** Opens My Library on the first call, and resolves to the same instance afterwards. */
     getLibrary: () => Promise<Library>;
     openMemoryConnection: () => Promise<SqlConnection>;
+    billing: Billing;
     coverStore: CoverStore;
+    eReaderPicker: EReaderPicker;
     files: Files;
+    HtmlView: ComponentType<HtmlViewProps>;
+    /** The address of the desktop pages; null in a build that has none. */
+    webUrl: string | null;
     links: IncomingLinks;
 }

@@ -6,8 +6,13 @@ import { IconButton } from '@/components/IconButton';
 import { PageHeader } from '@/components/PageHeader';
 import { QueryView } from '@/components/QueryView';
 import { ScrollScreen } from '@/components/ScrollScreen';
+import { AnotherNoteSwitcher } from '@/features/curation/components/AnotherNoteSwitcher';
+import { NoPickState } from '@/features/curation/components/NoPickState';
+import { OnThisDay } from '@/features/insights/components/OnThisDay';
 import { ImportPrompt } from '@/features/library/components/ImportPrompt';
 import { FeaturedCard } from '@/features/note/components/FeaturedCard';
+import { DueCard } from '@/features/review/components/DueCard';
+import { ReviewButton } from '@/features/review/components/ReviewButton';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
 import { useFormatters } from '@/hooks/useFormatters';
 
@@ -39,11 +44,20 @@ export function HomeScreen() {
                 {(note) =>
                     note ? (
                         <>
-                            <FeaturedCard note={note} label={t('home.pick')} />
+                            <AnotherNoteSwitcher
+                                key={note.id}
+                                pick={note}
+                                renderCard={(shownNote, label) => (
+                                    <FeaturedCard note={shownNote} label={label} />
+                                )}
+                            />
+                            <OnThisDay now={now} pickId={note.id} />
                             <RecentBooks />
                         </>
                     ) : (
-                        <ImportPrompt title={t('home.empty')} />
+                        <NoPickState>
+                            <ImportPrompt title={t('home.empty')} />
+                        </NoPickState>
                     )
                 }
             </QueryView>

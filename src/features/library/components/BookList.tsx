@@ -7,6 +7,7 @@ import { Button } from '@/components/Button';
 import { PagedList } from '@/components/PagedList';
 import { PageHeader } from '@/components/PageHeader';
 import { PillGroup } from '@/components/PillGroup';
+import { InsightsButton } from '@/features/insights/components/InsightsButton';
 import { useOpenMyLibrary } from '@/features/sample/hooks/useOpenMyLibrary';
 import { SearchButton } from '@/features/search/components/SearchButton';
 import { useFormatters } from '@/hooks/useFormatters';
@@ -61,6 +62,7 @@ function BookListHeader() {
                     value={bookOrder}
                     onChange={(order) => useSettingsStore.setState({ bookOrder: order })}
                 />
+                <InsightsButton />
             </Box>
         </Box>
     );

@@ -1,5 +1,5 @@
 import BookX from 'lucide-react-native/icons/book-x';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { BookCover } from '@/components/BookCover';
@@ -8,10 +8,12 @@ import { EmptyState } from '@/components/EmptyState';
 import { PagedList } from '@/components/PagedList';
 import { SectionLabel } from '@/components/SectionLabel';
 import { Text } from '@/components/Text';
+import { FilterBar, NoFilterMatches } from '@/features/curation/components/FilterBar';
 import { NoteCard } from '@/features/note/components/NoteCard';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
 import { joinDetails } from '@/i18n/formatters';
 import type { BookSummary, NoteWithBook } from '@/types/library';
+import type { NoteFilter } from '@/types/query';
 
 import { useBook } from '../hooks/useBooks';
 
@@ -61,21 +63,33 @@ function renderNote(note: NoteWithBook, previousNote: NoteWithBook | undefined):
 export function BookNotes({ bookId }: { bookId: string }) {
     const { t } = useTranslation();
     const { data: book } = useBook(bookId);
-    const query = usePagedQuery(['bookNotes', bookId], ({ notes }, cursor) =>
-        notes.listByBook({ bookId, cursor }),
+    const [filter, setFilter] = useState<NoteFilter>({});
+    const query = usePagedQuery(['bookNotes', bookId, filter], ({ notes }, cursor) =>
+        notes.listByBook({ bookId, filter, cursor }),
     );
     return (
         <PagedList
             query={query}
             getKey={(note) => note.id}
-            header={book && <BookHeader book={book} />}
+            header={
+                book && (
+                    <Box gap="s">
+                        <BookHeader book={book} />
+                        <FilterBar filter={filter} onChange={setFilter} />
+                    </Box>
+                )
+            }
             renderItem={renderNote}
             emptyState={
-                <EmptyState
-                    icon={BookX}
-                    title={t('library.missingBook.title')}
-                    message={t('library.missingBook.message')}
-                />
+                book ? (
+                    <NoFilterMatches onClear={() => setFilter({})} />
+                ) : (
+                    <EmptyState
+                        icon={BookX}
+                        title={t('library.missingBook.title')}
+                        message={t('library.missingBook.message')}
+                    />
+                )
             }
         />
     );

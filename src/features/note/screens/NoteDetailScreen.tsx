@@ -11,6 +11,9 @@ import { IconButton } from '@/components/IconButton';
 import { NavigationBar } from '@/components/NavigationBar';
 import { QueryView } from '@/components/QueryView';
 import { ScrollScreen } from '@/components/ScrollScreen';
+import { NoteMenu } from '@/features/curation/components/NoteMenu';
+import { RelatedNotes } from '@/features/insights/components/RelatedNotes';
+import { ReviewButton } from '@/features/review/components/ReviewButton';
 import { ShareButton } from '@/features/share/components/ShareButton';
 import { useCopyText } from '@/hooks/useCopyText';
 import type { ScreenProps } from '@/navigation/routes';
@@ -57,13 +60,14 @@ export function NoteDetailScreen({ route, navigation }: ScreenProps<'NoteDetail'
                 label={t('common.copy')}
                 onPress={() => copyText(formatNoteAsText(note, { includesAnnotation: true }))}
             />
+            <NoteMenu note={note} />
         </NavigationBar>
     );
     const footer = (
         <Box flexDirection="row" alignItems="center" gap="s">
             <FavoriteButton note={note} />
             <ShareButton note={note} />
-            <Box flex={1} flexDirection="row" />
+            <ReviewButton note={note} alignment="flex-start" />
             <IconButton
                 icon={ChevronLeft}
                 label={t('note.previous')}
@@ -81,6 +85,7 @@ export function NoteDetailScreen({ route, navigation }: ScreenProps<'NoteDetail'
     return (
         <ScrollScreen bar={bar} footer={footer} contentKey={note.id}>
             <NoteBody note={note} />
+            <RelatedNotes note={note} />
         </ScrollScreen>
     );
 }

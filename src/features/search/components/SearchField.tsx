@@ -13,9 +13,10 @@ import { searchFieldLayout } from './searchFieldLayout';
 interface SearchFieldProps {
     text: string;
     onChangeText: (text: string) => void;
+    onSubmit: () => void;
 }
 
-export function SearchField({ text, onChangeText }: SearchFieldProps) {
+export function SearchField({ text, onChangeText, onSubmit }: SearchFieldProps) {
     const { t } = useTranslation();
     const { colors, textVariants, isDark } = useAppTheme();
     return (
@@ -26,6 +27,7 @@ export function SearchField({ text, onChangeText }: SearchFieldProps) {
                 aria-label={t('search.title')}
                 value={text}
                 onChangeText={onChangeText}
+                onSubmitEditing={onSubmit}
                 placeholder={t('search.title')}
                 placeholderTextColor={colors.contentMuted}
                 selectionColor={colors.accent}

@@ -6,11 +6,16 @@ import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { PagedList } from '@/components/PagedList';
 import { SectionLabel } from '@/components/SectionLabel';
+import {
+    FilterBar,
+    isFilterActive,
+    NoFilterMatches,
+} from '@/features/curation/components/FilterBar';
 import { NoteCard } from '@/features/note/components/NoteCard';
 import { useLibraryQuery } from '@/hooks/useLibraryQuery';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
 import { MAX_SEARCH_COUNT } from '@/services/database/search/searchRepository';
-import type { SearchQuery } from '@/types/query';
+import type { NoteFilter, SearchQuery } from '@/types/query';
 
 import { MatchingBooks } from './MatchingBooks';
 
@@ -43,15 +48,18 @@ function ResultsHeader({ query }: { query: SearchQuery }) {
 
 interface SearchResultsProps {
     query: SearchQuery;
+    onChangeFilter: (filter: NoteFilter) => void;
     onSearchEverywhere: () => void;
 }
 
-export function SearchResults({ query, onSearchEverywhere }: SearchResultsProps) {
+export function SearchResults({ query, onChangeFilter, onSearchEverywhere }: SearchResultsProps) {
     const { t } = useTranslation();
     const notesQuery = usePagedQuery(['search', query], ({ search }, cursor) =>
         search.searchNotes(query, cursor),
     );
-    const emptyState = (
+    const emptyState = isFilterActive(query.filter) ? (
+        <NoFilterMatches onClear={() => onChangeFilter({})} />
+    ) : (
         <EmptyState
             icon={SearchX}
             title={t('search.noResults.title')}
@@ -71,7 +79,12 @@ export function SearchResults({ query, onSearchEverywhere }: SearchResultsProps)
             query={notesQuery}
             scrollResetKey={query}
             getKey={(note) => note.id}
-            header={<ResultsHeader query={query} />}
+            header={
+                <>
+                    <FilterBar filter={query.filter} onChange={onChangeFilter} />
+                    <ResultsHeader query={query} />
+                </>
+            }
             emptyState={emptyState}
             renderItem={(note) => <NoteCard note={note} showsBook searchQuery={query} />}
         />

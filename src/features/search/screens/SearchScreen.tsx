@@ -10,6 +10,8 @@ import { EmptyState } from '@/components/EmptyState';
 import { IconButton } from '@/components/IconButton';
 import { PillGroup } from '@/components/PillGroup';
 import { Screen } from '@/components/Screen';
+import { RecentSearches } from '@/features/curation/components/RecentSearches';
+import { useRecordSearch } from '@/features/curation/hooks/useRecentSearches';
 import type { ScreenProps } from '@/navigation/routes';
 import { SEARCH_SCOPES, type SearchQuery } from '@/types/query';
 
@@ -22,6 +24,7 @@ export function SearchScreen({ navigation }: ScreenProps<'Search'>) {
     // The field updates on each keystroke; the results render at a lower priority.
     const deferredQuery = useDeferredValue(query);
     const updateQuery = (change: Partial<SearchQuery>) => setQuery({ ...query, ...change });
+    const recordSearch = useRecordSearch(query.text);
 
     return (
         <Screen>
@@ -32,7 +35,11 @@ export function SearchScreen({ navigation }: ScreenProps<'Search'>) {
                         label={t('common.back')}
                         onPress={() => navigation.goBack()}
                     />
-                    <SearchField text={query.text} onChangeText={(text) => updateQuery({ text })} />
+                    <SearchField
+                        text={query.text}
+                        onChangeText={(text) => updateQuery({ text })}
+                        onSubmit={recordSearch}
+                    />
                 </Box>
                 <PillGroup
                     label={t('search.scopeLabel')}
@@ -47,16 +54,19 @@ export function SearchScreen({ navigation }: ScreenProps<'Search'>) {
             {deferredQuery.text.trim() === '' ? (
                 <ScrollView keyboardDismissMode="on-drag" keyboardShouldPersistTaps="handled">
                     <Column>
-                        <EmptyState
-                            icon={Search}
-                            title={t('search.prompt.title')}
-                            message={t('search.prompt.message')}
-                        />
+                        <RecentSearches onSelect={(text) => updateQuery({ text })}>
+                            <EmptyState
+                                icon={Search}
+                                title={t('search.prompt.title')}
+                                message={t('search.prompt.message')}
+                            />
+                        </RecentSearches>
                     </Column>
                 </ScrollView>
             ) : (
                 <SearchResults
                     query={deferredQuery}
+                    onChangeFilter={(filter) => updateQuery({ filter })}
                     onSearchEverywhere={() => updateQuery({ scope: 'all' })}
                 />
             )}

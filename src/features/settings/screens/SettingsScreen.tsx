@@ -8,6 +8,10 @@ import { PageHeader } from '@/components/PageHeader';
 import { Row } from '@/components/Row';
 import { RowGroup } from '@/components/RowGroup';
 import { ScrollScreen } from '@/components/ScrollScreen';
+import { CurationSettings } from '@/features/curation/components/CurationSettings';
+import { ExportRow } from '@/features/export/components/ExportRow';
+import { PrivacyRow } from '@/features/plus/components/PrivacyRow';
+import { SubscriptionRow } from '@/features/plus/components/SubscriptionRow';
 import { useOpenMyLibrary } from '@/features/sample/hooks/useOpenMyLibrary';
 import { useOpenSampleLibrary } from '@/features/sample/hooks/useOpenSampleLibrary';
 import { useLibrary } from '@/hooks/useLibrary';
@@ -23,12 +27,16 @@ export function SettingsScreen() {
     return (
         <ScrollScreen>
             <PageHeader title={t('common.tabs.Settings')} />
+            <RowGroup>
+                <SubscriptionRow />
+            </RowGroup>
             <RowGroup label={t('settings.library')}>
                 <Row
                     icon={Cable}
                     label={t('library.import')}
                     onPress={() => openMyLibrary('ChooseImport')}
                 />
+                <ExportRow />
                 <Row
                     icon={BookOpen}
                     label={t(isReadOnly ? 'settings.backToMyLibrary' : 'onboarding.sample.title')}
@@ -39,12 +47,14 @@ export function SettingsScreen() {
                 <AppearanceRow />
                 <LanguageRow />
             </RowGroup>
+            <CurationSettings />
             <RowGroup label={t('settings.about')}>
                 <Row
                     icon={CircleQuestionMark}
                     label={t('settings.compatibility')}
                     onPress={() => navigation.navigate('Compatibility')}
                 />
+                <PrivacyRow />
             </RowGroup>
         </ScrollScreen>
     );

@@ -1,0 +1,54 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
+
+import { buildBook, buildNote, createTestId } from '@dev/testing/libraryFactories';
+import { openTab, press, renderApp } from '@dev/testing/renderApp';
+
+const olderBook = buildBook({ id: createTestId('older'), title: 'Apples' });
+const newerBook = buildBook({ id: createTestId('newer'), title: 'Zebras' });
+const records = {
+    books: [olderBook, newerBook],
+    notes: [
+        { bookId: olderBook.id, locationKey: '2', highlight: 'Second', chapter: 'Fall' },
+        { bookId: olderBook.id, locationKey: '1', highlight: 'First', chapter: 'Spring' },
+        { bookId: newerBook.id, highlight: 'Stripes', createdAt: Date.UTC(2027, 0, 1) },
+    ].map((note) => buildNote({ sourceNoteId: note.highlight, ...note })),
+};
+
+async function openLibraryTab() {
+    await renderApp(records);
+    await openTab('Library');
+    await screen.findByText('2 books · 3 notes');
+}
+
+function expectTextOrder(expectedTexts: string[]) {
+    const pattern = new RegExp(`^(${expectedTexts.join('|')})$`);
+    return waitFor(() => {
+        const texts = screen.getAllByText(pattern).map((element) => element.children.join(''));
+        expect(texts).toEqual(expectedTexts);
+    });
+}
+
+test('lists the most recently highlighted book first', async () => {
+    await openLibraryTab();
+
+    await expectTextOrder(['Zebras', 'Apples']);
+});
+
+test('a book lists its notes in reading order under their chapters', async () => {
+    await openLibraryTab();
+
+    await press(/Apples/);
+
+    await expectTextOrder(['Spring', 'First', 'Fall', 'Second']);
+});
+
+test('a tablet shows the selected book beside the list', async () => {
+    Dimensions.set({ window: { width: 1180, height: 820, scale: 2, fontScale: 1 } });
+    await openLibraryTab();
+
+    await press(/Apples/);
+
+    expect(await screen.findByRole('heading', { name: 'Apples' })).toBeOnTheScreen();
+    expect(screen.getByRole('heading', { name: 'My Library' })).toBeOnTheScreen();
+});
