@@ -23,11 +23,13 @@ export default defineConfig(({ mode }) => {
         resolve: { alias: { '@': resolvePath('../src') } },
         oxc: { jsx: { runtime: 'automatic' } },
         server: { port: 5173, strictPort: true },
-        // Only the worker imports it, so the dependency scan misses it and reloads the page later.
-        optimizeDeps: { include: ['@sqlite.org/sqlite-wasm', 'base64-js', 'zod'] },
+        // Only the worker imports these, so the dependency scan misses them and reloads the page later.
+        optimizeDeps: { include: ['@sqlite.org/sqlite-wasm', 'base64-js'] },
         worker: { format: 'es' },
         build: {
             rolldownOptions: {
+                // lucide-react's "use client" matters only to React Server Components.
+                checks: { moduleLevelDirective: false },
                 input: ['index.html', 'setup/index.html', 'compatibility/index.html'].map(
                     resolvePath,
                 ),

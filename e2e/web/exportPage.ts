@@ -1,3 +1,4 @@
+/* eslint-disable no-empty-pattern -- Playwright requires a destructuring pattern in each fixture. */
 import { test as base, type Page } from '@playwright/test';
 import { readFile } from 'node:fs/promises';
 

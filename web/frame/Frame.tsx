@@ -33,7 +33,9 @@ export function Frame({ pageId, children }: { pageId: PageId; children: ReactNod
                 <LanguageSelect />
             </header>
             <main>{children}</main>
-            <footer className="frame-footer">{t('exportPage.frame.footer')}</footer>
+            {pageId !== 'compatibility' && (
+                <footer className="frame-footer">{t('compatibility.trademarks')}</footer>
+            )}
         </div>
     );
 }

@@ -20,7 +20,7 @@ interface Labels {
 
 function formatBookHeading({ title, author }: Book): string {
     const escapedAuthor = escapeSingleLine(author);
-    return `# ${escapeSingleLine(title)}\n\n${escapedAuthor && `*${escapedAuthor}*\n\n`}`;
+    return `# ${escapeSingleLine(title)}\n\n${escapedAuthor && `_${escapedAuthor}_\n\n`}`;
 }
 
 function formatNote(note: Note, labels: Labels): string {
@@ -36,7 +36,7 @@ function formatNote(note: Note, labels: Labels): string {
     const details = [];
     if (note.createdAt > 0) details.push(formatLocalDate(note.createdAt));
     if (note.favorite) details.push(labels.favorite);
-    return details.length > 0 ? `${markdown}*${details.join(' · ')}*\n\n` : markdown;
+    return details.length > 0 ? `${markdown}_${details.join(' · ')}_\n\n` : markdown;
 }
 
 /** Yields one chunk for each page of notes, with a heading for each book and chapter. */
