@@ -4,7 +4,7 @@ import type { BookOrder, Page } from '@/types/query';
 import { createPage, PAGE_SIZE, parseCursor } from './paging';
 import { BOOK_SUMMARY_COLUMNS, toBookSummary, type BookSummaryRow } from './rows';
 import { selectFirst, type SqlValue } from './sqlDatabase';
-import { createFlagEdit, type RepositoryContext } from './userEdits';
+import { setFlag, type RepositoryContext } from './userEdits';
 
 export interface LibraryTotals {
     bookCount: number;
@@ -73,6 +73,13 @@ export function createBookRepository({ database, applyUserEdit }: RepositoryCont
         },
 
         setRemoved: (id: string, isRemoved: boolean) =>
-            applyUserEdit(createFlagEdit({ table: 'books', column: 'deleted' }, [id], isRemoved)),
+            applyUserEdit((transaction, editTime) =>
+                setFlag(transaction, editTime, {
+                    table: 'books',
+                    column: 'deleted',
+                    ids: [id],
+                    value: isRemoved,
+                }),
+            ),
     };
 }

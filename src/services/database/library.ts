@@ -6,6 +6,8 @@ import { migrateDatabase } from './migrations';
 import { createNoteRepository } from './noteRepository';
 import { createPickExclusionRepository } from './pickExclusionRepository';
 import { createRecordRepository } from './recordRepository';
+import { createRemovedRepository } from './removedRepository';
+import { createRecentSearchRepository } from './search/recentSearchRepository';
 import { clearSearchIndex } from './search/searchIndex';
 import { createSearchRepository } from './search/searchRepository';
 import { createSqlDatabase, type SqlConnection } from './sqlDatabase';
@@ -39,6 +41,8 @@ const CLEARED_TABLES = [
     'notes',
     'books',
     'excluded_books',
+    'duplicate_pairs',
+    'recent_searches',
     'review_items',
     'import_runs',
     'sync_state',
@@ -79,6 +83,8 @@ export async function openLibrary({ id, connection, clock, isReadOnly }: Library
         books: createBookRepository(context),
         notes: createNoteRepository(context),
         search: createSearchRepository(context),
+        recentSearches: createRecentSearchRepository(context),
+        removed: createRemovedRepository(context),
         records: createRecordRepository(context),
         importRuns: createImportRunRepository(context),
         pickExclusions: createPickExclusionRepository(context),

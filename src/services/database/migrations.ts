@@ -123,6 +123,11 @@ WHERE book_id NOT IN (SELECT book_id FROM excluded_books)
     AND (annotation IS NOT NULL
         OR octet_length(highlight) >= (SELECT min_highlight_bytes FROM pick_settings));
 
+-- Pairs that an import found and the user has not dismissed.
+CREATE TABLE duplicate_pairs (older_note_id TEXT PRIMARY KEY, newer_note_id TEXT NOT NULL);
+
+CREATE TABLE recent_searches (text TEXT PRIMARY KEY COLLATE NOCASE);
+
 CREATE TABLE review_items (
     note_id TEXT PRIMARY KEY,
     state TEXT NOT NULL CHECK (state IN ('active', 'paused')),
@@ -148,8 +153,7 @@ CREATE TABLE sync_state (
 
 CREATE TABLE wireless_state (
     account_id TEXT PRIMARY KEY,
-    last_batch_id TEXT,
-    favorites_migrated INTEGER NOT NULL DEFAULT 0
+    last_batch_id TEXT
 );
 `;
 

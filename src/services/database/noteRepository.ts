@@ -5,7 +5,7 @@ import { buildFilterCondition } from './noteFilter';
 import { createPage, PAGE_SIZE, parseCursor } from './paging';
 import { NOTE_WITH_BOOK_COLUMNS, toNoteWithBook, type NoteWithBookRow } from './rows';
 import { selectFirst } from './sqlDatabase';
-import { createFlagEdit, type RepositoryContext } from './userEdits';
+import { setFlag, type RepositoryContext } from './userEdits';
 
 export interface NotePosition {
     /** Zero-based, in the reading order of the book's visible notes. */
@@ -98,9 +98,23 @@ export function createNoteRepository({ database, applyUserEdit }: RepositoryCont
         },
 
         setFavorite: (id: string, favorite: boolean) =>
-            applyUserEdit(createFlagEdit({ table: 'notes', column: 'favorite' }, [id], favorite)),
+            applyUserEdit((transaction, editTime) =>
+                setFlag(transaction, editTime, {
+                    table: 'notes',
+                    column: 'favorite',
+                    ids: [id],
+                    value: favorite,
+                }),
+            ),
 
         setRemoved: (id: string, isRemoved: boolean) =>
-            applyUserEdit(createFlagEdit({ table: 'notes', column: 'deleted' }, [id], isRemoved)),
+            applyUserEdit((transaction, editTime) =>
+                setFlag(transaction, editTime, {
+                    table: 'notes',
+                    column: 'deleted',
+                    ids: [id],
+                    value: isRemoved,
+                }),
+            ),
     };
 }

@@ -36,6 +36,13 @@ export function createPickExclusionRepository({ database, applyUserEdit }: Repos
             return (await countRows(database, sql)) > 0;
         },
 
+        /** False for an empty library. */
+        async areAllNotesExcluded(): Promise<boolean> {
+            const sql = `SELECT 1 WHERE EXISTS (SELECT 1 FROM visible_books)
+                AND NOT EXISTS (SELECT 1 FROM pickable_notes)`;
+            return (await countRows(database, sql)) > 0;
+        },
+
         setShortHighlightsExcluded: (areExcluded: boolean) =>
             applyUserEdit((transaction) =>
                 transaction.execute('UPDATE pick_settings SET min_highlight_bytes = ?', [

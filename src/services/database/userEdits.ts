@@ -9,23 +9,23 @@ export interface RepositoryContext {
     applyUserEdit(edit: UserEdit): Promise<void>;
 }
 
-export type SyncedFlag =
-    { table: 'notes'; column: 'favorite' | 'deleted' } | { table: 'books'; column: 'deleted' };
+type FlagChange = { ids: readonly string[]; value: boolean } & (
+    { table: 'notes'; column: 'favorite' | 'deleted' } | { table: 'books'; column: 'deleted' }
+);
 
-/** Sets a flag on the records in `ids` whose value differs, and queues them for sync. */
-export function createFlagEdit(
-    { table, column }: SyncedFlag,
-    ids: readonly string[],
-    value: boolean,
-): UserEdit {
+/** Sets a synced flag on the records in `ids` whose value differs, and queues them for sync. */
+export function setFlag(
+    transaction: SqlExecutor,
+    editTime: number,
+    { table, column, ids, value }: FlagChange,
+): Promise<number> {
     // The timestamp exceeds the previous one even when this device's clock is behind, so the edit
     // wins over the change that it replaces.
-    return (transaction, editTime) =>
-        transaction.execute(
-            `UPDATE ${table}
-            SET ${column} = ?, ${column}_changed_at = max(?, ${column}_changed_at + 1),
-                is_pending = 1, revision = revision + 1
-            WHERE id IN (SELECT value FROM json_each(?)) AND ${column} != ?`,
-            [Number(value), editTime, JSON.stringify(ids), Number(value)],
-        );
+    return transaction.execute(
+        `UPDATE ${table}
+        SET ${column} = ?, ${column}_changed_at = max(?, ${column}_changed_at + 1),
+            is_pending = 1, revision = revision + 1
+        WHERE id IN (SELECT value FROM json_each(?)) AND ${column} != ?`,
+        [Number(value), editTime, JSON.stringify(ids), Number(value)],
+    );
 }

@@ -2,6 +2,7 @@
 const CJK_CHARACTER =
     '[\\u3005-\\u3007\\u3041-\\u30ff\\u31f0-\\u31ff\\u3400-\\u9fff\\uac00-\\ud7a3\\uf900-\\ufaff\\u{20000}-\\u{323af}]';
 
+const CJK_TOKEN = new RegExp(`^${CJK_CHARACTER}$`, 'u');
 const CJK_RUNS = new RegExp(`${CJK_CHARACTER}+`, 'gu');
 const SEPARATORS = /[^\p{L}\p{N}\p{M}]+/u;
 
@@ -44,6 +45,10 @@ export function foldText(text: string): string {
 
 export function splitTokens(foldedText: string): string[] {
     return foldedText.split(SEPARATORS).filter((token) => token !== '');
+}
+
+export function isCjkToken(token: string): boolean {
+    return CJK_TOKEN.test(token);
 }
 
 /** Returns the tokens of `text`, separated by single spaces. */

@@ -1,0 +1,40 @@
+import { useNavigation, useRoute } from '@react-navigation/native';
+import EyeOff from 'lucide-react-native/icons/eye-off';
+import { useTranslation } from 'react-i18next';
+
+import { Row } from '@/components/Row';
+import { Toggle } from '@/components/Toggle';
+import type { BookPreview } from '@/types/library';
+
+import { usePickExclusions } from '../hooks/usePickExclusions';
+import { useRemoval } from '../hooks/useRemoval';
+import { MoreMenu } from './MoreMenu';
+
+export function BookMenu({ book }: { book: BookPreview }) {
+    const { t } = useTranslation();
+    const navigation = useNavigation();
+    const { removeRecord } = useRemoval('book');
+    const { query, setBookExcluded } = usePickExclusions();
+    // On a tablet the menu is also in a pane of Library, which stays open.
+    const leaveScreen = useRoute().name === 'Book' ? () => navigation.goBack() : undefined;
+    return (
+        <MoreMenu
+            title={book.title}
+            removeLabel={t('curation.book.remove')}
+            onRemove={() => removeRecord(book.id, leaveScreen)}
+        >
+            <Row
+                icon={EyeOff}
+                label={t('curation.book.leaveOut')}
+                description={t('curation.book.leaveOutHint')}
+                trailing={
+                    <Toggle
+                        label={t('curation.book.leaveOut')}
+                        isOn={query.data?.excludedBooks.some(({ id }) => id === book.id) ?? false}
+                        onChange={(isExcluded) => setBookExcluded(book.id, isExcluded)}
+                    />
+                }
+            />
+        </MoreMenu>
+    );
+}
