@@ -1,0 +1,65 @@
+import { useMutation } from '@tanstack/react-query';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import CloudUpload from 'lucide-react-native/icons/cloud-upload';
+import Trash from 'lucide-react-native/icons/trash';
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Row } from '@/components/Row';
+import { RowGroup } from '@/components/RowGroup';
+import { Sheet } from '@/components/Sheet';
+import { Text } from '@/components/Text';
+import { useSession } from '@/features/account/hooks/useSession';
+import type { ConflictResolution } from '@/services/sync/syncEngine';
+import type { SyncConflict } from '@/services/sync/syncLibrary';
+import { useConflictPromptStore, useSyncStore } from '@/stores/useSyncStore';
+
+import { useSyncEngine } from '../hooks/useSyncEngine';
+
+const dismissPrompt = () => useConflictPromptStore.setState({ isDismissed: true });
+
+/** Asks what to do with this device's library. Until the user chooses, nothing moves. */
+export function ConflictSheet({ conflict }: { conflict: SyncConflict }) {
+    const { t } = useTranslation();
+    const engine = useSyncEngine();
+    const { account } = useSession();
+    const isDismissed = useConflictPromptStore((state) => state.isDismissed);
+    const { mutate: resolveConflict } = useMutation({
+        onMutate: dismissPrompt,
+        mutationFn: async (resolution: ConflictResolution) => engine?.resolveConflict(resolution),
+    });
+    useEffect(() => () => useConflictPromptStore.setState({ isDismissed: false }), []);
+
+    const key = `sync.conflict.${conflict}` as const;
+    return (
+        <Sheet title={t(`${key}.title`)} isOpen={!isDismissed} onClose={dismissPrompt}>
+            <Text color="contentSecondary">
+                {t(`${key}.message`, { account: account?.email ?? t('account.thisAccount') })}
+            </Text>
+            <RowGroup>
+                <Row
+                    icon={CloudUpload}
+                    label={t(`${key}.merge`)}
+                    description={t(`${key}.mergeDetail`)}
+                    hasChevron={false}
+                    onPress={() => resolveConflict('merge')}
+                />
+                <Row
+                    icon={CloudOff}
+                    label={t('sync.conflict.turnOff')}
+                    description={t('sync.conflict.turnOffDetail')}
+                    hasChevron={false}
+                    onPress={() => useSyncStore.setState({ isEnabled: false })}
+                />
+                <Row
+                    icon={Trash}
+                    isDestructive
+                    label={t(`${key}.replace`)}
+                    description={t(`${key}.replaceDetail`)}
+                    hasChevron={false}
+                    onPress={() => resolveConflict('replace')}
+                />
+            </RowGroup>
+        </Sheet>
+    );
+}

@@ -1,0 +1,105 @@
+import Trash from 'lucide-react-native/icons/trash';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Banner } from '@/components/Banner';
+import { Box } from '@/components/Box';
+import { Button } from '@/components/Button';
+import { Row } from '@/components/Row';
+import { RowGroup } from '@/components/RowGroup';
+import { Sheet } from '@/components/Sheet';
+import { Text } from '@/components/Text';
+import { showToast } from '@/components/toast';
+import { Toggle } from '@/components/Toggle';
+import { useSession } from '@/features/account/hooks/useSession';
+import { useSignIn } from '@/features/account/hooks/useSignIn';
+import { useLibrary } from '@/hooks/useLibrary';
+import { toCloudFailure } from '@/services/api/apiError';
+
+import { useDeleteLibrary } from '../hooks/useDeleteLibrary';
+
+function DeleteLibraryForm({ onClose }: { onClose: () => void }) {
+    const { t } = useTranslation();
+    const { account } = useSession();
+    const { signIn } = useSignIn();
+    const [includesCloud, setIncludesCloud] = useState(false);
+    const { mutate, isPending, error, reset } = useDeleteLibrary(() => {
+        onClose();
+        showToast(t('sync.delete.done'));
+    });
+    const failure = error && toCloudFailure(error);
+
+    return (
+        <>
+            <Text color="contentSecondary">{t('sync.delete.message')}</Text>
+            {account && (
+                <RowGroup>
+                    <Row
+                        label={t('sync.delete.cloud')}
+                        description={t(`sync.delete.${includesCloud ? 'cloudOn' : 'cloudOff'}`)}
+                        trailing={
+                            <Toggle
+                                label={t('sync.delete.cloud')}
+                                isOn={includesCloud}
+                                isDisabled={isPending}
+                                onChange={setIncludesCloud}
+                            />
+                        }
+                    />
+                </RowGroup>
+            )}
+            {failure === 'unauthenticated' ? (
+                <Banner
+                    message={t('sync.delete.unauthenticated')}
+                    action={{
+                        label: t('account.signIn'),
+                        onPress: () => signIn({ isForced: true, onSignedIn: reset }),
+                    }}
+                />
+            ) : (
+                failure && (
+                    <Banner
+                        message={t(`sync.delete.${failure === 'offline' ? failure : 'failed'}`)}
+                    />
+                )
+            )}
+            <Button
+                variant="danger"
+                label={t(includesCloud ? 'sync.delete.confirmWithCloud' : 'sync.delete.confirm')}
+                isLoading={isPending}
+                onPress={() => mutate(includesCloud && account ? account.id : null)}
+            />
+            <Button
+                variant="plain"
+                label={t('common.cancel')}
+                isDisabled={isPending}
+                onPress={onClose}
+            />
+        </>
+    );
+}
+
+/** Hidden in the sample library, where it would seem to apply to the sample. */
+export function DeleteLibraryGroup() {
+    const { t } = useTranslation();
+    const { isReadOnly } = useLibrary();
+    const [isOpen, setIsOpen] = useState(false);
+    const closeSheet = () => setIsOpen(false);
+    if (isReadOnly) return null;
+    return (
+        <Box marginTop="l">
+            <RowGroup>
+                <Row
+                    icon={Trash}
+                    isDestructive
+                    hasChevron={false}
+                    label={t('sync.delete.row')}
+                    onPress={() => setIsOpen(true)}
+                />
+            </RowGroup>
+            <Sheet title={t('sync.delete.title')} isOpen={isOpen} onClose={closeSheet}>
+                <DeleteLibraryForm onClose={closeSheet} />
+            </Sheet>
+        </Box>
+    );
+}

@@ -1,0 +1,65 @@
+import { useMutation } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Box } from '@/components/Box';
+import { Button } from '@/components/Button';
+import { PageAddressCard } from '@/features/import/components/PageAddressCard';
+import { useServices } from '@/hooks/useServices';
+import type { Api } from '@/services/api/api';
+import { type CloudFailure, toCloudFailure } from '@/services/api/apiError';
+
+import { FailureBanner } from './FailureBanner';
+import { type PairingCode, PairingCodeCard } from './PairingCodeCard';
+import { SetupSteps, useSetupUrl } from './SetupSteps';
+import { WirelessLayout } from './WirelessLayout';
+
+interface SetupViewProps {
+    api: Api;
+    subtitle: string;
+    failure: CloudFailure | null;
+    onSignedIn: () => void;
+    secondaryButton: ReactNode;
+}
+
+export function SetupView({ api, subtitle, failure, onSignedIn, secondaryButton }: SetupViewProps) {
+    const { t } = useTranslation();
+    const { clock } = useServices();
+    const setupUrl = useSetupUrl();
+    const { mutate, reset, data, error, isPending } = useMutation({
+        meta: { showsOwnError: true },
+        async mutationFn(): Promise<PairingCode> {
+            const requestTime = clock.getTime();
+            const { code, expiresAt, serverTime } = await api.createPairingCode();
+            return { code, expiresAt: requestTime + expiresAt - serverTime };
+        },
+    });
+    const shownFailure = failure ?? (error && toCloudFailure(error));
+
+    function handleSignedIn(): void {
+        reset();
+        onSignedIn();
+    }
+
+    const footer = (
+        <>
+            <Button
+                variant={data ? 'secondary' : 'primary'}
+                label={t(data ? 'wireless.code.renew' : 'wireless.code.create')}
+                isLoading={isPending}
+                onPress={() => mutate()}
+            />
+            {secondaryButton}
+        </>
+    );
+    return (
+        <WirelessLayout subtitle={subtitle} footer={footer}>
+            {shownFailure && <FailureBanner failure={shownFailure} onSignedIn={handleSignedIn} />}
+            <Box gap="sm">
+                {data && <PairingCodeCard key={data.code} {...data} />}
+                {setupUrl && <PageAddressCard url={setupUrl} />}
+            </Box>
+            <SetupSteps doneCount={1} />
+        </WirelessLayout>
+    );
+}

@@ -1,0 +1,23 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { NavigationBar } from '@/components/NavigationBar';
+import { PageHeader } from '@/components/PageHeader';
+import { ScrollScreen } from '@/components/ScrollScreen';
+
+interface WirelessLayoutProps {
+    subtitle?: string;
+    badge?: ReactNode;
+    footer?: ReactNode;
+    children: ReactNode;
+}
+
+export function WirelessLayout({ subtitle, badge, footer, children }: WirelessLayoutProps) {
+    const { t } = useTranslation();
+    return (
+        <ScrollScreen bar={<NavigationBar />} footer={footer}>
+            <PageHeader title={t('import.source.wireless')} subtitle={subtitle} action={badge} />
+            {children}
+        </ScrollScreen>
+    );
+}

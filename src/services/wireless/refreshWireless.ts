@@ -1,0 +1,116 @@
+import type { Api, Schemas } from '@/services/api/api';
+import { ApiError } from '@/services/api/apiError';
+import { fetchPages } from '@/services/api/fetchPages';
+import { mergeBooks, mergeNotes } from '@/services/database/merge/mergeRecords';
+import { selectFirst } from '@/services/database/sqlDatabase';
+import { type ImportServices, runImport } from '@/services/import/runImport';
+import { mapKoboBook } from '@/services/kobo/mapKoboBook';
+import { downloadCovers } from '@/services/sync/transferCovers';
+import type { ImportChunk, ImportRun } from '@/types/import';
+
+type RefreshPage = Schemas['RefreshResponse'];
+
+interface RefreshContext extends ImportServices {
+    accountId: string;
+    api: Api;
+    onCoverSaved(coverHash: string): void;
+}
+
+export interface WirelessResult {
+    /** Null when no eReader has sent anything new. */
+    run: ImportRun | null;
+    movedFavoriteCount: number;
+    pairings: Schemas['Pairing'][];
+}
+
+async function readLastBatchId({ library, accountId }: RefreshContext): Promise<string | null> {
+    const row = await selectFirst<{ lastBatchId: string | null }>(
+        library.database,
+        'SELECT last_batch_id AS lastBatchId FROM wireless_state WHERE account_id = ?',
+        [accountId],
+    );
+    return row?.lastBatchId ?? null;
+}
+
+/** Stores the page's `lastBatchId` in the import's transaction, so no batch is ever skipped. */
+function importChunks(context: RefreshContext, chunks: ImportChunk[], lastPage: RefreshPage) {
+    const [pairing, ...otherPairings] = lastPage.pairings;
+    return runImport(context, {
+        source: 'wireless',
+        chunks,
+        eReaderModel: otherPairings.length === 0 ? pairing?.readerModel : null,
+        async beforeCommit(transaction) {
+            await transaction.execute(
+                'REPLACE INTO wireless_state (account_id, last_batch_id) VALUES (?, ?)',
+                [context.accountId, lastPage.lastBatchId],
+            );
+        },
+    });
+}
+
+/** Imports the new batches as one run. If a page fails, it imports the earlier ones and rejects. */
+async function importBatches(context: RefreshContext) {
+    const { api, hasher } = context;
+    const storedBatchId = await readLastBatchId(context);
+    const pages = fetchPages<RefreshPage>((previousPage) =>
+        api.refreshWireless({
+            lastBatchId: previousPage?.lastBatchId ?? storedBatchId,
+            favoritesMigrated: false,
+        }),
+    );
+    const chunks: ImportChunk[] = [];
+    let lastPage!: RefreshPage;
+    try {
+        for await (const page of pages) {
+            for (const { batch, uploadedAt: readAt } of page.batches) {
+                const { coverHash } = batch;
+                chunks.push(
+                    await mapKoboBook(batch, { hasher, source: 'wireless', readAt, coverHash }),
+                );
+            }
+            lastPage = page;
+        }
+    } catch (error) {
+        if (error instanceof ApiError && chunks.length > 0) {
+            await importChunks(context, chunks, lastPage);
+        }
+        throw error;
+    }
+    const run = chunks.length > 0 ? await importChunks(context, chunks, lastPage) : null;
+    return { run, lastPage };
+}
+
+/** Resolves to the number of notes that changed, so a repeated delivery counts as 0. */
+async function mergeFavorites(
+    { library }: RefreshContext,
+    { books, notes }: Schemas['WirelessFavorites'],
+): Promise<number> {
+    const { addedCount, updatedCount } = await library.database.runTransaction(
+        async (transaction) => {
+            await mergeBooks(transaction, books, 'wirelessFavorites');
+            return mergeNotes(transaction, notes, 'wirelessFavorites');
+        },
+    );
+    library.notifyChange({ origin: 'import' });
+    return addedCount + updatedCount;
+}
+
+function ignoreApiError(error: unknown): void {
+    if (!(error instanceof ApiError)) throw error;
+}
+
+/** Brings in what the account's eReaders have sent since this device last refreshed. */
+export async function refreshWireless(context: RefreshContext): Promise<WirelessResult> {
+    const { run, lastPage } = await importBatches(context);
+    const { favorites, lastBatchId, pairings } = lastPage;
+    const movedFavoriteCount = favorites ? await mergeFavorites(context, favorites) : 0;
+
+    // The notes are stored by now. If one of these requests fails, the next refresh repeats it.
+    if (favorites) {
+        await context.api
+            .refreshWireless({ lastBatchId, favoritesMigrated: true })
+            .catch(ignoreApiError);
+    }
+    if (run || pairings.length > 0) await downloadCovers(context).catch(ignoreApiError);
+    return { run, movedFavoriteCount, pairings };
+}
