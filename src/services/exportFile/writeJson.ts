@@ -9,6 +9,8 @@ import { SCHEMA_VERSION } from './schemaVersion';
 
 /** Covers past this total are left out, so that they never make a file too large to import. */
 const MAX_TOTAL_COVER_LENGTH = MAX_EXPORT_FILE_BYTES / 2;
+/** Each chunk costs its consumer one write call. */
+const MIN_CHUNK_LENGTH = 128 * 1024;
 
 export interface JsonSource {
     exportedAt: number;
@@ -19,8 +21,19 @@ export interface JsonSource {
     warnings: readonly ImportWarning[];
 }
 
-/** Yields an export file with one record on each line, holding one cover or page at a time. */
+/** Yields an export file with one record on each line, holding about one cover or page at a time. */
 export async function* writeJson(source: JsonSource): AsyncGenerator<string> {
+    let chunk = '';
+    for await (const fragment of writeFragments(source)) {
+        chunk += fragment;
+        if (chunk.length < MIN_CHUNK_LENGTH) continue;
+        yield chunk;
+        chunk = '';
+    }
+    yield chunk;
+}
+
+async function* writeFragments(source: JsonSource): AsyncGenerator<string> {
     const exportedAt = new Date(source.exportedAt).toISOString();
     yield `{"schemaVersion":${SCHEMA_VERSION},"exportedAt":"${exportedAt}",\n"books":[`;
 

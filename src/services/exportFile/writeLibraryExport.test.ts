@@ -206,7 +206,7 @@ describe('JSON', () => {
 });
 
 it('fails when the library changes between two chunks', async () => {
-    const services = await createServices();
+    const services = await createExportServices({ books: [buildBook()], notes: buildNotes(1001) });
     const chunks = writeLibraryExport(services, { format: 'json', scope: { kind: 'all' }, t });
     await chunks.next();
 
