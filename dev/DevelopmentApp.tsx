@@ -4,6 +4,7 @@ import type { ComponentType } from 'react';
 import type { AppServices } from '@/types/appServices';
 
 import { App } from '../App';
+import { ApiOutcomeSection } from './api/ApiOutcomeSection';
 import { BillingSection } from './billing/BillingSection';
 import { ClockSection } from './clock/ClockSection';
 import { useClockStore } from './clock/developmentClock';
@@ -19,7 +20,7 @@ export function registerDevelopmentApp(services: AppServices, menuSections: Comp
                 <App key={clockOffsetMs} services={services} />
                 <DevelopmentMenu>
                     <BillingSection services={services} />
-                    {[ClockSection, ...menuSections].map((Section, index) => (
+                    {[ApiOutcomeSection, ClockSection, ...menuSections].map((Section, index) => (
                         <Section key={index} />
                     ))}
                 </DevelopmentMenu>

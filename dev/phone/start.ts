@@ -1,10 +1,17 @@
+import { refreshSchedulesInBackground } from '@/features/schedules/refreshSchedules';
+import { defineBackgroundTask } from '@/services/platform/backgroundTask';
+import { readCloudSettings } from '@/services/platform/buildSettings';
+import { expoTokenStore } from '@/services/platform/expoTokenStore';
 import { createPlatformServices } from '@/services/platform/platformServices';
 
-import { createFakeBilling } from '../billing/fakeBilling';
+import { createDevelopmentCloud } from '../account/developmentCloud';
 import { developmentClock } from '../clock/developmentClock';
 import { registerDevelopmentApp } from '../DevelopmentApp';
 
-registerDevelopmentApp({
+const services = {
     ...createPlatformServices(developmentClock),
-    billing: createFakeBilling(developmentClock),
-});
+    ...createDevelopmentCloud(readCloudSettings(), expoTokenStore),
+};
+
+defineBackgroundTask(() => refreshSchedulesInBackground(services));
+registerDevelopmentApp(services);

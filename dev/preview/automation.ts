@@ -1,6 +1,7 @@
 import { mergeBooks, mergeNotes } from '@/services/database/merge/mergeRecords';
 import type { Book, Note } from '@/types/library';
 
+import { readRecords } from '../testing/readRecords';
 import { openPreviewLibrary, type ReadOutcome, useReadOutcomeStore } from './library';
 import { previewServices } from './previewServices';
 
@@ -14,6 +15,7 @@ export const automation = {
         });
         library.notifyChange({ origin: 'import' });
     },
+    readLibrary: async () => readRecords(await previewServices.getLibrary()),
     saveLibrary: async () => (await openPreviewLibrary()).saveLibrary(),
     setReadOutcome: (outcome: ReadOutcome) => useReadOutcomeStore.setState({ outcome }),
     openLink: previewServices.links.openLink,

@@ -1,10 +1,14 @@
+import { expoConnectivity } from '@/services/platform/expoConnectivity';
 import { expoHasher } from '@/services/platform/expoHasher';
 import type { AppServices } from '@/types/appServices';
 
 import { openWasmConnection } from '../../web/sqlite/wasmConnection';
-import { createFakeBilling } from '../billing/fakeBilling';
+import { previewBackend } from '../api/previewBackend';
 import { developmentClock } from '../clock/developmentClock';
 import { createFakeLinks } from '../links/fakeLinks';
+import { fakeNotifier } from '../notifier/fakeNotifier';
+import { createFakeWidgets } from '../widgets/fakeWidgets';
+import { BrowserTimePicker } from './BrowserTimePicker';
 import { loadPreviewCovers, previewCoverStore } from './eReader/coverStore';
 import { previewEReaderPicker } from './eReader/eReaderPicker';
 import { browserFiles } from './files';
@@ -21,11 +25,15 @@ export const previewServices = {
         return (await openPreviewLibrary()).library;
     },
     openMemoryConnection: async () => openWasmConnection(await loadSqlite()),
-    billing: createFakeBilling(developmentClock),
+    ...previewBackend.services,
+    connectivity: expoConnectivity,
     coverStore: previewCoverStore,
     eReaderPicker: previewEReaderPicker,
     files: browserFiles,
     HtmlView: FrameHtmlView,
+    notifier: fakeNotifier,
+    widgets: createFakeWidgets(),
+    TimePicker: BrowserTimePicker,
     webUrl: process.env.EXPO_PUBLIC_WEB_URL || 'http://localhost:5173',
     // `?link=linekept://note/ID` launches the preview as that link would launch the app.
     links: createFakeLinks(new URLSearchParams(location.search).get('link')),

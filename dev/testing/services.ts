@@ -1,13 +1,18 @@
 import type { Library } from '@/services/database/library';
 import type { AppServices } from '@/types/appServices';
 
+import { createFakeBackend } from '../api/fakeBackend';
+import { createFakeConnectivity } from '../api/fakeConnectivity';
 import { createFakeBilling } from '../billing/fakeBilling';
 import { createFakeLinks } from '../links/fakeLinks';
 import { createMemoryCoverStore } from '../node/memoryCoverStore';
 import { openNodeDatabase } from '../node/nodeDatabase';
 import { nodeHasher } from '../node/nodeHasher';
+import { fakeNotifier } from '../notifier/fakeNotifier';
+import { createFakeWidgets } from '../widgets/fakeWidgets';
 import { createFakeEReaderPicker } from './fakeEReaderPicker';
 import { FakeHtmlView } from './FakeHtmlView';
+import { FakeTimePicker } from './FakeTimePicker';
 import { createFakeFiles } from './files';
 import type { createTestClock } from './library';
 
@@ -19,11 +24,16 @@ export function createTestServices(library: Library, clock: ReturnType<typeof cr
         getLibrary: async () => library,
         openMemoryConnection: async () => openNodeDatabase(),
         billing: createFakeBilling(clock),
+        cloud: createFakeBackend({ clock }).cloud,
+        connectivity: createFakeConnectivity(),
         coverStore: createMemoryCoverStore(),
         eReaderPicker: createFakeEReaderPicker(),
         files: createFakeFiles(),
         HtmlView: FakeHtmlView,
         webUrl: 'https://linekept.example/',
         links: createFakeLinks(),
+        notifier: fakeNotifier,
+        widgets: createFakeWidgets(),
+        TimePicker: FakeTimePicker,
     } satisfies AppServices;
 }

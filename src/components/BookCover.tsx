@@ -4,6 +4,7 @@ import Svg, { Path, Rect } from 'react-native-svg';
 
 import { useServices } from '@/hooks/useServices';
 import { COVER_VIEW_BOX, generateCover } from '@/services/covers/generatedCover';
+import { useCoverDownloadStore } from '@/stores/useCoverDownloadStore';
 import { SERIF_BOLD_FONT } from '@/theme/theme';
 import { coverTitleColor, shadows } from '@/theme/tokens';
 import type { BookPreview } from '@/types/library';
@@ -23,6 +24,7 @@ interface BookCoverProps {
 /** The generated cover, under the book's own cover image where there is one. */
 export function BookCover({ book, size, hasShadow = false }: BookCoverProps) {
     const { coverStore } = useServices();
+    const isDownloaded = useCoverDownloadStore((covers) => covers[book.coverHash ?? '']);
     const { background, shapes } = generateCover(book.id);
     const width = COVER_WIDTHS[size];
     const fontSize = width * 0.135;
@@ -63,6 +65,7 @@ export function BookCover({ book, size, hasShadow = false }: BookCoverProps) {
                 )}
                 {book.coverHash && (
                     <Image
+                        key={String(isDownloaded)}
                         source={coverStore.getUri(book.coverHash)}
                         recyclingKey={book.coverHash}
                         contentFit="cover"

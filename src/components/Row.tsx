@@ -12,8 +12,11 @@ const MIN_ROW_HEIGHT = 60;
 
 interface RowProps {
     label: string;
+    labelVariant?: 'bodyMedium' | 'title';
     description?: string;
     value?: string;
+    /** Follows the text, inside the pressable area. */
+    badge?: ReactNode;
     icon?: LucideIcon;
     /** Takes the position of the icon tile. */
     leading?: ReactNode;
@@ -26,8 +29,10 @@ interface RowProps {
 
 export function Row({
     label,
+    labelVariant = 'bodyMedium',
     description,
     value,
+    badge,
     icon,
     leading,
     trailing,
@@ -48,7 +53,7 @@ export function Row({
         <>
             {leading ?? (icon && <IconTile icon={icon} color={color} />)}
             <Box flexGrow={1} flexShrink={1}>
-                <Text variant="bodyMedium" color={color}>
+                <Text variant={labelVariant} color={color}>
                     {label}
                 </Text>
                 {description ? <Text variant="caption">{description}</Text> : null}
@@ -58,6 +63,7 @@ export function Row({
                     {value}
                 </Text>
             ) : null}
+            {badge}
             {hasChevron && <Icon icon={ChevronRight} color="contentMuted" />}
         </>
     );

@@ -4,6 +4,8 @@ import { useState } from 'react';
 
 import { EntitlementMonitor } from '@/features/plus/components/EntitlementMonitor';
 import { SampleBannerLayout } from '@/features/sample/components/SampleBannerLayout';
+import { ScheduleRefresher } from '@/features/schedules/ScheduleRefresher';
+import { SyncMonitor } from '@/features/sync/components/SyncMonitor';
 import { useAppTheme } from '@/theme/theme';
 
 import { IncomingLinkHandler } from './IncomingLinkHandler';
@@ -21,6 +23,8 @@ export function AppNavigation() {
                     <RootNavigator />
                 </SampleBannerLayout>
                 <EntitlementMonitor />
+                <ScheduleRefresher />
+                <SyncMonitor />
                 {isReady && <IncomingLinkHandler />}
             </BottomSheetModalProvider>
         </NavigationContainer>

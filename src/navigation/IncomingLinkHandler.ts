@@ -1,5 +1,6 @@
 import { useEffect, useEffectEvent } from 'react';
 
+import { useMarkShown } from '@/features/reminders/hooks/useMarkShown';
 import { useOpenMyLibrary } from '@/features/sample/hooks/useOpenMyLibrary';
 import { useServices } from '@/hooks/useServices';
 import { parseLink } from '@/services/links/links';
@@ -8,10 +9,13 @@ import { parseLink } from '@/services/links/links';
 export function IncomingLinkHandler() {
     const { links } = useServices();
     const openMyLibrary = useOpenMyLibrary();
+    const markShown = useMarkShown();
 
     const openLink = useEffectEvent((url: string) => {
         const link = parseLink(url);
-        if (link?.kind === 'note') openMyLibrary('NoteDetail', { noteId: link.noteId });
+        if (link?.kind === 'review') markShown(link.noteId);
+        if (link && 'noteId' in link) openMyLibrary('NoteDetail', { noteId: link.noteId });
+        if (link?.kind === 'paywall') openMyLibrary('Paywall', { feature: 'widgets' });
         if (link?.kind === 'home') openMyLibrary('Tabs', { screen: 'Home' });
     });
 

@@ -13,10 +13,13 @@ import { InsightsScreen } from '@/features/insights/screens/InsightsScreen';
 import { BookScreen } from '@/features/library/screens/BookScreen';
 import { NoteDetailScreen } from '@/features/note/screens/NoteDetailScreen';
 import { OnboardingScreen } from '@/features/onboarding/screens/OnboardingScreen';
+import { RemindersScreen } from '@/features/reminders/screens/RemindersScreen';
 import { PaywallScreen } from '@/features/plus/screens/PaywallScreen';
 import { PrivacyScreen } from '@/features/plus/screens/PrivacyScreen';
 import { ReviewSessionScreen } from '@/features/review/screens/ReviewSessionScreen';
 import { SearchScreen } from '@/features/search/screens/SearchScreen';
+import { WidgetsScreen } from '@/features/widgets/screens/WidgetsScreen';
+import { WirelessScreen } from '@/features/wireless/screens/WirelessScreen';
 import { useSettingsStore } from '@/stores/useSettingsStore';
 
 import type { RootStackParamList } from './routes';
@@ -44,10 +47,13 @@ export function RootNavigator() {
             <Stack.Screen name="Removed" component={RemovedScreen} />
             <Stack.Screen name="Paywall" component={PaywallScreen} />
             <Stack.Screen name="Privacy" component={PrivacyScreen} />
+            <Stack.Screen name="Reminders" component={RemindersScreen} />
+            <Stack.Screen name="Widgets" component={WidgetsScreen} />
             <Stack.Screen name="CableImport" component={CableImportScreen} />
             <Stack.Screen name="ChooseImport" component={ChooseImportScreen} />
             <Stack.Screen name="Compatibility" component={CompatibilityScreen} />
             <Stack.Screen name="FileImport" component={FileImportScreen} />
+            <Stack.Screen name="Wireless" component={WirelessScreen} />
             <Stack.Screen name="ImportHistory" component={ImportHistoryScreen} />
         </Stack.Navigator>
     );

@@ -24,9 +24,12 @@ export type RootStackParamList = {
     Removed: undefined;
     Paywall: { feature: PlusFeature } | undefined;
     Privacy: undefined;
+    Reminders: undefined;
+    Widgets: undefined;
     ChooseImport: undefined;
     CableImport: undefined;
     FileImport: undefined;
+    Wireless: undefined;
     ImportHistory: undefined;
     Compatibility: undefined;
 };

@@ -5,12 +5,13 @@ export interface IncomingLinks {
     subscribe(listener: (url: string) => void): Unsubscribe;
 }
 
-export type AppLink = { kind: 'note'; noteId: string } | { kind: 'home' };
+/** `review` opens a note like `note`, and also counts it as shown in the review list. */
+export type AppLink = { kind: 'note' | 'review'; noteId: string } | { kind: 'home' | 'paywall' };
 
 const SCHEME = 'linekept://';
 
 export function formatLink(link: AppLink): string {
-    return SCHEME + (link.kind === 'note' ? `note/${link.noteId}` : link.kind);
+    return SCHEME + ('noteId' in link ? `${link.kind}/${link.noteId}` : link.kind);
 }
 
 /** Returns null for a URL that opens no screen, such as the sign-in redirect. */
@@ -18,6 +19,6 @@ export function parseLink(url: string): AppLink | null {
     if (!url.startsWith(SCHEME)) return null;
     const [path = ''] = url.slice(SCHEME.length).split(/[?#]/);
     const [kind, noteId] = path.split('/').filter(Boolean);
-    if (kind === 'note' && noteId) return { kind, noteId };
-    return kind === 'home' ? { kind } : null;
+    if ((kind === 'note' || kind === 'review') && noteId) return { kind, noteId };
+    return kind === 'home' || kind === 'paywall' ? { kind } : null;
 }

@@ -1,18 +1,25 @@
+import { createAccountBilling } from '@/services/account/accountBilling';
 import { openLibrary } from '@/services/database/library';
-import { signedOutBilling } from '@/services/entitlement/signedOutBilling';
 import { memoizeAsync } from '@/services/memoizeAsync';
 import { type Clock, systemClock } from '@/services/system';
 import type { AppServices } from '@/types/appServices';
 
+import { createExpoCloud } from './expoCloud';
+import { expoConnectivity } from './expoConnectivity';
 import { createExpoCoverStore } from './expoCoverStore';
 import { openExpoDatabase } from './expoDatabase';
 import { createExpoEReaderPicker } from './expoEReaderPicker';
 import { expoFiles } from './expoFiles';
 import { expoHasher } from './expoHasher';
 import { expoLinks } from './expoLinks';
+import { expoNotifier, withNotificationLinks } from './expoNotifier';
 import { NativeHtmlView } from './NativeHtmlView';
+import { NativeTimePicker } from './NativeTimePicker';
+import { createExpoWidgets } from './widgets/expoWidgets';
 
 export function createPlatformServices(clock: Clock = systemClock): AppServices {
+    const cloud = createExpoCloud();
+    const coverStore = createExpoCoverStore();
     return {
         clock,
         random: Math.random,
@@ -22,12 +29,17 @@ export function createPlatformServices(clock: Clock = systemClock): AppServices 
             return openLibrary({ id: 'user', connection, clock, isReadOnly: false });
         }),
         openMemoryConnection: () => openExpoDatabase(':memory:'),
-        billing: signedOutBilling,
-        coverStore: createExpoCoverStore(),
+        billing: createAccountBilling(cloud),
+        cloud,
+        connectivity: expoConnectivity,
+        coverStore,
         eReaderPicker: createExpoEReaderPicker(),
         files: expoFiles,
         HtmlView: NativeHtmlView,
         webUrl: process.env.EXPO_PUBLIC_WEB_URL || null,
-        links: expoLinks,
+        links: withNotificationLinks(expoLinks),
+        notifier: expoNotifier,
+        widgets: createExpoWidgets(coverStore),
+        TimePicker: NativeTimePicker,
     };
 }

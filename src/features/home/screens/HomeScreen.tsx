@@ -11,8 +11,11 @@ import { NoPickState } from '@/features/curation/components/NoPickState';
 import { OnThisDay } from '@/features/insights/components/OnThisDay';
 import { ImportPrompt } from '@/features/library/components/ImportPrompt';
 import { FeaturedCard } from '@/features/note/components/FeaturedCard';
+import { ReminderOffer } from '@/features/reminders/components/ReminderOffer';
 import { DueCard } from '@/features/review/components/DueCard';
 import { ReviewButton } from '@/features/review/components/ReviewButton';
+import { SyncNotice } from '@/features/sync/components/SyncNotice';
+import { useRefreshControl } from '@/features/sync/hooks/useRefreshControl';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
 import { useFormatters } from '@/hooks/useFormatters';
 
@@ -25,6 +28,7 @@ export function HomeScreen() {
     const { formatWeekdayAndDate } = useFormatters();
     const now = useCurrentTime();
     const pickQuery = useDailyPick(now);
+    const refreshControl = useRefreshControl();
 
     const searchButton = (
         <IconButton
@@ -34,12 +38,13 @@ export function HomeScreen() {
         />
     );
     return (
-        <ScrollScreen>
+        <ScrollScreen refreshControl={refreshControl}>
             <PageHeader
                 title={t('common.today')}
                 subtitle={formatWeekdayAndDate(now)}
                 action={pickQuery.data && searchButton}
             />
+            <SyncNotice />
             <QueryView query={pickQuery}>
                 {(note) =>
                     note ? (
@@ -48,11 +53,19 @@ export function HomeScreen() {
                                 key={note.id}
                                 pick={note}
                                 renderCard={(shownNote, label) => (
-                                    <FeaturedCard note={shownNote} label={label} />
+                                    <FeaturedCard
+                                        note={shownNote}
+                                        label={label}
+                                        action={
+                                            <ReviewButton note={shownNote} alignment="flex-end" />
+                                        }
+                                    />
                                 )}
                             />
+                            <DueCard />
                             <OnThisDay now={now} pickId={note.id} />
                             <RecentBooks />
+                            <ReminderOffer note={note} />
                         </>
                     ) : (
                         <NoPickState>

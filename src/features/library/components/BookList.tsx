@@ -10,6 +10,7 @@ import { PillGroup } from '@/components/PillGroup';
 import { InsightsButton } from '@/features/insights/components/InsightsButton';
 import { useOpenMyLibrary } from '@/features/sample/hooks/useOpenMyLibrary';
 import { SearchButton } from '@/features/search/components/SearchButton';
+import { useRefreshControl } from '@/features/sync/hooks/useRefreshControl';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useLibrary } from '@/hooks/useLibrary';
 import type { PagedQuery } from '@/hooks/usePagedQuery';
@@ -77,8 +78,10 @@ interface BookListProps {
 export function BookList({ query, selectedBookId, onSelectBook }: BookListProps) {
     const { t } = useTranslation();
     const { formatRelativeDay } = useFormatters();
+    const refreshControl = useRefreshControl();
     return (
         <PagedList
+            refreshControl={refreshControl}
             query={query}
             getKey={(book) => book.id}
             header={<BookListHeader />}

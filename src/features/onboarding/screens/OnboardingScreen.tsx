@@ -10,6 +10,7 @@ import { Mark } from '@/components/MarkedText';
 import { ScrollScreen } from '@/components/ScrollScreen';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
+import { ExistingLibraryButton } from '@/features/account/components/ExistingLibraryButton';
 import { useOpenMyLibrary } from '@/features/sample/hooks/useOpenMyLibrary';
 import { useOpenSampleLibrary } from '@/features/sample/hooks/useOpenSampleLibrary';
 import type { ScreenProps } from '@/navigation/routes';
@@ -58,6 +59,7 @@ export function OnboardingScreen({ navigation }: ScreenProps<'Onboarding'>) {
                     label={t('onboarding.exploreSample')}
                     onPress={openSampleLibrary}
                 />
+                <ExistingLibraryButton />
             </Box>
         </ScrollScreen>
     );

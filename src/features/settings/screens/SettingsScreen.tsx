@@ -8,12 +8,17 @@ import { PageHeader } from '@/components/PageHeader';
 import { Row } from '@/components/Row';
 import { RowGroup } from '@/components/RowGroup';
 import { ScrollScreen } from '@/components/ScrollScreen';
+import { AccountRow } from '@/features/account/components/AccountRow';
 import { CurationSettings } from '@/features/curation/components/CurationSettings';
 import { ExportRow } from '@/features/export/components/ExportRow';
 import { PrivacyRow } from '@/features/plus/components/PrivacyRow';
 import { SubscriptionRow } from '@/features/plus/components/SubscriptionRow';
+import { RemindersRow } from '@/features/reminders/components/RemindersRow';
 import { useOpenMyLibrary } from '@/features/sample/hooks/useOpenMyLibrary';
 import { useOpenSampleLibrary } from '@/features/sample/hooks/useOpenSampleLibrary';
+import { CloudSyncRow } from '@/features/sync/components/CloudSyncRow';
+import { DeleteLibraryGroup } from '@/features/sync/components/DeleteLibraryGroup';
+import { WidgetsRow } from '@/features/widgets/components/WidgetsRow';
 import { useLibrary } from '@/hooks/useLibrary';
 
 import { AppearanceRow, LanguageRow } from '../components/DisplayRows';
@@ -31,6 +36,8 @@ export function SettingsScreen() {
                 <SubscriptionRow />
             </RowGroup>
             <RowGroup label={t('settings.library')}>
+                <AccountRow />
+                <CloudSyncRow />
                 <Row
                     icon={Cable}
                     label={t('library.import')}
@@ -44,6 +51,8 @@ export function SettingsScreen() {
                 />
             </RowGroup>
             <RowGroup label={t('settings.thisDevice')}>
+                <RemindersRow />
+                <WidgetsRow />
                 <AppearanceRow />
                 <LanguageRow />
             </RowGroup>
@@ -56,6 +65,7 @@ export function SettingsScreen() {
                 />
                 <PrivacyRow />
             </RowGroup>
+            <DeleteLibraryGroup />
         </ScrollScreen>
     );
 }
