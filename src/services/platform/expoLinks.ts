@@ -1,12 +1,17 @@
-import { addEventListener, getLinkingURL } from 'expo-linking';
+import { addEventListener, clearInitialURL, getLinkingURL } from 'expo-linking';
 
 import type { IncomingLinks } from '@/services/links/links';
 
 export const expoLinks: IncomingLinks = {
     subscribe(listener) {
-        const subscription = addEventListener('url', ({ url }) => listener(url));
+        function deliverUrl(url: string) {
+            // expo-linking keeps the latest URL, which a later subscriber would open again.
+            clearInitialURL();
+            listener(url);
+        }
+        const subscription = addEventListener('url', ({ url }) => deliverUrl(url));
         const launchUrl = getLinkingURL();
-        if (launchUrl) listener(launchUrl);
+        if (launchUrl) deliverUrl(launchUrl);
         return () => subscription.remove();
     },
 };
