@@ -31,10 +31,10 @@ function reportProgress(progress: ImportProgress): void {
 
 function listExportedBooks({ books, jpegBytesByHash }: VolumeContents): ExportedBook[] {
     return books
-        .map(({ book: { id, title, author, coverHash }, notes }) => {
+        .map(({ book: { id, title, author, coverHash }, noteCount }) => {
             const jpegBytes = coverHash && jpegBytesByHash.get(coverHash);
             const cover = jpegBytes ? new Blob([jpegBytes.slice()], { type: 'image/jpeg' }) : null;
-            return { id, title, author, noteCount: notes.length, cover };
+            return { id, title, author, noteCount, cover };
         })
         .sort((first, second) => second.noteCount - first.noteCount);
 }

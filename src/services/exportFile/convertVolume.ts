@@ -3,9 +3,9 @@ import type { EReaderVolume } from '@/services/kobo/eReaderVolume';
 import { openEReader } from '@/services/kobo/openEReader';
 import type { Clock, Hasher } from '@/services/system';
 import type { ImportProgress, ImportRun } from '@/types/import';
-import type { Book, Note } from '@/types/library';
+import type { Book } from '@/types/library';
 
-import { writeJson } from './writeJson';
+import { serializeNotes, writeJson } from './writeJson';
 
 interface ConversionServices {
     hasher: Hasher;
@@ -16,7 +16,8 @@ export interface VolumeContents extends Pick<
     ImportRun,
     'eReaderModel' | 'noteCount' | 'skippedByType' | 'warnings'
 > {
-    books: { book: Book; notes: Note[] }[];
+    /** Notes are serialized at once, since keeping each one as an object slows garbage collection. */
+    books: { book: Book; noteCount: number; serializedNotes: string }[];
     jpegBytesByHash: Map<string, Uint8Array>;
 }
 
@@ -32,8 +33,16 @@ export async function readVolumeContents(
     let run = createImportRun('cable', services.clock.getTime(), eReader.model);
     try {
         for await (const chunk of eReader.readBooks()) {
-            const [book] = chunk.books;
-            if (book) books.push({ book, notes: chunk.notes });
+            const {
+                books: [book],
+                notes,
+            } = chunk;
+            if (book)
+                books.push({
+                    book,
+                    noteCount: notes.length,
+                    serializedNotes: serializeNotes(notes),
+                });
             for (const cover of chunk.covers) jpegBytesByHash.set(cover.hash, cover.jpegBytes);
             run = addChunkToRun(run, chunk);
             onProgress?.(toImportProgress(run, eReader.recordCount));
@@ -51,7 +60,7 @@ export function writeVolumeContents(
     return writeJson({
         exportedAt,
         books: books.map(({ book }) => book),
-        notePages: books.map(({ notes }) => notes),
+        serializedNotePages: books.map(({ serializedNotes }) => serializedNotes),
         readCover: async (coverHash) => jpegBytesByHash.get(coverHash) ?? null,
         skippedByType,
         warnings,

@@ -8,7 +8,7 @@ async function writeBookWithCover(jpegBytes: Uint8Array | null) {
     const chunks = writeJson({
         exportedAt: 0,
         books: [buildBook({ coverHash: createTestId('cover') })],
-        notePages: [],
+        serializedNotePages: [],
         readCover: async () => jpegBytes,
         skippedByType: {},
         warnings: [],

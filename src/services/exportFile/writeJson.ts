@@ -15,10 +15,15 @@ const MIN_CHUNK_LENGTH = 128 * 1024;
 export interface JsonSource {
     exportedAt: number;
     books: readonly Book[];
-    notePages: AsyncIterable<readonly Note[]> | Iterable<readonly Note[]>;
+    /** Results of `serializeNotes`. */
+    serializedNotePages: AsyncIterable<string> | Iterable<string>;
     readCover(coverHash: string): Promise<Uint8Array | null>;
     skippedByType: SkippedByType;
     warnings: readonly ImportWarning[];
+}
+
+export function serializeNotes(notes: readonly Note[]): string {
+    return notes.map((note) => JSON.stringify(toNoteRecord(note))).join(',\n');
 }
 
 /** Yields an export file with one record on each line, holding about one cover or page at a time. */
@@ -56,9 +61,9 @@ async function* writeFragments(source: JsonSource): AsyncGenerator<string> {
 
     yield '\n],\n"notes":[';
     separator = '\n';
-    for await (const notes of source.notePages) {
-        if (notes.length === 0) continue;
-        yield separator + notes.map((note) => JSON.stringify(toNoteRecord(note))).join(',\n');
+    for await (const serializedNotes of source.serializedNotePages) {
+        if (serializedNotes === '') continue;
+        yield separator + serializedNotes;
         separator = ',\n';
     }
 

@@ -4,11 +4,11 @@ import type { CoverStore } from '@/services/covers/coverStore';
 import type { Library } from '@/services/database/library';
 import type { RecordScope } from '@/services/database/recordRepository';
 import type { Clock } from '@/services/system';
-import type { Book } from '@/types/library';
+import type { Book, Note } from '@/types/library';
 import type { Page } from '@/types/query';
 
 import type { ExportFormat } from './exportFileName';
-import { writeJson } from './writeJson';
+import { serializeNotes, writeJson } from './writeJson';
 import { writeMarkdown } from './writeMarkdown';
 
 export type ExportScope = Exclude<RecordScope, { kind: 'backup' }>;
@@ -41,6 +41,10 @@ async function* readPages<Item>(
     } while (cursor !== null);
 }
 
+async function* serializeNotePages(notePages: AsyncIterable<Note[]>): AsyncGenerator<string> {
+    for await (const notes of notePages) yield serializeNotes(notes);
+}
+
 /**
  * Yields the export in chunks. Throws if the library changes meanwhile, since a sync that adds or
  * renames a book between two pages would leave notes out of the file.
@@ -66,7 +70,7 @@ export async function* writeLibraryExport(
             yield* writeJson({
                 exportedAt: clock.getTime(),
                 books,
-                notePages,
+                serializedNotePages: serializeNotePages(notePages),
                 readCover: (coverHash) => coverStore.read(coverHash),
                 skippedByType: {},
                 warnings: [],
