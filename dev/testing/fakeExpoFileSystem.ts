@@ -1,4 +1,4 @@
-/** The part of expo-file-system that the cover store and eReader picker use, over node:fs. */
+/** The part of expo-file-system that the app uses, over node:fs. */
 import * as fs from 'node:fs';
 import { basename, join } from 'node:path';
 
@@ -22,6 +22,8 @@ class Entry {
     }
 }
 
+export const FileMode = { ReadOnly: 'r' };
+
 export class File extends Entry {
     /** 0 on failure, as on both platforms. */
     get size(): number {
@@ -32,8 +34,23 @@ export class File extends Entry {
         return Uint8Array.from(fs.readFileSync(this.uri));
     }
 
-    async write(bytes: Uint8Array): Promise<void> {
-        fs.writeFileSync(this.uri, bytes);
+    async text(): Promise<string> {
+        return fs.readFileSync(this.uri, 'utf8');
+    }
+
+    open() {
+        return {
+            readBytes: async (length: number) => (await this.bytes()).slice(0, length),
+            close() {},
+        };
+    }
+
+    create(): void {
+        fs.writeFileSync(this.uri, '', { flag: 'wx' });
+    }
+
+    async write(content: Uint8Array | string, { append = false } = {}): Promise<void> {
+        fs.writeFileSync(this.uri, content, { flag: append ? 'a' : 'w' });
     }
 
     async copy(destination: File): Promise<void> {

@@ -9,7 +9,7 @@ import { openPreview, openTab, press, reopenPreview } from '../support/preview';
 const getHeading = (page: Page, name: string | RegExp) => page.getByRole('heading', { name });
 
 test.beforeEach(async ({ page }) => {
-    await openPreview(page);
+    await openPreview(page, { stores: { reminders: { wasOffered: true } } });
     await press(page, 'Import my highlights');
 });
 

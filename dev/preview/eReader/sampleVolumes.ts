@@ -20,7 +20,7 @@ export async function createVolume(fileByPath: ReadonlyMap<string, Blob>): Promi
 }
 
 /** An eReader that holds the sample library's passages `copyCount` times, and two markups. */
-function createSampleFixture(copyCount = 1): KoboFixture {
+export function createSampleFixture(copyCount = 1): KoboFixture {
     const { books, notes } = buildSampleRecords(LAST_HIGHLIGHT_TIME);
     const fixture = createKoboFixture();
     for (let copyIndex = 0; copyIndex < copyCount; copyIndex += 1) {

@@ -142,6 +142,7 @@ function splitRows(volumeId: string, rows: readonly ContentRow[]) {
     const children = toOutlineRows(childRows, getChildReference);
     const hasSpine =
         kepubTocRows.length > 0 ||
+        childRows.some((row) => getChildReference(row).startsWith('!')) ||
         children.every(({ target, title }) => title !== null && isFileName(title, target));
     return hasSpine
         ? { spine: children, toc: toOutlineRows(kepubTocRows, getKepubTocReference) }

@@ -74,6 +74,21 @@ it('loses only the notes on a corrupt Bookmark page', async () => {
     expect(run.added).toBeLessThan(200);
 });
 
+it('warns when a corrupt page header hides a note without an error', async () => {
+    const volume = await createTestVolume(createFortyNoteFixture());
+    const databasePath = getDatabasePath(volume.rootDirectory);
+    const bytes = readFileSync(databasePath);
+    const textOffset = bytes.indexOf('Passage 20');
+    // Bytes 3 and 4 of a page hold its cell count.
+    const cellCountOffset = textOffset - (textOffset % KOBO_PAGE_SIZE) + 3;
+    bytes.writeUInt16BE(bytes.readUInt16BE(cellCountOffset) - 1, cellCountOffset);
+    writeFileSync(databasePath, bytes);
+
+    const { run } = await importIntoEmptyLibrary(volume);
+
+    expect(run).toMatchObject({ added: 39, warnings: ['notesDamaged'] });
+});
+
 it('loses only the chapters of the book on a corrupt content page', async () => {
     const fixture = createLargeFixture(200);
     fixture.books[0]!.contentRows[31]!.Title = 'Corrupt chapter';

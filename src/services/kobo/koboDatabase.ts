@@ -34,9 +34,14 @@ export async function openKoboDatabase(database: SqlExecutor): Promise<KoboDatab
     const volumeIds = [...bookmarkRowIds.keys()];
     const bookRowIds = await books.groupRowIds('ContentID', volumeIds);
     const contentRowIds = await contents.groupRowIds('BookID', volumeIds);
+    const bookmarkCount = [...bookmarkRowIds.values()].flat().length;
 
     const isIntact = await checkIntegrity(database);
     const warnings = new Set<ImportWarning>();
+    // A corrupt page header can hide rows without an error.
+    if (!isIntact && ((await bookmarks.countIndexedRows()) ?? 0) > bookmarkCount) {
+        warnings.add('notesDamaged');
+    }
     if (volumeIds.length > 0 && !(bookRowIds && contentRowIds)) warnings.add('bookDetailsDamaged');
 
     const getBookmarkRowIds = (volumeId: string) => bookmarkRowIds.get(volumeId) ?? [];
@@ -75,7 +80,7 @@ export async function openKoboDatabase(database: SqlExecutor): Promise<KoboDatab
     }
 
     return {
-        bookmarkCount: volumeIds.reduce((total, id) => total + getBookmarkRowIds(id).length, 0),
+        bookmarkCount,
         readBookRows,
         listWarnings: () =>
             warnings.size === 0 && !isIntact ? ['unrelatedDamage'] : [...warnings],

@@ -9,6 +9,8 @@ export interface KoboTable<Row> {
      * when both the table and the column's index are corrupt.
      */
     groupRowIds(keyColumn: string, keys?: readonly string[]): Promise<RowIdsByKey | null>;
+    /** SQLite counts through an index where the table has one. Null when that is corrupt. */
+    countIndexedRows(): Promise<number | null>;
     /** Resolves to the rows of each group, or to null for a group with an unreadable row. */
     readGroups(rowIdGroups: readonly (readonly number[])[]): Promise<(Row[] | null)[]>;
 }
@@ -81,5 +83,10 @@ export async function openKoboTable<Column extends string>(
         ];
     }
 
-    return { hasColumn, groupRowIds, readGroups };
+    async function countIndexedRows(): Promise<number | null> {
+        const sql = `SELECT count(*) AS rowCount FROM ${tableName}`;
+        return (await trySelectAll<{ rowCount: number }>(sql, []))?.[0]?.rowCount ?? null;
+    }
+
+    return { hasColumn, groupRowIds, countIndexedRows, readGroups };
 }

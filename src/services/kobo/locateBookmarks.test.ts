@@ -199,6 +199,14 @@ describe('KEPUB', () => {
         expect(listTexts(book)).toEqual(['1', '2', '3', '4']);
     });
 
+    it('never uses the title of a spine row as a chapter', () => {
+        const book = addBook({ files: [['ch1.xhtml', null]] });
+        book.contentRows[0]!.Title = 'item-1';
+        book.addBookmark('text');
+
+        expect(locate(book)).toEqual([['text', null]]);
+    });
+
     it('reads a spine whose rows have UUIDs', () => {
         const book = addBook();
         book.addBookmark('text');

@@ -49,8 +49,8 @@ it('is empty after clear', async () => {
 it('stores nothing when a write stops partway', async () => {
     const store = createExpoCoverStore();
     const { write } = File.prototype;
-    jest.spyOn(File.prototype, 'write').mockImplementation(async function (this: File, bytes) {
-        await write.call(this, bytes.subarray(0, 1));
+    jest.spyOn(File.prototype, 'write').mockImplementation(async function (this: File) {
+        await write.call(this, BYTES.subarray(0, 1));
         throw new Error('ENOSPC');
     });
 

@@ -11,6 +11,7 @@ import { IconTile } from '@/components/IconTile';
 import { NavigationBar } from '@/components/NavigationBar';
 import { ScrollScreen } from '@/components/ScrollScreen';
 import { Text } from '@/components/Text';
+import { ImportSuggestions } from '@/features/curation/components/ImportSuggestions';
 import { useOpenMyLibrary } from '@/features/sample/hooks/useOpenMyLibrary';
 import { countSkipped } from '@/services/import/skippedCounts';
 import type { ImportRun } from '@/types/import';
@@ -49,6 +50,7 @@ export function ImportResultView({ run, onClose }: { run: ImportRun; onClose: ()
     const openMyLibrary = useOpenMyLibrary();
     const { title, message } = describeResult(run, t);
     useAnnouncement(title);
+    const hasDetails = run.noteCount + countSkipped(run.skippedByType) + run.warnings.length > 0;
 
     const footer =
         run.noteCount === 0 ? (
@@ -72,35 +74,40 @@ export function ImportResultView({ run, onClose }: { run: ImportRun; onClose: ()
             bar={<NavigationBar dismissIcon="close" onDismiss={onClose} />}
             footer={footer}
         >
-            <Box alignItems="center" marginBottom="m">
-                {run.previewBooks.length > 0 ? (
-                    <CoverFan books={run.previewBooks.toReversed()} />
-                ) : (
-                    <IconTile icon={Highlighter} size="extraLarge" />
-                )}
-            </Box>
-            <Text role="heading" variant="headline" textAlign="center">
-                {title}
-            </Text>
-            <Text variant="caption" textAlign="center" marginTop="xs">
-                {message}
-            </Text>
-            {run.source === 'cable' && (
-                <Box
-                    flexDirection="row"
-                    alignItems="center"
-                    justifyContent="center"
-                    gap="s"
-                    marginTop="s"
-                >
-                    <Icon icon={Unplug} size="small" color="positive" />
-                    <Text variant="captionStrong" color="positive" flexShrink={1}>
-                        {t('import.result.unplug')}
-                    </Text>
+            <Box flexGrow={1} justifyContent={hasDetails ? 'flex-start' : 'center'}>
+                <Box alignItems="center" marginBottom="m">
+                    {run.previewBooks.length > 0 ? (
+                        <CoverFan books={run.previewBooks.toReversed()} />
+                    ) : (
+                        <IconTile icon={Highlighter} size="extraLarge" />
+                    )}
                 </Box>
-            )}
-            <Box marginTop="m">
-                <ImportRunDetails run={run} />
+                <Text role="heading" variant="headline" textAlign="center">
+                    {title}
+                </Text>
+                <Text variant="caption" textAlign="center" marginTop="xs">
+                    {message}
+                </Text>
+                {run.source === 'cable' && (
+                    <Box
+                        flexDirection="row"
+                        alignItems="center"
+                        justifyContent="center"
+                        gap="s"
+                        marginTop="s"
+                    >
+                        <Icon icon={Unplug} size="small" color="positive" />
+                        <Text variant="captionStrong" color="positive" flexShrink={1}>
+                            {t('import.result.unplug')}
+                        </Text>
+                    </Box>
+                )}
+                <ImportSuggestions run={run} />
+                {hasDetails && (
+                    <Box marginTop="m">
+                        <ImportRunDetails run={run} />
+                    </Box>
+                )}
             </Box>
         </ScrollScreen>
     );

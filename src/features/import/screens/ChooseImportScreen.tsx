@@ -8,6 +8,7 @@ import { NavigationBar } from '@/components/NavigationBar';
 import { PageHeader } from '@/components/PageHeader';
 import { ScrollScreen } from '@/components/ScrollScreen';
 import { SectionLabel } from '@/components/SectionLabel';
+import { usePermissions } from '@/features/plus/hooks/usePermissions';
 import type { ScreenProps } from '@/navigation/routes';
 
 import { CompatibilityButton } from '../components/CompatibilityButton';
@@ -17,6 +18,7 @@ import { useImportRuns } from '../hooks/useImportRuns';
 
 export function ChooseImportScreen({ navigation }: ScreenProps<'ChooseImport'>) {
     const { t } = useTranslation();
+    const permissions = usePermissions();
     const lastRun = useImportRuns().data?.[0];
     return (
         <ScrollScreen bar={<NavigationBar />} footer={<CompatibilityButton />}>
@@ -38,8 +40,8 @@ export function ChooseImportScreen({ navigation }: ScreenProps<'ChooseImport'>) 
                     icon={Wifi}
                     title={t('import.source.wireless')}
                     description={t('import.choose.wireless')}
-                    isLocked
-                    onPress={() => navigation.navigate('Compatibility')}
+                    isLocked={!permissions.wireless}
+                    onPress={() => navigation.navigate('Paywall', { feature: 'wireless' })}
                 />
             </Box>
             {lastRun && (
