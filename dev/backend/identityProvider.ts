@@ -112,7 +112,8 @@ function renderLoginPage(accountIds: string[]): string {
         <style>
             :root { color-scheme: light dark; font: 17px system-ui }
             body { max-width: 22rem; margin: 3rem auto; padding: 0 1rem }
-            a { display: block; margin: 0.75rem 0; padding: 1rem; border: 1px solid; border-radius: 12px }
+            a { display: block; margin: 12px 0; padding: 16px; border: 1px solid; border-radius: 12px }
+            a { color: inherit; text-decoration: none }
         </style>
         <h1>Test logins</h1>
         ${accountIds.map((accountId) => `<a href="?sub=${accountId}">${accountId}</a>`).join('')}`;

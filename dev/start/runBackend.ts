@@ -37,7 +37,7 @@ async function runBackend(): Promise<void> {
     for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) {
         process.on(signal, () => services.stopPrograms().then(() => process.exit(0)));
     }
-    console.log(`Test logins (subscriber, free, lapsed): ${services.issuer}`);
+    console.log('Test logins, offered when the app signs in: subscriber, free, lapsed');
     console.log(`Mail inbox: ${services.inboxUrl}`);
     console.log('Building the server. The first build takes minutes; the app works meanwhile.');
 

@@ -3,7 +3,10 @@
 
 use std::time::Duration;
 
-use aws_sdk_s3::config::{Credentials, Region, RequestChecksumCalculation};
+use aws_sdk_s3::{
+    config::{Credentials, Region, RequestChecksumCalculation},
+    operation::get_object::GetObjectError,
+};
 use axum::body::Bytes;
 use futures_util::future::try_join_all;
 use sqlx::{MySqlConnection, MySqlPool};
@@ -78,10 +81,22 @@ impl ObjectStore {
         Ok(PendingObject { key })
     }
 
-    pub async fn download(&self, key: &str) -> ApiResult<Bytes> {
+    /// `None` if S3 lacks the object, as after MySQL is restored from a backup older than the bucket.
+    pub async fn download(&self, key: &str) -> ApiResult<Option<Bytes>> {
         let request = self.client.get_object().bucket(&self.bucket).key(key);
         self.run_with_timeout(async {
-            Ok(request.send().await?.body.collect().await?.into_bytes())
+            match request.send().await {
+                Ok(response) => Ok(Some(response.body.collect().await?.into_bytes())),
+                Err(error)
+                    if error
+                        .as_service_error()
+                        .is_some_and(GetObjectError::is_no_such_key) =>
+                {
+                    tracing::warn!(key, "referenced object is missing");
+                    Ok(None)
+                }
+                Err(error) => Err(error.into()),
+            }
         })
         .await
     }

@@ -15,7 +15,7 @@ use utoipa_axum::{router::OpenApiRouter, routes};
 pub use self::store::{filter_stored_hashes, release_unused_covers, store_cover};
 use crate::{
     auth::Subscriber,
-    error::{ApiError, ApiResult},
+    error::ApiResult,
     extract::{Path, RawBody},
     identifiers::Sha256Hash,
     limits::MAX_COVER_BYTES,
@@ -63,14 +63,13 @@ async fn download_cover(
     Subscriber(user): Subscriber,
     Path(cover_hash): Path<Sha256Hash>,
 ) -> ApiResult<impl IntoResponse> {
-    let object_key = store::find_object_key(&state.pool, user.account_key, cover_hash).await?;
-    let object_key = object_key.ok_or(ApiError::NotFound)?;
+    let jpeg = store::load_cover(&state, user.account_key, cover_hash).await?;
     let headers = [
         (header::CONTENT_TYPE, "image/jpeg"),
         (header::CACHE_CONTROL, "no-store"),
         (header::X_CONTENT_TYPE_OPTIONS, "nosniff"),
     ];
-    Ok((headers, state.object_store.download(&object_key).await?))
+    Ok((headers, jpeg))
 }
 
 /// Stores a cover under the SHA-256 of its bytes. Repeating an upload changes nothing.

@@ -29,7 +29,14 @@ macro_rules! unused_cover_condition {
     };
 }
 
-pub async fn find_object_key(
+#[derive(sqlx::FromRow)]
+struct CoverRow {
+    cover_hash: Sha256Hash,
+    object_key: String,
+    byte_count: i64,
+}
+
+async fn find_object_key(
     executor: impl MySqlExecutor<'_>,
     account_key: AccountKey,
     cover_hash: Sha256Hash,
@@ -65,6 +72,29 @@ pub async fn filter_stored_hashes(
     push_in_list(&mut builder, cover_hashes);
     let query = builder.build_query_scalar::<Sha256Hash>().persistent(false);
     query.fetch(pool).try_collect().await
+}
+
+/// A cover whose object is gone becomes missing again, so that a device uploads it.
+pub async fn load_cover(
+    state: &AppState,
+    account_key: AccountKey,
+    cover_hash: Sha256Hash,
+) -> ApiResult<Bytes> {
+    let object_key = find_object_key(&state.pool, account_key, cover_hash).await?;
+    let object_key = object_key.ok_or(ApiError::NotFound)?;
+    if let Some(jpeg) = state.object_store.download(&object_key).await? {
+        return Ok(jpeg);
+    }
+    retry_on_conflict(|| async {
+        let mut transaction = AccountTransaction::begin(&state.pool, account_key).await?;
+        let select =
+            sqlx::query_as("SELECT * FROM covers WHERE account_key = ? AND object_key = ?");
+        let select = select.bind(account_key).bind(&object_key);
+        let covers = select.fetch_all(transaction.connection()).await?;
+        release_covers(transaction, covers).await
+    })
+    .await?;
+    Err(ApiError::NotFound)
 }
 
 pub async fn store_cover(
@@ -146,7 +176,7 @@ async fn release_account_covers(
     cutoff_ms: i64,
 ) -> ApiResult<()> {
     const SELECT_COVERS: &str = concat!(
-        "SELECT cover_hash, object_key, byte_count FROM covers WHERE account_key = ? AND ",
+        "SELECT * FROM covers WHERE account_key = ? AND ",
         unused_cover_condition!(),
         " LIMIT 1000"
     );
@@ -154,8 +184,21 @@ async fn release_account_covers(
     let select = sqlx::query_as(SELECT_COVERS)
         .bind(account_key)
         .bind(cutoff_ms);
-    let covers: Vec<(Sha256Hash, String, i64)> = select.fetch_all(transaction.connection()).await?;
-    for (cover_hash, object_key, byte_count) in covers {
+    let covers = select.fetch_all(transaction.connection()).await?;
+    release_covers(transaction, covers).await
+}
+
+async fn release_covers(
+    mut transaction: AccountTransaction,
+    covers: Vec<CoverRow>,
+) -> ApiResult<()> {
+    let account_key = transaction.account.account_key;
+    for CoverRow {
+        cover_hash,
+        object_key,
+        byte_count,
+    } in covers
+    {
         sqlx::query("DELETE FROM covers WHERE account_key = ? AND cover_hash = ?")
             .bind(account_key)
             .bind(cover_hash)

@@ -17,7 +17,6 @@ use crate::{
     extract::JsonBody,
     identifiers::AccountKey,
     limits::count_page_items,
-    objects::ObjectStore,
     state::AppState,
     sync::Cursor,
 };
@@ -100,8 +99,9 @@ pub async fn refresh_batches(
         ..latest
     });
     let batches = stream::iter(locations)
-        .map(|location| download_batch(&state.object_store, location))
+        .map(|location| download_batch(&state, user.account_key, location))
         .buffered(DOWNLOAD_CONCURRENCY)
+        .try_filter_map(futures_util::future::ok)
         .try_collect()
         .await?;
     Ok(Json(RefreshResponse {
@@ -130,14 +130,27 @@ async fn list_page(
     Ok(locations)
 }
 
+/// A batch whose object is gone loses its hash, so that the eReader's next sync sends it again.
 async fn download_batch(
-    object_store: &ObjectStore,
+    state: &AppState,
+    account_key: AccountKey,
     location: BatchLocation,
-) -> ApiResult<UploadedBatch> {
-    let body = object_store.download(&location.object_key).await?;
-    Ok(UploadedBatch {
+) -> ApiResult<Option<UploadedBatch>> {
+    let Some(body) = state.object_store.download(&location.object_key).await? else {
+        sqlx::query(
+            "UPDATE wireless_batches SET batch_hash = ''
+             WHERE account_key = ? AND batch_number = ? AND object_key = ?",
+        )
+        .bind(account_key)
+        .bind(location.batch_number)
+        .bind(&location.object_key)
+        .execute(&state.pool)
+        .await?;
+        return Ok(None);
+    };
+    Ok(Some(UploadedBatch {
         uploaded_at: location.uploaded_at,
         batch: serde_json::from_slice(&body)
             .map_err(|error| ApiError::unavailable("object storage", error))?,
-    })
+    }))
 }

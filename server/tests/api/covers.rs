@@ -126,3 +126,19 @@ async fn garbage_collection_deletes_only_old_unused_covers() {
     client.download_cover(&used).await.expect_status(200);
     client.download_cover(&new_unused).await.expect_status(200);
 }
+
+#[tokio::test]
+async fn cover_whose_object_is_gone_can_be_uploaded_again() {
+    let app = TestApp::start().await;
+    let (client, jpeg) = (app.sign_in("ada"), build_jpeg(1));
+    client.upload_cover(&jpeg).await.expect_status(204);
+    app.delete_all_objects();
+
+    client
+        .download_cover(&jpeg)
+        .await
+        .expect_error(404, "notFound");
+
+    client.upload_cover(&jpeg).await.expect_status(204);
+    assert_eq!(client.download_cover(&jpeg).await.body, jpeg);
+}

@@ -126,8 +126,16 @@ impl TestApp {
 
     /// Makes every job due, whatever its interval, backoff or lease, and waits for `condition`.
     pub async fn run_jobs_until(&self, condition: impl AsyncFn() -> bool) {
-        self.execute_sql("UPDATE jobs SET run_at = NOW(3)").await;
+        // The increment keeps a run in progress from rescheduling the job.
+        self.execute_sql("UPDATE jobs SET run_at = NOW(3), attempt_count = attempt_count + 1")
+            .await;
         wait_until(condition).await;
+    }
+
+    pub fn delete_all_objects(&self) {
+        for account in self.s3_directory.path().join(BUCKET).read_dir().unwrap() {
+            std::fs::remove_dir_all(account.unwrap().path()).unwrap();
+        }
     }
 
     pub fn count_objects(&self) -> usize {

@@ -1,7 +1,7 @@
 use serde_json::{Value, json};
 
 use super::{build_batch, get_batches, pair_device, refresh_after, upload_batch};
-use crate::support::{Client, TestApp, wait_until};
+use crate::support::{Client, ProxyMode, TestApp, wait_until};
 
 async fn upload_batches(device: &Client, batches: &[Value]) {
     for (book_index, batch) in batches.iter().enumerate() {
@@ -116,4 +116,36 @@ async fn deleting_the_library_removes_batches_and_restarts_old_cursors() {
         get_batches(&refresh_after(&user, &old_page["lastBatchId"]).await),
         batches
     );
+}
+
+#[tokio::test]
+async fn batch_whose_object_is_gone_is_skipped_and_can_be_uploaded_again() {
+    let app = TestApp::start().await;
+    let user = app.sign_in("ada");
+    let device = pair_device(&app, &user).await;
+    let batches = ["lost", "intact"].map(build_batch);
+    upload_batches(&device, &batches[..1]).await;
+    app.delete_all_objects();
+    upload_batches(&device, &batches).await;
+
+    let first_page = refresh_after(&user, &Value::Null).await;
+    upload_batches(&device, &batches).await;
+    let second_page = refresh_after(&user, &first_page["lastBatchId"]).await;
+
+    assert_eq!(get_batches(&first_page), batches[1..]);
+    assert_eq!(get_batches(&second_page), batches[..1]);
+}
+
+#[tokio::test]
+async fn refresh_fails_instead_of_skipping_batches_while_s3_is_down() {
+    let app = TestApp::start().await;
+    let user = app.sign_in("ada");
+    upload_batches(&pair_device(&app, &user).await, &[build_batch("text")]).await;
+    app.s3_proxy.set_mode(ProxyMode::Down);
+
+    let body = json!({ "lastBatchId": null, "favoritesMigrated": false });
+
+    user.post("/wireless/refresh", body)
+        .await
+        .expect_error(503, "unavailable");
 }
