@@ -1,0 +1,22 @@
+import { useTranslation } from 'react-i18next';
+
+import { useFormatters } from '@/hooks/useFormatters';
+import { type TimeOfDay, type TimeRange, toReferenceDate } from '@/services/reminders/timeOfDay';
+
+export function useTimeFormat() {
+    const { t } = useTranslation();
+    const { formatTime } = useFormatters();
+
+    /** Has no breaking space, so that "PM" never wraps alone. */
+    function formatTimeOfDay(time: TimeOfDay): string {
+        return formatTime(toReferenceDate(time)).replace(/\s/g, '\u00A0');
+    }
+
+    /** An empty range, such as that of a fixed slot, is a single time. */
+    function formatTimeRange({ start, end }: TimeRange): string {
+        if (start === end) return formatTimeOfDay(start);
+        return t('reminders.range', { start: formatTimeOfDay(start), end: formatTimeOfDay(end) });
+    }
+
+    return { formatTimeOfDay, formatTimeRange };
+}

@@ -1,0 +1,163 @@
+import { createWidget } from 'expo-widgets';
+import { Platform } from 'react-native';
+
+import { updateWidgets } from '@/services/widgets/updateWidgets';
+import type { WidgetSize } from '@/services/widgets/widgets';
+import { darkColors, lightColors } from '@/theme/tokens';
+import { buildEntitlementCache, type EntitlementPreset } from '@dev/billing/presets';
+import { createMemoryCoverStore } from '@dev/node/memoryCoverStore';
+import { createTestLibrary } from '@dev/testing/library';
+import { buildBook, buildNote, createTestId } from '@dev/testing/libraryFactories';
+import { buildScheduleContext } from '@dev/testing/reminders';
+import { createFakeWidgets } from '@dev/widgets/fakeWidgets';
+import { renderLayout, type WidgetNode } from '@dev/widgets/widgetRuntime';
+
+import { createExpoWidgets } from './expoWidgets';
+
+// Keeps the props that a widget would show now, as the shared store does.
+jest.mock('expo-widgets', () => ({
+    createWidget: jest.fn((name, layout, initialProps) => ({
+        name,
+        layout,
+        initialProps,
+        props: initialProps,
+        updateSnapshot(props: object) {
+            this.props = props;
+        },
+        updateTimeline(entries: { props: object }[]) {
+            this.props = entries[0]!.props;
+        },
+    })),
+}));
+
+/** Each size's widget name and family, and the node types that the native renderer knows. */
+const PLATFORMS = {
+    ios: {
+        sizes: {
+            small: ['DailyPickWidget', 'systemSmall'],
+            medium: ['DailyPickWidget', 'systemMedium'],
+            large: ['DailyPickWidget', 'systemLarge'],
+            extraLarge: ['DailyPickWidget', 'systemExtraLarge'],
+            lockScreen: ['DailyPickWidget', 'accessoryRectangular'],
+            lockScreenInline: ['DailyPickWidget', 'accessoryInline'],
+        },
+        nodeType: /^(Text|Image|HStack|VStack|ZStack|Spacer|Rectangle)View$/,
+    },
+    android: {
+        sizes: {
+            small: ['SmallPickWidget'],
+            medium: ['MediumPickWidget'],
+            large: ['LargePickWidget'],
+        },
+        nodeType: /^(Text|Image|Row|Column|Box|Spacer)View$/,
+    },
+};
+const platform = PLATFORMS[Platform.OS as keyof typeof PLATFORMS];
+const sizes = Object.keys(platform.sizes) as WidgetSize[];
+
+const note = buildNote({ highlight: 'The sea keeps time.', annotation: 'So should I.' });
+
+async function publish({
+    preset = 'subscriber' as EntitlementPreset,
+    notes = [note],
+    coverHash = null as string | null,
+} = {}) {
+    const library = await createTestLibrary({ books: [buildBook({ coverHash })], notes });
+    const context = await buildScheduleContext(library, Date.now());
+    const { setTimeline } = createExpoWidgets(createMemoryCoverStore());
+    await updateWidgets(
+        { ...context, entitlement: buildEntitlementCache(preset, context.now) },
+        { ...createFakeWidgets(), setTimeline },
+    );
+}
+
+function renderSize(size: WidgetSize, { colorScheme = 'light', propsKey = 'props' } = {}) {
+    const [name, widgetFamily] = platform.sizes[size as 'small'];
+    const widgets = jest.mocked(createWidget).mock.results.map(({ value }) => value);
+    const widget = widgets.find((candidate) => candidate.name === name);
+    return renderLayout(Platform.OS, {
+        layout: widget.layout,
+        props: widget[propsKey],
+        environment: { widgetFamily, colorScheme },
+    });
+}
+
+const listTexts = (nodes: WidgetNode[]) => nodes.flatMap(({ props }) => props.text ?? []);
+const getRootUrl = ([root]: WidgetNode[]) => root!.props.modifiers!.find(({ url }) => url)!.url;
+
+describe.each(sizes)('the %s widget', (size) => {
+    test('shows the passage and opens its note', async () => {
+        await publish();
+
+        const nodes = renderSize(size);
+
+        expect(listTexts(nodes)).toContain('The sea keeps time.');
+        expect(getRootUrl(nodes)).toBe(`linekept://note/${note.id}`);
+    });
+
+    test('uses only nodes that the native renderer knows', async () => {
+        await publish();
+
+        expect(renderSize(size).filter(({ type }) => !platform.nodeType.test(type))).toEqual([]);
+    });
+
+    test('has an empty state', async () => {
+        await publish({ notes: [] });
+
+        expect(listTexts(renderSize(size)).at(-1)).toMatch(/^Import your|^No highlights yet/);
+    });
+
+    test("asks for an import before the app's first launch", () => {
+        const nodes = renderSize(size, { propsKey: 'initialProps' });
+
+        expect(listTexts(nodes).at(-1)).toMatch(/^Import your highlights/);
+    });
+});
+
+test('the small widget is free', async () => {
+    await publish({ preset: 'free' });
+
+    expect(listTexts(renderSize('small'))).toEqual(['The sea keeps time.', 'The Salt Road']);
+});
+
+test.each(sizes.slice(1))('the %s widget shows a free user the upgrade message', async (size) => {
+    await publish({ preset: 'free' });
+
+    const nodes = renderSize(size);
+
+    expect(listTexts(nodes).at(-1)).toContain('of Linekept Plus');
+    expect(getRootUrl(nodes)).toBe('linekept://paywall');
+});
+
+test('the large widget adds the annotation and the chapter', async () => {
+    await publish();
+
+    expect(listTexts(renderSize('large')).slice(1)).toEqual([
+        'The sea keeps time.',
+        'So should I.',
+        'The Salt Road',
+        'Mara Ellison · Chapter One',
+    ]);
+});
+
+test.each(['medium', 'large'] as const)("the %s widget shows the book's cover", async (size) => {
+    const coverHash = createTestId('cover');
+    await publish({ coverHash });
+
+    const image = renderSize(size).find(({ type }) => type === 'ImageView');
+
+    expect(JSON.stringify(image)).toContain(`file:///widgets/${coverHash}.jpg`);
+});
+
+test.each([
+    ['light', lightColors],
+    ['dark', darkColors],
+])('the %s scheme colors the background and the passage', async (colorScheme, colors) => {
+    await publish();
+
+    const nodes = renderSize('small', { colorScheme });
+
+    const passage = nodes.find(({ props }) => props.text === note.highlight);
+    expect(JSON.stringify(nodes[0]!.props.modifiers)).toContain(colors.surfaceRaised);
+    expect(JSON.stringify(passage)).toContain(colors.contentPrimary);
+});
