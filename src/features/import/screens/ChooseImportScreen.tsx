@@ -41,7 +41,7 @@ export function ChooseImportScreen({ navigation }: ScreenProps<'ChooseImport'>) 
                     title={t('import.source.wireless')}
                     description={t('import.choose.wireless')}
                     isLocked={!permissions.wireless}
-                    onPress={() => navigation.navigate('Paywall', { feature: 'wireless' })}
+                    onPress={() => navigation.navigate('Wireless')}
                 />
             </Box>
             {lastRun && (
