@@ -45,9 +45,15 @@ const ITEM_COLUMNS = `note_id AS noteId, state, added_at AS addedAt, next_due_at
     interval_days AS intervalDays, times_shown AS timesShown`;
 
 // The item of a removed note stays stored, and is back in the list when the note is restored.
-const VISIBLE_ITEMS = 'review_items CROSS JOIN visible_notes ON id = note_id';
 const SELECT_ENTRIES = `SELECT ${ITEM_COLUMNS}, review_items.rowid AS item_row_id,
-    ${NOTE_WITH_BOOK_COLUMNS} FROM ${VISIBLE_ITEMS}`;
+    ${NOTE_WITH_BOOK_COLUMNS} FROM review_items CROSS JOIN visible_notes ON id = note_id`;
+
+// Counting skips these few items instead of joining every item to visible_notes.
+const HIDDEN_ITEM_ROW_IDS = `SELECT rowid FROM review_items WHERE note_id IN (
+    SELECT id FROM notes WHERE deleted
+    UNION ALL
+    SELECT id FROM notes WHERE book_row_id IN (SELECT row_id FROM books WHERE deleted))`;
+
 // 'active' sorts before 'paused'.
 const ENTRY_ORDER = 'state, next_due_at, review_items.rowid';
 const EMPTY_SUMMARY: ReviewSummary = {
@@ -122,7 +128,7 @@ export function createReviewRepository({ database, applyUserEdit }: RepositoryCo
                     count(*) FILTER (WHERE state = 'paused') AS pausedCount,
                     count(*) FILTER (WHERE state = 'active' AND next_due_at <= ?) AS dueCount,
                     min(next_due_at) FILTER (WHERE state = 'active') AS nextDueAt
-                FROM ${VISIBLE_ITEMS}`,
+                FROM review_items WHERE rowid NOT IN (${HIDDEN_ITEM_ROW_IDS})`,
                 [time],
             );
             return { ...EMPTY_SUMMARY, ...row };
@@ -183,14 +189,17 @@ export function createReviewRepository({ database, applyUserEdit }: RepositoryCo
         /** Puts a removed item back with the schedule that it had. */
         restoreItem: (item: ReviewItem) =>
             applyUserEdit((transaction) =>
-                transaction.execute('REPLACE INTO review_items VALUES (?, ?, ?, ?, ?, ?)', [
-                    item.noteId,
-                    item.state,
-                    item.addedAt,
-                    item.nextDueAt,
-                    item.intervalDays,
-                    item.timesShown,
-                ]),
+                transaction.execute(
+                    'REPLACE INTO review_items SELECT id, ?, ?, ?, ?, ? FROM notes WHERE id = ?',
+                    [
+                        item.state,
+                        item.addedAt,
+                        item.nextDueAt,
+                        item.intervalDays,
+                        item.timesShown,
+                        item.noteId,
+                    ],
+                ),
             ),
     };
 }

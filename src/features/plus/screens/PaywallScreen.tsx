@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
 import { Box } from '@/components/Box';
 import { Button } from '@/components/Button';
@@ -15,6 +16,9 @@ import { Checkout } from '../components/Checkout';
 import { usePendingAction } from '../hooks/usePendingAction';
 import { useStatusDescription } from '../hooks/useStatusDescription';
 import { useSubscriptionStatus } from '../hooks/useSubscriptionStatus';
+
+/** In a narrower window, the first line of the headline wraps at the display size. */
+const MIN_DISPLAY_WIDTH = 360;
 
 function SubscriberFooter({ label, onPress }: { label: string; onPress: () => void }) {
     const { t } = useTranslation();
@@ -38,6 +42,7 @@ export function PaywallScreen({ route, navigation }: ScreenProps<'Paywall'>) {
     const { t } = useTranslation();
     const hasPlus = isSubscribed(useSubscriptionStatus());
     const [hadPlusOnOpen] = useState(hasPlus);
+    const isNarrow = useWindowDimensions().width < MIN_DISPLAY_WIDTH;
     usePendingAction();
 
     const subscriberHeadline = hadPlusOnOpen ? 'member' : 'welcome';
@@ -56,11 +61,16 @@ export function PaywallScreen({ route, navigation }: ScreenProps<'Paywall'>) {
             footer={footer}
             contentKey={headline}
         >
-            <Box paddingHorizontal="s">
+            <Box paddingHorizontal={isNarrow ? 'none' : 's'}>
                 <Text variant="label" color="accent" marginBottom="s">
                     {t('plus.name')}
                 </Text>
-                <Text role="heading" variant="display" maxFontSizeMultiplier={1.4} marginBottom="l">
+                <Text
+                    role="heading"
+                    variant={isNarrow ? 'headline' : 'display'}
+                    maxFontSizeMultiplier={1.4}
+                    marginBottom="l"
+                >
                     {t(`plus.headline.${headline}.plain`)}
                     {'\n'}
                     <Mark>{t(`plus.headline.${headline}.marked`)}</Mark>

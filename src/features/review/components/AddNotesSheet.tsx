@@ -24,6 +24,7 @@ export function AddNotesSheet({ isOpen, onClose }: { isOpen: boolean; onClose: (
 
     return (
         <Sheet isOpen={isOpen} onClose={onClose} title={t('review.addNotes')}>
+            <Text variant="caption">{t('review.singleNoteHint')}</Text>
             {favoriteCount > 0 && (
                 <RowGroup>
                     <Row

@@ -36,7 +36,7 @@ export function LockedReview({ summary }: { summary: ReviewSummary }) {
         </>
     );
     const emptyState = (
-        <ReviewIntro>
+        <ReviewIntro exampleStatus={t('review.dueNow')}>
             <Button label={t('plus.see')} onPress={openPaywall} />
             <Button
                 variant="plain"

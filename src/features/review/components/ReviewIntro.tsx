@@ -17,12 +17,12 @@ const BACK_CARD_STYLE = { transform: [{ rotate: '3deg' }] };
 
 async function readExampleNote(library: Library) {
     const random = createSeededRandom('reviewIntro');
-    const noteId = await selectNoteId(library, { source: 'all', random, excludedNoteIds: [] });
+    const noteId = await selectNoteId(library, { source: 'all', random });
     return noteId === null ? null : library.notes.getNote(noteId);
 }
 
 /** One of the user's own notes, as it would look in the review list. */
-function ExampleCards() {
+function ExampleCards({ status }: { status: string }) {
     const { t } = useTranslation();
     const { data: note } = useLibraryQuery(['reviewExample'], readExampleNote);
     return (
@@ -42,7 +42,7 @@ function ExampleCards() {
             <PassageCard
                 passage={note ? getPassage(note) : t('review.intro.example')}
                 bookTitle={note?.book.title ?? t('common.appName')}
-                status={t('review.dueNow')}
+                status={status}
                 isDue
                 style={FRONT_CARD_STYLE}
             />
@@ -50,12 +50,19 @@ function ExampleCards() {
     );
 }
 
-/** Explains review while the list is empty. `children` are the next actions. */
-export function ReviewIntro({ children }: { children: ReactNode }) {
+interface ReviewIntroProps {
+    /** Takes the position of the due time on the example card. */
+    exampleStatus: string;
+    /** The next actions. */
+    children: ReactNode;
+}
+
+/** Explains review while the list is empty. */
+export function ReviewIntro({ exampleStatus, children }: ReviewIntroProps) {
     const { t } = useTranslation();
     return (
         <EmptyState
-            illustration={<ExampleCards />}
+            illustration={<ExampleCards status={exampleStatus} />}
             title={t('review.intro.title')}
             message={t('review.intro.message')}
         >

@@ -34,6 +34,10 @@ export function ReviewList({ header, emptyState, isReadOnly }: ReviewListProps) 
     const formatDueTime = useFormatDueTime();
     const { toggleState, removeItem } = useItemActions();
     const openRowRef = useRef<SwipeableMethods>(null);
+    const sectionLabels = {
+        active: isReadOnly ? t('review.lapsed.section') : t('review.state.active'),
+        paused: t('review.state.paused'),
+    };
 
     function getActions(item: ReviewItem): SwipeAction[] {
         if (isReadOnly) return [];
@@ -54,7 +58,7 @@ export function ReviewList({ header, emptyState, isReadOnly }: ReviewListProps) 
 
     function describeSchedule(item: ReviewItem) {
         if (item.state === 'paused') return { status: t('review.state.paused'), isDue: false };
-        if (isReadOnly) return { status: t('review.lapsed.subtitle'), isDue: false };
+        if (isReadOnly) return { status: t('review.lapsed.status'), isDue: false };
         const isDue = isReviewDue(item, clock.getTime());
         return { status: isDue ? t('review.dueNow') : formatDueTime(item.nextDueAt), isDue };
     }
@@ -63,7 +67,7 @@ export function ReviewList({ header, emptyState, isReadOnly }: ReviewListProps) 
         return (
             <>
                 {item.state !== previousEntry?.item.state && (
-                    <SectionLabel>{t(`review.state.${item.state}`)}</SectionLabel>
+                    <SectionLabel>{sectionLabels[item.state]}</SectionLabel>
                 )}
                 {/* The list recycles rows, and the key keeps one from inheriting an open swipe. */}
                 <SwipeRow

@@ -9,8 +9,8 @@ import { Card } from '@/components/Card';
 import { Text } from '@/components/Text';
 import { FeaturedCard } from '@/features/note/components/FeaturedCard';
 import { useNoteDetail } from '@/features/note/hooks/useNoteDetail';
-import { useCurrentTime } from '@/hooks/useCurrentTime';
 import { useLibrary } from '@/hooks/useLibrary';
+import { useServices } from '@/hooks/useServices';
 import { createReviewRepository, type ReviewEntry } from '@/services/review/reviewRepository';
 import { getLastShownTime } from '@/services/review/reviewSchedule';
 import { spacing } from '@/theme/tokens';
@@ -29,7 +29,7 @@ interface SessionCardProps {
 /** Displays a due note, and marks it as shown. */
 export function SessionCard({ entry: { item, note: initialNote }, hasNextCard }: SessionCardProps) {
     const { t } = useTranslation();
-    const time = useCurrentTime();
+    const { clock } = useServices();
     const note = useNoteDetail(item.noteId).data?.note ?? initialNote;
     const isPaused = useReviewItem(item.noteId).data?.state === 'paused';
     const { mutate: markShown } = useMutation({
@@ -40,7 +40,8 @@ export function SessionCard({ entry: { item, note: initialNote }, hasNextCard }:
     function describeLastShowing(): string {
         const lastShownAt = getLastShownTime(item);
         if (lastShownAt === null) return t('review.session.firstTime');
-        return t('review.session.lastSeen', { count: differenceInCalendarDays(time, lastShownAt) });
+        const dayCount = differenceInCalendarDays(clock.getTime(), lastShownAt);
+        return t('review.session.lastSeen', { count: dayCount });
     }
 
     function describeNextShowing(): string {

@@ -85,7 +85,7 @@ export function SubscriberReview({ summary }: { summary: ReviewSummary }) {
         </>
     );
     const emptyState = (
-        <ReviewIntro>
+        <ReviewIntro exampleStatus={t('review.intro.exampleStatus')}>
             {isLibraryEmpty ? (
                 <Button
                     label={t('onboarding.import')}

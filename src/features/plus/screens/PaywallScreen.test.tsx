@@ -1,0 +1,128 @@
+import { act, screen, waitFor } from '@testing-library/react-native';
+
+import { createReviewRepository } from '@/services/review/reviewRepository';
+import {
+    type BillingOutcome,
+    setFakeEntitlement,
+    useFakeBillingStore,
+} from '@dev/billing/fakeBilling';
+import { buildEntitlement } from '@dev/billing/presets';
+import { presetEntitlement } from '@dev/testing/entitlement';
+import { buildBook, buildNote } from '@dev/testing/libraryFactories';
+import { openTab, press, renderApp } from '@dev/testing/renderApp';
+
+const note = buildNote();
+
+const setOutcome = (outcome: BillingOutcome) =>
+    act(async () => void useFakeBillingStore.setState({ outcome }));
+
+async function openFromLockedAction(outcome: BillingOutcome = 'success') {
+    const app = await renderApp({ books: [buildBook()], notes: [note] });
+    await setOutcome(outcome);
+    await press('Add to review');
+    return app;
+}
+
+test('shows the trial, the price and the renewal terms', async () => {
+    await openFromLockedAction();
+
+    expect(await screen.findByText('1 month free, then $2.99 a month')).toBeOnTheScreen();
+    expect(screen.getByText(/^Renews monthly until cancelled/)).toBeOnTheScreen();
+});
+
+test('offers no second trial after a lapse', async () => {
+    presetEntitlement('lapsed');
+    await openFromLockedAction();
+
+    expect(await screen.findByRole('button', { name: 'Subscribe' })).toBeOnTheScreen();
+    expect(screen.queryByText(/month free/)).toBeNull();
+});
+
+test('offers no purchase while the offer loads', async () => {
+    await openFromLockedAction('pending');
+
+    expect(await screen.findByRole('button', { name: 'Checking the price' })).toBeDisabled();
+});
+
+test('without an offer, only restores', async () => {
+    await openFromLockedAction('noOffer');
+
+    expect(await screen.findByText('Plus isn’t on sale in this app')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Restore purchase' })).toBeEnabled();
+    expect(screen.queryByRole('button', { name: 'Start free trial' })).toBeNull();
+});
+
+test('offline, loads the offer on a retry', async () => {
+    await openFromLockedAction('offline');
+    await screen.findByText('You’re offline');
+
+    await press('Try again');
+    await setOutcome('success');
+
+    expect(await screen.findByRole('button', { name: 'Start free trial' })).toBeOnTheScreen();
+});
+
+test.each([
+    ['cancelled', /^Purchase cancelled/],
+    ['failed', /^The purchase didn’t go through/],
+    ['offline', /^You’re offline/],
+] as const)('a purchase that ends as %s says so and can be repeated', async (outcome, text) => {
+    await openFromLockedAction();
+    await screen.findByRole('button', { name: 'Start free trial' });
+    await setOutcome(outcome);
+
+    await press('Start free trial');
+
+    expect(await screen.findByText(text)).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Start free trial' })).toBeEnabled();
+});
+
+test.each(['Continue', 'Close'])('after a purchase, %s resumes the locked action', async (name) => {
+    await openFromLockedAction();
+    await press('Start free trial');
+    await screen.findByText('Welcome to Plus.');
+
+    await press(name);
+
+    expect(await screen.findByRole('button', { name: 'In review. Pause' })).toBeOnTheScreen();
+});
+
+test('an abandoned locked action does not run after a later purchase', async () => {
+    const { library } = await openFromLockedAction();
+    await press('Close');
+    await openTab('Settings');
+    await press(/^Linekept Plus/);
+
+    await press('Start free trial');
+    await press('Continue');
+
+    await waitFor(() =>
+        expect(screen.queryByText('Welcome to Plus.', { includeHiddenElements: true })).toBeNull(),
+    );
+    expect(await createReviewRepository(library).getItem(note.id)).toBeNull();
+});
+
+test('restores a subscription that was bought elsewhere', async () => {
+    const { services } = await openFromLockedAction();
+    await setFakeEntitlement(buildEntitlement('subscriber', services.clock.getTime()));
+
+    await press('Restore purchase');
+
+    expect(await screen.findByText('Welcome to Plus.')).toBeOnTheScreen();
+});
+
+test('says when there is nothing to restore', async () => {
+    await openFromLockedAction();
+
+    await press('Restore purchase');
+
+    expect(await screen.findByText('No active subscription was found.')).toBeOnTheScreen();
+});
+
+test('links to the privacy page', async () => {
+    await openFromLockedAction();
+
+    await press('Privacy');
+
+    expect(await screen.findByText('What is stored, and where')).toBeOnTheScreen();
+});
