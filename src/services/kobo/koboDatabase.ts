@@ -13,6 +13,7 @@ import { openKoboTable, type KoboTable } from './koboTable';
 
 const REQUIRED_BOOKMARK_COLUMNS = ['BookmarkID', 'VolumeID', 'ContentID', 'Text'];
 const ROWS_PER_BATCH = 2_000;
+const PAGE_CACHE_KIBIBYTES = 64 * 1024;
 
 export interface KoboDatabase {
     bookmarkCount: number;
@@ -91,6 +92,9 @@ async function openTables(database: SqlExecutor) {
     try {
         // writable_schema makes SQLite read a file that is shorter than its header says.
         await database.executeScript('PRAGMA writable_schema = ON; PRAGMA query_only = ON');
+        // Each table is scanned several times. mmap_size would be faster still, but SQLite advises
+        // against mapping a file that may be corrupt.
+        await database.executeScript(`PRAGMA cache_size = -${PAGE_CACHE_KIBIBYTES}`);
         return {
             bookmarks: await openKoboTable(database, 'Bookmark', BOOKMARK_COLUMNS),
             books: await openKoboTable(database, 'content', BOOK_COLUMNS),

@@ -25,6 +25,8 @@ interface SectionFile {
 
 const KEY_DIGIT_COUNT = 8;
 const MAX_KEY_INTEGER = 10 ** KEY_DIGIT_COUNT - 1;
+/** Covers nearly every part of a key. */
+const SMALL_KEY_INTEGERS = Array.from({ length: 1_000 }, (_, index) => padKeyInteger(index));
 const MAX_POINT_STEP_COUNT = 48;
 const PROGRESS_SCALE = 100_000;
 const POINT_MARKER = '#point(';
@@ -118,6 +120,10 @@ function parsePosition(row: BookmarkRow): { href: string; position: number[] } {
 }
 
 function formatKeyInteger(value: number): string {
+    return SMALL_KEY_INTEGERS[value] ?? padKeyInteger(value);
+}
+
+function padKeyInteger(value: number): string {
     const integer = value > 0 ? Math.min(Math.round(value), MAX_KEY_INTEGER) : 0;
     return String(integer).padStart(KEY_DIGIT_COUNT, '0');
 }

@@ -18,6 +18,8 @@ type ImportFlowState =
     | { step: 'done'; run: ImportRun }
     | { step: 'failed'; failure: ImportFailure };
 
+export type ImportFlow = ReturnType<typeof useImportFlow>;
+
 interface ImportFlowOptions<Source> {
     /** Resolves to null when the user dismisses the picker. */
     pickSource: () => Promise<Source | null>;

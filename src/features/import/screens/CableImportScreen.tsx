@@ -10,21 +10,19 @@ import { PageHeader } from '@/components/PageHeader';
 import { ScrollScreen } from '@/components/ScrollScreen';
 import { StepList } from '@/components/StepList';
 import { useServices } from '@/hooks/useServices';
-import type { ScreenProps } from '@/navigation/routes';
 import { importFromEReader } from '@/services/import/importFromEReader';
+import type { ImportFailure } from '@/types/import';
 
 import { CableHelpSheet } from '../components/CableHelpSheet';
 import { CompatibilityButton } from '../components/CompatibilityButton';
-import { ImportFailureView } from '../components/ImportFailureView';
-import { ImportProgressView } from '../components/ImportProgressView';
-import { ImportResultView } from '../components/ImportResultView';
+import { ImportFlowView } from '../components/ImportFlowView';
 import { useImportFlow } from '../hooks/useImportFlow';
 
-export function CableImportScreen({ navigation }: ScreenProps<'CableImport'>) {
+export function CableImportScreen() {
     const { t } = useTranslation();
     const { eReaderPicker } = useServices();
     const [isHelpOpen, setIsHelpOpen] = useState(false);
-    const { state, startImport, cancelImport, resetFlow } = useImportFlow({
+    const flow = useImportFlow({
         pickSource: () => eReaderPicker.pickVolume(),
         importSource: importFromEReader,
         // iOS reports denied access as a dismissal, so every dismissal gets the help.
@@ -38,55 +36,41 @@ export function CableImportScreen({ navigation }: ScreenProps<'CableImport'>) {
         />
     );
 
-    function renderStep() {
-        switch (state.step) {
-            case 'idle':
-                return (
-                    <ScrollScreen
-                        bar={<NavigationBar />}
-                        footer={
-                            <>
-                                <Button label={t('import.cable.choose')} onPress={startImport} />
-                                {helpButton}
-                            </>
-                        }
-                    >
-                        <CableInstructions />
-                    </ScrollScreen>
-                );
-            case 'running':
-                return (
-                    <ImportProgressView
-                        progress={state.progress}
-                        hint={t('import.progress.keepConnected')}
-                        isCancelling={state.isCancelling}
-                        onCancel={cancelImport}
-                    />
-                );
-            case 'done':
-                return <ImportResultView run={state.run} onClose={() => navigation.goBack()} />;
-            case 'failed': {
-                const { kind } = state.failure;
-                return (
-                    <ImportFailureView failure={state.failure} onClose={resetFlow}>
-                        <Button label={t('common.tryAgain')} onPress={startImport} />
-                        {(kind === 'accessDenied' || kind === 'disconnected') && helpButton}
-                        {(kind === 'wrongDirectory' || kind === 'unsupportedEReader') && (
-                            <CompatibilityButton />
-                        )}
-                    </ImportFailureView>
-                );
-            }
-        }
+    function renderFailureActions({ kind }: ImportFailure) {
+        return (
+            <>
+                <Button label={t('common.tryAgain')} onPress={flow.startImport} />
+                {(kind === 'accessDenied' || kind === 'disconnected') && helpButton}
+                {(kind === 'wrongDirectory' || kind === 'unsupportedEReader') && (
+                    <CompatibilityButton />
+                )}
+            </>
+        );
     }
 
     return (
         <>
-            {renderStep()}
+            <ImportFlowView
+                flow={flow}
+                progressHint={t('import.progress.keepConnected')}
+                renderFailureActions={renderFailureActions}
+            >
+                <ScrollScreen
+                    bar={<NavigationBar />}
+                    footer={
+                        <>
+                            <Button label={t('import.cable.choose')} onPress={flow.startImport} />
+                            {helpButton}
+                        </>
+                    }
+                >
+                    <CableInstructions />
+                </ScrollScreen>
+            </ImportFlowView>
             <CableHelpSheet
                 isOpen={isHelpOpen}
                 onClose={() => setIsHelpOpen(false)}
-                onRetry={startImport}
+                onRetry={flow.startImport}
             />
         </>
     );

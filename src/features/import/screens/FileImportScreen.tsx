@@ -7,23 +7,20 @@ import { PageHeader } from '@/components/PageHeader';
 import { ScrollScreen } from '@/components/ScrollScreen';
 import { StepList } from '@/components/StepList';
 import { useServices } from '@/hooks/useServices';
-import type { ScreenProps } from '@/navigation/routes';
 import { importExportFile } from '@/services/exportFile/importExportFile';
 import { ImportError } from '@/services/import/importError';
 
 import { CompatibilityButton } from '../components/CompatibilityButton';
-import { ImportFailureView } from '../components/ImportFailureView';
-import { ImportProgressView } from '../components/ImportProgressView';
-import { ImportResultView } from '../components/ImportResultView';
+import { ImportFlowView } from '../components/ImportFlowView';
 import { PageAddressCard } from '../components/PageAddressCard';
 import { useImportFlow } from '../hooks/useImportFlow';
 
 const STEP_NAMES = ['open', 'save', 'move'] as const;
 
-export function FileImportScreen({ navigation }: ScreenProps<'FileImport'>) {
+export function FileImportScreen() {
     const { t } = useTranslation();
     const { files, webUrl } = useServices();
-    const { state, startImport, cancelImport, resetFlow } = useImportFlow({
+    const flow = useImportFlow({
         pickSource: () =>
             files.pickFile().catch((cause: unknown) => {
                 throw new ImportError('unreadableFile', { cause });
@@ -31,54 +28,41 @@ export function FileImportScreen({ navigation }: ScreenProps<'FileImport'>) {
         importSource: importExportFile,
     });
 
-    switch (state.step) {
-        case 'idle':
-            return (
-                <ScrollScreen
-                    bar={<NavigationBar />}
-                    footer={
-                        <>
-                            <Button label={t('import.file.choose')} onPress={startImport} />
-                            <CompatibilityButton />
-                        </>
-                    }
-                >
-                    <PageHeader
-                        title={t('import.source.file')}
-                        subtitle={t('import.file.subtitle')}
-                    />
-                    <Box gap="m">
-                        {webUrl !== null && <PageAddressCard url={webUrl} />}
-                        <StepList
-                            steps={STEP_NAMES.map((name) => ({
-                                title: t(`import.file.${name}.title`),
-                                description: t(`import.file.${name}.detail`),
-                            }))}
-                        />
-                    </Box>
-                </ScrollScreen>
-            );
-        case 'running':
-            return (
-                <ImportProgressView
-                    progress={state.progress}
-                    hint={t('import.progress.keepOpen')}
-                    isCancelling={state.isCancelling}
-                    onCancel={cancelImport}
-                />
-            );
-        case 'done':
-            return <ImportResultView run={state.run} onClose={() => navigation.goBack()} />;
-        case 'failed':
-            return (
-                <ImportFailureView failure={state.failure} onClose={resetFlow}>
-                    <Button label={t('import.file.chooseAgain')} onPress={startImport} />
+    return (
+        <ImportFlowView
+            flow={flow}
+            progressHint={t('import.progress.keepOpen')}
+            renderFailureActions={() => (
+                <>
+                    <Button label={t('import.file.chooseAgain')} onPress={flow.startImport} />
                     <Button
                         variant="plain"
                         label={t('import.file.showSteps')}
-                        onPress={resetFlow}
+                        onPress={flow.resetFlow}
                     />
-                </ImportFailureView>
-            );
-    }
+                </>
+            )}
+        >
+            <ScrollScreen
+                bar={<NavigationBar />}
+                footer={
+                    <>
+                        <Button label={t('import.file.choose')} onPress={flow.startImport} />
+                        <CompatibilityButton />
+                    </>
+                }
+            >
+                <PageHeader title={t('import.source.file')} subtitle={t('import.file.subtitle')} />
+                <Box gap="m">
+                    {webUrl !== null && <PageAddressCard url={webUrl} />}
+                    <StepList
+                        steps={STEP_NAMES.map((name) => ({
+                            title: t(`import.file.${name}.title`),
+                            description: t(`import.file.${name}.detail`),
+                        }))}
+                    />
+                </Box>
+            </ScrollScreen>
+        </ImportFlowView>
+    );
 }
