@@ -1,0 +1,112 @@
+import { expect, type Page, test } from '@playwright/test';
+
+import { buildSampleRecords } from '@/services/sample/sampleLibrary';
+
+import { openWireless } from '../support/cloud';
+import { buildEntitlementStores } from '../support/plus';
+import { chooseInMenu, openPreview, openTab, press } from '../support/preview';
+import { captureScreen } from '../support/screenshots';
+
+const FAKE_SERVER = /^Fake server/;
+const fakeBackend = { 'development.backend': { kind: 'fake' }, reminders: { wasOffered: true } };
+const subscriber = { ...fakeBackend, ...buildEntitlementStores('subscriber') };
+
+async function captureWhenShown(page: Page, text: string | RegExp, name: string) {
+    await expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
+    await captureScreen(page, name);
+}
+
+async function openSyncedSettings(page: Page) {
+    await openPreview(page, { stores: subscriber, records: buildSampleRecords(Date.now()) });
+    await openTab(page, 'Settings');
+    await press(page, 'Cloud sync', 'switch');
+    await expect(page.getByText(/^Up to date/)).toBeVisible();
+}
+
+test('an existing library', async ({ page }) => {
+    await openPreview(page, { stores: fakeBackend, isFirstLaunch: true });
+    await press(page, 'I already have a library');
+    await captureWhenShown(page, 'Welcome back', 'onboarding-existing-library');
+});
+
+test('account and deletion', async ({ page }) => {
+    await openSyncedSettings(page);
+    await captureScreen(page, 'settings-synced');
+    await press(page, /^Account/);
+    await captureWhenShown(page, 'Sign out', 'account');
+    await press(page, 'Close');
+    await chooseInMenu(page, 'API outcome', 'offline');
+    await press(page, 'Delete library');
+    await captureWhenShown(page, 'Delete your library?', 'delete-library');
+    await press(page, 'Also delete from the cloud', 'switch');
+    await press(page, 'Delete here and in the cloud');
+    await captureWhenShown(page, /Nothing was deleted/, 'delete-library-offline');
+    await press(page, 'Cancel');
+    await page.getByText(/Changes will sync later/).scrollIntoViewIfNeeded();
+    await captureScreen(page, 'settings-offline');
+});
+
+test('conflicts and interruptions', async ({ page }) => {
+    await openSyncedSettings(page);
+    await chooseInMenu(page, FAKE_SERVER, 'Delete the cloud library');
+    await captureWhenShown(page, 'Your cloud library was deleted', 'sync-cloud-deleted');
+    await press(page, /^Upload this library/);
+    await expect(page.getByText(/^Up to date/)).toBeVisible();
+    await chooseInMenu(page, FAKE_SERVER, 'Use another login next');
+    await chooseInMenu(page, FAKE_SERVER, 'Expire the sign-in');
+    await openTab(page, 'Home');
+    await captureWhenShown(page, 'Sign in again to keep syncing.', 'home-sign-in-again');
+    await press(page, 'Sign in');
+    await captureWhenShown(page, 'This library is from another account', 'sync-other-account');
+    await press(page, /^Keep both/);
+    await openTab(page, 'Settings');
+    await chooseInMenu(page, 'Subscription', 'lapsed');
+    await captureWhenShown(page, /^Sync is paused/, 'settings-sync-paused');
+});
+
+test('a build without a server', async ({ page }) => {
+    await openPreview(page, { stores: { 'development.backend': { kind: 'none' } } });
+    await openTab(page, 'Settings');
+    await captureScreen(page, 'settings-no-server');
+    await openWireless(page);
+    await captureWhenShown(page, /need the Linekept server/, 'wireless-no-server');
+});
+
+test('wireless', async ({ page }) => {
+    await openPreview(page, { stores: fakeBackend });
+    await openWireless(page);
+    await captureWhenShown(page, 'See Linekept Plus', 'wireless-locked');
+    await chooseInMenu(page, 'Subscription', 'subscriber');
+    await captureWhenShown(page, 'Not signed in', 'wireless-signed-out');
+    await press(page, 'Sign in');
+    await captureWhenShown(page, 'Not paired yet', 'wireless-unpaired');
+    await press(page, 'Get a pairing code');
+    await captureWhenShown(page, 'Your pairing code', 'wireless-code');
+    await chooseInMenu(page, FAKE_SERVER, 'Pair an eReader');
+    await captureWhenShown(page, 'Waiting for the first sync', 'wireless-waiting');
+    await chooseInMenu(page, FAKE_SERVER, 'Sync the eReader');
+    await captureWhenShown(page, /^Last sync/, 'wireless-paired');
+    await press(page, 'Refresh');
+    await captureWhenShown(page, /notes added$/, 'wireless-result');
+});
+
+test('wireless failures', async ({ page }) => {
+    await openPreview(page, { stores: subscriber });
+    await openWireless(page);
+    await press(page, 'Sign in');
+    await chooseInMenu(page, FAKE_SERVER, 'Pair an eReader');
+    await chooseInMenu(page, FAKE_SERVER, 'Sync the eReader');
+    await press(page, /^Kobo Libra Colour/);
+    await captureWhenShown(page, /^Once unpaired/, 'wireless-unpair');
+    await press(page, 'Close');
+    await chooseInMenu(page, 'API outcome', 'offline');
+    await captureWhenShown(page, /^You’re offline/, 'wireless-offline');
+    await chooseInMenu(page, 'API outcome', 'normal');
+    await chooseInMenu(page, 'Subscription', 'lapsed');
+    await captureWhenShown(page, 'Subscribe again', 'wireless-lapsed');
+    await chooseInMenu(page, 'Subscription', 'subscriber');
+    await expect(page.getByRole('alert').getByText(/^You’re offline/)).toBeHidden();
+    await chooseInMenu(page, 'API outcome', 'timeout');
+    await press(page, 'Refresh');
+    await captureWhenShown(page, 'Refreshing…', 'wireless-refreshing');
+});
