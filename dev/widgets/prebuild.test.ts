@@ -4,6 +4,8 @@ import { tmpdir } from 'node:os';
 import { join, resolve } from 'node:path';
 import { promisify } from 'node:util';
 
+import { renderLayout } from './widgetRuntime';
+
 const TOOL_TIMEOUT_MS = 300_000;
 const ANDROID_MAIN = 'android/app/src/main';
 
@@ -52,7 +54,7 @@ describe('the iOS project', () => {
     });
 
     test.each([
-        ['background processing', /UIBackgroundModes<\/key>\s*<array>[^/]*processing/],
+        ['background processing', /<string>processing<\/string>/],
         ['the task identifier', /BGTaskSchedulerPermittedIdentifiers/],
         ['the link scheme', /<string>linekept<\/string>/],
     ])('declares %s', (_name, pattern) => {
@@ -104,7 +106,9 @@ test.each([
 
         const { widgets } = JSON.parse(readOutput('registry.json'));
         expect(Object.keys(widgets)).toEqual(widgetNames);
-        expect(JSON.stringify(widgets)).toContain('Import your highlights');
+        const { layout, initialProps } = widgets[widgetNames[0]!];
+        const nodes = renderLayout(platform, { layout, props: initialProps, environment: {} });
+        expect(nodes.at(-1)!.props.text).toMatch(/^Import your highlights/);
     },
     TOOL_TIMEOUT_MS,
 );

@@ -78,3 +78,25 @@ test('the offer after the first import returns from the widget help and sets the
     await expect.poll(() => listTimes(page)).toEqual(Array(7).fill('07:30'));
     await expect(page.getByRole('dialog')).toBeHidden();
 });
+
+test('a double tap on Save adds one reminder', async ({ page }) => {
+    await openReminders(page, 'subscriber');
+    await press(page, 'Add a reminder');
+
+    await page.getByRole('button', { name: 'Save' }).dblclick();
+
+    await expect(page.getByRole('dialog')).toBeHidden();
+    await expect(page.getByText('1 of 5 reminders')).toBeVisible();
+});
+
+test('a draft returns with its options after buying from the sheet', async ({ page }) => {
+    await openReminders(page, 'free');
+    await press(page, 'Add a reminder');
+    await pickTime(page, 'Remind me at', '19:00');
+    await press(page, /^Random times/);
+
+    await buyPlus(page);
+
+    await press(page, 'Random time', 'radio');
+    await expect(page.getByLabel('Until', { exact: true })).toHaveValue('21:00');
+});

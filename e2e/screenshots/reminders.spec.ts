@@ -14,6 +14,9 @@ const settings = buildSettings(
     '22:00-07:00',
 );
 
+// The offer opens before the first capture sets a phone's size.
+test.use({ viewport: { width: 390, height: 844 } });
+
 test('reminders of a subscriber', async ({ page }) => {
     await openReminders(page, 'subscriber', settings);
     await captureScreen(page, 'reminders');

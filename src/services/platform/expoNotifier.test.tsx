@@ -1,4 +1,5 @@
 import * as Notifications from 'expo-notifications';
+import { AndroidImportance } from 'expo-notifications/build/NotificationChannelManager.types';
 import { Linking, Platform } from 'react-native';
 
 import { createFakeLinks } from '@dev/links/fakeLinks';
@@ -51,7 +52,7 @@ test("a denied permission opens the app's system settings", async () => {
 
 describeOnAndroid('on Android', () => {
     test('a blocked channel is a denied permission', async () => {
-        const importance = Notifications.AndroidImportance.NONE;
+        const importance = AndroidImportance.NONE;
         library.getNotificationChannelAsync.mockResolvedValue({ importance });
 
         expect(await expoNotifier.getPermission()).toBe('denied');

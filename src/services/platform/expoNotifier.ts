@@ -1,4 +1,19 @@
-import * as Notifications from 'expo-notifications';
+import {
+    addNotificationResponseReceivedListener,
+    AndroidImportance,
+    cancelAllScheduledNotificationsAsync,
+    clearLastNotificationResponse,
+    getExactAlarmPermissionsAsync,
+    getLastNotificationResponse,
+    getNotificationChannelAsync,
+    getPermissionsAsync,
+    type NotificationResponse,
+    requestExactAlarmPermissionsAsync,
+    requestPermissionsAsync,
+    SchedulableTriggerInputTypes,
+    scheduleNotificationAsync,
+    setNotificationChannelAsync,
+} from 'expo-notifications';
 import { Linking, Platform } from 'react-native';
 
 import type { IncomingLinks } from '@/services/links/links';
@@ -11,21 +26,21 @@ const MIN_LEAD_TIME_MS = 1000;
 
 async function getPermission(): Promise<NotificationPermission> {
     // Android reports `denied` before the first prompt, and `granted: true` with notifications off.
-    const { status, canAskAgain, granted } = await Notifications.getPermissionsAsync();
+    const { status, canAskAgain, granted } = await getPermissionsAsync();
     if (status !== 'granted') return canAskAgain && !granted ? 'undetermined' : 'denied';
     if (Platform.OS !== 'android') return 'granted';
 
-    const channel = await Notifications.getNotificationChannelAsync(CHANNEL_ID);
-    if (channel?.importance === Notifications.AndroidImportance.NONE) return 'denied';
-    return (await Notifications.getExactAlarmPermissionsAsync()).granted ? 'granted' : 'inexact';
+    const channel = await getNotificationChannelAsync(CHANNEL_ID);
+    if (channel?.importance === AndroidImportance.NONE) return 'denied';
+    return (await getExactAlarmPermissionsAsync()).granted ? 'granted' : 'inexact';
 }
 
 async function createChannel(): Promise<void> {
     if (Platform.OS !== 'android') return;
     // The only channel has the app's name, which needs no translation.
-    await Notifications.setNotificationChannelAsync(CHANNEL_ID, {
+    await setNotificationChannelAsync(CHANNEL_ID, {
         name: 'Linekept',
-        importance: Notifications.AndroidImportance.DEFAULT,
+        importance: AndroidImportance.DEFAULT,
     });
 }
 
@@ -34,7 +49,7 @@ export const expoNotifier: Notifier = {
 
     async requestPermission() {
         await createChannel();
-        await Notifications.requestPermissionsAsync({
+        await requestPermissionsAsync({
             ios: { allowAlert: true, allowSound: true },
         });
         return getPermission();
@@ -42,7 +57,7 @@ export const expoNotifier: Notifier = {
 
     async openSettings() {
         if ((await getPermission()) === 'inexact') {
-            await Notifications.requestExactAlarmPermissionsAsync();
+            await requestExactAlarmPermissionsAsync();
         } else {
             await Linking.openSettings();
         }
@@ -52,11 +67,11 @@ export const expoNotifier: Notifier = {
         if (items.length > 0) await createChannel();
         for (const { id, fireAt, title, body, url } of items) {
             if (fireAt < Date.now() + MIN_LEAD_TIME_MS) continue;
-            await Notifications.scheduleNotificationAsync({
+            await scheduleNotificationAsync({
                 identifier: id,
                 content: { title, body, sound: true, data: { url } },
                 trigger: {
-                    type: Notifications.SchedulableTriggerInputTypes.DATE,
+                    type: SchedulableTriggerInputTypes.DATE,
                     date: fireAt,
                     channelId: CHANNEL_ID,
                 },
@@ -64,24 +79,23 @@ export const expoNotifier: Notifier = {
         }
     },
 
-    cancelAll: () => Notifications.cancelAllScheduledNotificationsAsync(),
+    cancelAll: () => cancelAllScheduledNotificationsAsync(),
 };
 
 /** Adds the URL of each tapped notification to `links`, including the one that launched the app. */
 export function withNotificationLinks(links: IncomingLinks): IncomingLinks {
     return {
         subscribe(listener) {
-            function openResponse({ notification }: Notifications.NotificationResponse) {
+            function openResponse({ notification }: NotificationResponse) {
                 // Cleared so that a later subscriber does not open the note again.
-                Notifications.clearLastNotificationResponse();
+                clearLastNotificationResponse();
                 const url = notification.request.content.data?.url;
                 if (typeof url === 'string') listener(url);
             }
 
             const unsubscribeFromLinks = links.subscribe(listener);
-            const launchResponse = Notifications.getLastNotificationResponse();
-            const subscription =
-                Notifications.addNotificationResponseReceivedListener(openResponse);
+            const launchResponse = getLastNotificationResponse();
+            const subscription = addNotificationResponseReceivedListener(openResponse);
             if (launchResponse) openResponse(launchResponse);
             return () => {
                 unsubscribeFromLinks();

@@ -1,3 +1,5 @@
+import { startOfDay } from 'date-fns/startOfDay';
+
 import { formatLocalDate } from '@/services/dailyPick/localDate';
 import { createSeededRandom } from '@/services/dailyPick/seededRandom';
 import { selectNoteId } from '@/services/dailyPick/selectNoteId';
@@ -31,9 +33,8 @@ export async function assignNotes({
 }: NoteAssignment): Promise<Reminder[]> {
     const dueEntries = await listDueEntries(library, occurrences);
 
-    async function chooseNoteId({ id, fireAt, source }: Occurrence, earlier: readonly Reminder[]) {
-        const date = formatLocalDate(fireAt);
-        const sameDay = earlier.filter((reminder) => formatLocalDate(reminder.fireAt) === date);
+    /** `sameDay` holds the earlier reminders of the occurrence's local date. */
+    async function chooseNoteId({ id, fireAt, source }: Occurrence, sameDay: readonly Reminder[]) {
         const usedNoteIds = sameDay.map((reminder) => reminder.noteId);
         if (source === 'review') {
             return dueEntries.find(
@@ -41,6 +42,7 @@ export async function assignNotes({
             )?.note.id;
         }
 
+        const date = formatLocalDate(fireAt);
         const pickNoteId = picks.find((pick) => pick.date === date)?.noteId;
         if (source === 'all' && sameDay.every((reminder) => reminder.source !== 'all')) {
             return pickNoteId;
@@ -57,7 +59,11 @@ export async function assignNotes({
 
     const reminders: Reminder[] = [];
     for (const occurrence of occurrences) {
-        const noteId = await chooseNoteId(occurrence, [...firedReminders, ...reminders]);
+        const dayStart = startOfDay(occurrence.fireAt).getTime();
+        const sameDay = [...firedReminders, ...reminders].filter(
+            ({ fireAt }) => fireAt >= dayStart,
+        );
+        const noteId = await chooseNoteId(occurrence, sameDay);
         if (noteId) reminders.push({ ...occurrence, noteId });
     }
     return reminders;

@@ -14,7 +14,7 @@ import {
 import { setTimeZone } from '@dev/testing/timeZone';
 
 import type { Reminder } from './assignNotes';
-import type { LocalNotification, NotificationPermission, Notifier } from './notifier';
+import type { LocalNotification, NotificationPermission } from './notifier';
 import type { ReminderSettings } from './reminderSettings';
 import { updateReminders } from './updateReminders';
 
@@ -35,9 +35,9 @@ async function createDevice(notes: Note[] = buildNotes(40)) {
     let pending: LocalNotification[] = [];
     let reminders: Reminder[] = [];
     const notifier = {
-        schedule: async (items) => void pending.push(...items),
+        schedule: async (items: readonly LocalNotification[]) => void pending.push(...items),
         cancelAll: async () => void (pending = []),
-    } as Notifier;
+    };
     const history = {
         getReminders: () => reminders,
         setReminders: (updated: Reminder[]) => void (reminders = updated),

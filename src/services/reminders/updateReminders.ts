@@ -28,7 +28,7 @@ export interface ReminderHistory {
 }
 
 interface ReminderUpdate {
-    notifier: Notifier;
+    notifier: Pick<Notifier, 'schedule' | 'cancelAll'>;
     permission: NotificationPermission;
     settings: ReminderSettings;
     history: ReminderHistory;

@@ -130,3 +130,12 @@ test('a note without highlight, author or chapter yields no null, which iOS cann
         'null',
     );
 });
+
+test.each([
+    [10, 22],
+    [30, 19],
+])('large sets a passage of %i words at %i points', async (wordCount, fontSize) => {
+    const notes = [buildNote({ highlight: 'tide '.repeat(wordCount) })];
+
+    expect((await publish({ notes })).getContentsAt().large).toMatchObject({ fontSize });
+});

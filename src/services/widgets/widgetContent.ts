@@ -21,6 +21,10 @@ const TEXT_FORMATS = {
 
 const MAX_BOOK_COLUMN_COUNT = 80;
 
+/** A passage within this fraction of `columnCount` is set larger by `SHORT_PASSAGE_SCALE`. */
+const SHORT_PASSAGE_FRACTION = 0.6;
+const SHORT_PASSAGE_SCALE = 1.15;
+
 export interface WidgetState {
     /** Null in an empty library. */
     note: NoteWithBook | null;
@@ -53,13 +57,15 @@ export function buildWidgetContent(
 
     const { fontSize, lineCount, columnCount, annotationColumnCount } = TEXT_FORMATS[size];
     const annotation = annotationColumnCount > 0 ? getSecondaryText(note) : null;
+    const text = truncateText(getPassage(note), columnCount);
+    const isShort = truncateText(text, columnCount * SHORT_PASSAGE_FRACTION) === text;
     const { background, shapes } = generateCover(note.book.id);
     return {
         kind: 'note',
         url: formatLink({ kind: 'note', noteId: note.id }),
         label: t('home.pick'),
-        text: truncateText(getPassage(note), columnCount),
-        fontSize,
+        text,
+        fontSize: isShort ? Math.round(fontSize * SHORT_PASSAGE_SCALE) : fontSize,
         lineCount,
         annotation: truncateText(annotation ?? '', annotationColumnCount),
         bookTitle: truncateText(note.book.title, MAX_BOOK_COLUMN_COUNT),

@@ -3,50 +3,20 @@ import Clock from 'lucide-react-native/icons/clock';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import { useTranslation } from 'react-i18next';
 
-import { BookCover } from '@/components/BookCover';
 import { Box } from '@/components/Box';
 import { Button } from '@/components/Button';
 import { Row } from '@/components/Row';
 import { RowGroup } from '@/components/RowGroup';
 import { Sheet } from '@/components/Sheet';
 import { Text } from '@/components/Text';
-import { Wallpaper } from '@/features/widgets/components/Wallpaper';
-import { getPassage } from '@/services/notes/noteText';
 import { isInRange } from '@/services/reminders/timeOfDay';
-import { truncateText } from '@/services/schedules/truncateText';
 import type { NoteWithBook } from '@/types/library';
 
 import { useReminderOffer } from '../hooks/useReminderOffer';
+import { NotificationPreview } from './NotificationPreview';
 import { TimeRow } from './TimeRow';
 
 const MORNING = { start: '04:00', end: '12:00' };
-const PREVIEW_COLUMN_COUNT = 64;
-
-function NotificationPreview({ note }: { note: NoteWithBook }) {
-    return (
-        <Wallpaper>
-            <Box
-                width="100%"
-                flexDirection="row"
-                alignItems="center"
-                gap="sm"
-                padding="sm"
-                borderRadius="tile"
-                backgroundColor="surfaceRaised"
-            >
-                <BookCover book={note.book} size="tiny" />
-                <Box flex={1}>
-                    <Text variant="captionStrong" numberOfLines={1}>
-                        {note.book.title}
-                    </Text>
-                    <Text variant="caption" color="contentPrimary" numberOfLines={2}>
-                        {truncateText(getPassage(note), PREVIEW_COLUMN_COUNT)}
-                    </Text>
-                </Box>
-            </Box>
-        </Wallpaper>
-    );
-}
 
 /** The sheet that follows the first import. `note` is today's pick. */
 export function ReminderOffer({ note }: { note: NoteWithBook }) {

@@ -44,7 +44,7 @@ export function useReminderOffer() {
         decline: () => void useRemindersStore.setState({ wasOffered: true }),
         accept() {
             // The sheet stays pressable while it closes.
-            if (wasOffered) return;
+            if (useRemindersStore.getState().wasOffered) return;
             addSlot({ kind: 'fixed', time, source: 'all' });
             requestPermission(undefined, { onSuccess: reportPermission });
         },

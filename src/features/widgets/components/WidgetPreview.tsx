@@ -65,7 +65,6 @@ function NoteLayout(props: NoteLayoutProps) {
                         fontFamily={SERIF_FONT}
                         fontSize={content.fontSize}
                         lineHeight={content.fontSize * LINE_HEIGHT_RATIO}
-                        numberOfLines={content.lineCount}
                         allowFontScaling={false}
                     >
                         {content.text}

@@ -1,6 +1,7 @@
 import { HStack, Image, Rectangle, Spacer, Text, VStack, ZStack } from '@expo/ui/swift-ui';
 import {
     aspectRatio,
+    background,
     clipShape,
     containerBackground,
     font,
@@ -39,15 +40,21 @@ function DailyPickLayout({ palettes, contents }: LayoutProps, environment: Widge
     const size = sizesByFamily[environment.widgetFamily ?? ''] ?? 'small';
     const content = contents[size] ?? contents.small;
     const colors = palettes[environment.colorScheme === 'dark' ? 'dark' : 'light'];
+    const isOnLockScreen = size === 'lockScreen' || size === 'lockScreenInline';
+    const surface = isOnLockScreen ? 'clear' : colors.surfaceRaised;
+    // iOS 16 has neither content margins nor container backgrounds.
+    const surfaceModifiers = environment.widgetContentMargins
+        ? [containerBackground(surface, 'widget')]
+        : [padding({ all: isOnLockScreen ? 0 : 16 }), background(surface)];
     const unbounded = 10_000;
 
-    const renderRoot = (background: string, children: ReactNode) => (
+    const renderRoot = (children: ReactNode) => (
         <VStack
             alignment="leading"
             spacing={6}
             modifiers={[
                 frame({ maxWidth: unbounded, maxHeight: unbounded, alignment: 'topLeading' }),
-                containerBackground(background, 'widget'),
+                ...surfaceModifiers,
                 widgetURL(content.url),
             ]}
         >
@@ -101,9 +108,9 @@ function DailyPickLayout({ palettes, contents }: LayoutProps, environment: Widge
     };
 
     // The system tints lock-screen widgets, so they set no colors.
-    if (size === 'lockScreen' || size === 'lockScreenInline') {
+    if (isOnLockScreen) {
         const modifiers = [font({ size: 14, design: 'serif' }), minimumScaleFactor(0.8)];
-        return renderRoot('clear', <Text modifiers={modifiers}>{content.text}</Text>);
+        return renderRoot(<Text modifiers={modifiers}>{content.text}</Text>);
     }
 
     const label = (
@@ -119,7 +126,7 @@ function DailyPickLayout({ palettes, contents }: LayoutProps, environment: Widge
         </Text>
     );
     if (content.kind === 'message') {
-        return renderRoot(colors.surfaceRaised, [label, renderPassage(16, 5)]);
+        return renderRoot([label, renderPassage(16, 5)]);
     }
 
     const isDetailed = size === 'large' || size === 'extraLarge';
@@ -138,7 +145,6 @@ function DailyPickLayout({ palettes, contents }: LayoutProps, environment: Widge
         </HStack>
     );
     return renderRoot(
-        colors.surfaceRaised,
         <HStack spacing={size === 'extraLarge' ? 24 : 14}>
             {size === 'medium' && renderCover(content, 72)}
             {size === 'extraLarge' && renderCover(content, 160)}

@@ -1,6 +1,7 @@
-// The native build bundles the layouts with a resolver that follows only relative imports.
-import common from '../../../i18n/resources/en/common.json';
-import widgets from '../../../i18n/resources/en/widgets.json';
+// The native build bundles the layouts with a resolver that follows only relative imports. That
+// also rules out a default import, for which Babel imports a helper package.
+import { appName } from '../../../i18n/resources/en/common.json';
+import { empty as emptyText } from '../../../i18n/resources/en/widgets.json';
 import { type ColorTokens, coverTitleColor, darkColors, lightColors } from '../../../theme/tokens';
 import { formatLink } from '../../links/links';
 import type { WidgetMessage } from '../../widgets/widgets';
@@ -17,6 +18,6 @@ export const PALETTES = { light: toPalette(lightColors), dark: toPalette(darkCol
 export const INITIAL_CONTENT: WidgetMessage = {
     kind: 'message',
     url: formatLink({ kind: 'home' }),
-    label: common.appName,
-    text: widgets.empty,
+    label: appName,
+    text: emptyText,
 };

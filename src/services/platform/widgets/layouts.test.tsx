@@ -71,14 +71,19 @@ async function publish({
     );
 }
 
-function renderSize(size: WidgetSize, { colorScheme = 'light', propsKey = 'props' } = {}) {
+function renderSize(size: WidgetSize, { propsKey = 'props', environment = {} } = {}) {
     const [name, widgetFamily] = platform.sizes[size as 'small'];
     const widgets = jest.mocked(createWidget).mock.results.map(({ value }) => value);
     const widget = widgets.find((candidate) => candidate.name === name);
     return renderLayout(Platform.OS, {
         layout: widget.layout,
         props: widget[propsKey],
-        environment: { widgetFamily, colorScheme },
+        environment: {
+            widgetFamily,
+            colorScheme: 'light',
+            widgetContentMargins: {},
+            ...environment,
+        },
     });
 }
 
@@ -155,9 +160,17 @@ test.each([
 ])('the %s scheme colors the background and the passage', async (colorScheme, colors) => {
     await publish();
 
-    const nodes = renderSize('small', { colorScheme });
+    const nodes = renderSize('small', { environment: { colorScheme } });
 
     const passage = nodes.find(({ props }) => props.text === note.highlight);
     expect(JSON.stringify(nodes[0]!.props.modifiers)).toContain(colors.surfaceRaised);
     expect(JSON.stringify(passage)).toContain(colors.contentPrimary);
+});
+
+test('the background needs no container, which iOS 16 lacks', async () => {
+    await publish();
+
+    const [root] = renderSize('small', { environment: { widgetContentMargins: undefined } });
+
+    expect(root!.props.modifiers!.map(({ $type }) => $type)).toContain('background');
 });
