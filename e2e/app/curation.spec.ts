@@ -2,7 +2,7 @@ import { expect, test } from '@playwright/test';
 
 import { buildCurationRecords } from '@dev/testing/curationRecords';
 
-import { importFerryBook, removeFromMenu } from '../support/curation';
+import { importFerryBook, openMoreMenu, removeFromMenu } from '../support/curation';
 import { openPreview, openTab, press, reopenPreview } from '../support/preview';
 
 test.describe('with a library', () => {
@@ -36,7 +36,7 @@ test.describe('with a library', () => {
     test('a book that is left out is not picked', async ({ page }) => {
         await openTab(page, 'Library');
         await press(page, /^Pear Country/);
-        await press(page, 'More');
+        await openMoreMenu(page);
         await press(page, 'Leave out of picks', 'switch');
         await expect(page.getByRole('switch', { name: 'Leave out of picks' })).toBeChecked();
 

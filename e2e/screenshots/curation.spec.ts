@@ -4,7 +4,7 @@ import { buildSampleRecords } from '@/services/sample/sampleLibrary';
 import { buildCurationRecords } from '@dev/testing/curationRecords';
 import { buildBook, buildNote } from '@dev/testing/libraryFactories';
 
-import { importFerryBook, removeFromMenu } from '../support/curation';
+import { importFerryBook, openMoreMenu, removeFromMenu } from '../support/curation';
 import { openPreview, openTab, press } from '../support/preview';
 import { captureScreen } from '../support/screenshots';
 
@@ -19,7 +19,7 @@ test('removing and restoring', async ({ page }) => {
     await openTab(page, 'Favorites');
     await press(page, /A graft takes/);
     await captureScreen(page, 'note-related');
-    await press(page, 'More');
+    await openMoreMenu(page);
     await captureScreen(page, 'note-menu');
     await press(page, /^Remove note/);
     await openTab(page, 'Library');
@@ -37,7 +37,7 @@ test('picks', async ({ page }) => {
     await openTab(page, 'Library');
     for (const { title } of records.books) {
         await press(page, new RegExp(`^${title}`));
-        await press(page, 'More');
+        await openMoreMenu(page);
         await press(page, 'Leave out of picks', 'switch');
         await captureScreen(page, 'book-menu');
         await press(page, 'Close');
@@ -57,6 +57,7 @@ test('filters and recent searches', async ({ page }) => {
         await page.getByRole('searchbox').press('Enter');
     }
     await press(page, 'Green', 'checkbox');
+    await expect(page.getByRole('heading', { name: '1 note' })).toBeVisible();
     await captureScreen(page, 'search-filtered');
     await press(page, 'Clear search');
     await captureScreen(page, 'search-recent');
@@ -95,9 +96,7 @@ test('insights', async ({ page }) => {
     await press(page, 'Insights');
     await captureScreen(page, 'insights-empty');
     const yearEnd = new Date(new Date().getFullYear(), 0).getTime();
-    for (const seed of [buildSampleRecords(yearEnd), buildCurationRecords(yearEnd - 1)]) {
-        await page.evaluate((value) => window.linekept.seedLibrary(value), seed);
-    }
+    await page.evaluate((seed) => window.linekept.seedLibrary(seed), buildSampleRecords(yearEnd));
     await captureScreen(page, 'insights');
     await press(page, 'Authors', 'radio');
     await captureScreen(page, 'insights-authors');

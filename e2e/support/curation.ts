@@ -1,4 +1,4 @@
-import type { Page, TestInfo } from '@playwright/test';
+import { expect, type Page, type TestInfo } from '@playwright/test';
 
 import { createKoboFixture } from '@dev/kobo/koboFixture';
 import { writeKoboVolume } from '@dev/kobo/writeKoboVolume';
@@ -30,8 +30,16 @@ export async function importFerryBook(page: Page, testInfo: TestInfo, state: 'fi
     await importDirectory(page, testInfo.outputPath(state));
 }
 
+/** Waits for the sheet to arrive: clicking a row that is still off screen scrolls the whole app. */
+export async function openMoreMenu(page: Page) {
+    await press(page, 'More');
+    await expect(page.getByRole('button', { name: /^Remove (note|book)/ })).toBeInViewport({
+        ratio: 1,
+    });
+}
+
 /** Removes the note or the book on screen. */
 export async function removeFromMenu(page: Page, kind: 'note' | 'book') {
-    await press(page, 'More');
+    await openMoreMenu(page);
     await press(page, new RegExp(`^Remove ${kind}`));
 }

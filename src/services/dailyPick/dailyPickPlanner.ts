@@ -13,7 +13,7 @@ const PLANNED_DAY_COUNT = 7;
 const NO_REPEAT_PICK_COUNT = 30;
 
 /** Holds past and planned picks in date order. */
-export interface PickHistory {
+interface PickHistory {
     getPicks(): readonly DailyPick[] | Promise<readonly DailyPick[]>;
     setPicks(picks: DailyPick[]): void | Promise<void>;
 }
@@ -25,7 +25,7 @@ interface DailyPickPlannerOptions {
     history: PickHistory;
 }
 
-export interface DailyPickPlanner {
+interface DailyPickPlanner {
     /** Resolves to today's pick and those of the next 7 days, or to none without a pickable note. */
     refreshPicks(): Promise<DailyPick[]>;
 }

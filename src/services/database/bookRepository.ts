@@ -6,7 +6,7 @@ import { BOOK_SUMMARY_COLUMNS, toBookSummary, type BookSummaryRow } from './rows
 import { selectFirst, type SqlValue } from './sqlDatabase';
 import { setFlag, type RepositoryContext } from './userEdits';
 
-export interface LibraryTotals {
+interface LibraryTotals {
     bookCount: number;
     noteCount: number;
     favoriteCount: number;

@@ -1,15 +1,7 @@
 import type { ImportRun } from '@/types/import';
 
-import { selectFirst, type SqlExecutor } from './sqlDatabase';
+import type { SqlExecutor } from './sqlDatabase';
 import type { RepositoryContext } from './userEdits';
-
-interface ImportRunRow {
-    run_json: string;
-}
-
-function toImportRun(row: ImportRunRow): ImportRun {
-    return JSON.parse(row.run_json) as ImportRun;
-}
 
 export function createImportRunRepository({ database }: RepositoryContext) {
     return {
@@ -23,19 +15,10 @@ export function createImportRunRepository({ database }: RepositoryContext) {
 
         /** Lists the runs, newest first. */
         async listRuns(): Promise<ImportRun[]> {
-            const rows = await database.selectAll<ImportRunRow>(
+            const rows = await database.selectAll<{ run_json: string }>(
                 'SELECT run_json FROM import_runs ORDER BY started_at DESC, rowid DESC',
             );
-            return rows.map(toImportRun);
-        },
-
-        async getRun(id: string): Promise<ImportRun | null> {
-            const row = await selectFirst<ImportRunRow>(
-                database,
-                'SELECT run_json FROM import_runs WHERE id = ?',
-                [id],
-            );
-            return row && toImportRun(row);
+            return rows.map((row) => JSON.parse(row.run_json) as ImportRun);
         },
     };
 }

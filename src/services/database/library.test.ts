@@ -1,5 +1,5 @@
 import { createTestLibrary, mergeIntoLibrary } from '@dev/testing/library';
-import { buildBook, buildNote } from '@dev/testing/libraryFactories';
+import { buildBook, buildNote, buildNotes } from '@dev/testing/libraryFactories';
 
 import { countRows } from './sqlDatabase';
 
@@ -46,6 +46,15 @@ describe('clear', () => {
 
         const records = 'SELECT id FROM notes UNION ALL SELECT id FROM books';
         expect(await countRows(library.database, records)).toBe(0);
+    });
+
+    it('releases the storage of the deleted notes', async () => {
+        const library = await createTestLibrary({ books: [book], notes: buildNotes(500) });
+
+        await library.clear();
+
+        const rows = await library.database.selectAll('PRAGMA freelist_count');
+        expect(rows).toEqual([{ freelist_count: 0 }]);
     });
 
     it('does not let old search entries match notes imported later', async () => {

@@ -13,7 +13,7 @@ import { createSearchRepository } from './search/searchRepository';
 import { createSqlDatabase, type SqlConnection } from './sqlDatabase';
 import type { RepositoryContext, UserEdit } from './userEdits';
 
-export interface LibraryChange {
+interface LibraryChange {
     origin: 'user' | 'import' | 'sync';
 }
 
@@ -100,14 +100,17 @@ export async function openLibrary({ id, connection, clock, isReadOnly }: Library
         },
 
         /** Deletes all local data and the sync state, and leaves no tombstones. */
-        clear: () =>
-            applyUserEdit(async (transaction) => {
+        async clear(): Promise<void> {
+            await applyUserEdit(async (transaction) => {
                 let deletedRowCount = 0;
                 for (const table of CLEARED_TABLES) {
                     deletedRowCount += await transaction.execute(`DELETE FROM ${table}`);
                 }
                 await clearSearchIndex(transaction);
                 return deletedRowCount;
-            }),
+            });
+            // Deleted text stays in the file's free pages until they are released.
+            await database.executeScript('VACUUM; PRAGMA wal_checkpoint(TRUNCATE)');
+        },
     };
 }

@@ -7,7 +7,7 @@ import { NOTE_WITH_BOOK_COLUMNS, toNoteWithBook, type NoteWithBookRow } from './
 import { selectFirst } from './sqlDatabase';
 import { setFlag, type RepositoryContext } from './userEdits';
 
-export interface NotePosition {
+interface NotePosition {
     /** Zero-based, in the reading order of the book's visible notes. */
     index: number;
     noteCount: number;

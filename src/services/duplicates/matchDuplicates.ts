@@ -25,7 +25,7 @@ interface ComparableNote extends CandidateNote {
 /** A shorter normalized text may occur several times in a book, so its location must agree too. */
 const MIN_DISTINCTIVE_LENGTH = 30;
 
-/** Section, file and paragraph: three integers of eight digits, with their separators. */
+/** The first three integers of a `locationKey`: a paragraph of a KEPUB, or a file of an EPUB. */
 const PARAGRAPH_KEY_LENGTH = 26;
 
 /**

@@ -4,16 +4,8 @@ import type { SqlConnection, SqlValue } from '@/services/database/sqlDatabase';
 
 /** `name` is a file in `directory` (by default the app's database directory) or `:memory:`. */
 export async function openExpoDatabase(name: string, directory?: string): Promise<SqlConnection> {
-    const database = await openDatabaseAsync(
-        name,
-        {
-            // By default, callers that open the same name share a connection and its transaction.
-            useNewConnection: true,
-            // FTS5 finalizes its own statements on close; finalizing them first frees them twice.
-            finalizeUnusedStatementsBeforeClosing: false,
-        },
-        directory,
-    );
+    // By default, callers that open the same name share a connection and its transaction.
+    const database = await openDatabaseAsync(name, { useNewConnection: true }, directory);
 
     return {
         executeScript: (sql) => database.execAsync(sql),

@@ -1,5 +1,4 @@
 import Shuffle from 'lucide-react-native/icons/shuffle';
-import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -29,7 +28,6 @@ export function AnotherNoteSwitcher({ pick, renderCard }: AnotherNoteSwitcherPro
                     <Button
                         shape="pill"
                         variant="plain"
-                        icon={Undo2}
                         label={t('curation.another.back')}
                         accessibilityLabel={t('curation.another.backLabel')}
                         onPress={showPick}

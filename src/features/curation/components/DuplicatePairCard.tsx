@@ -17,9 +17,11 @@ import type { TextRange } from '@/types/query';
 function findExtraRanges(text: string, otherText: string): TextRange[] {
     const start = text.indexOf(otherText);
     if (start < 0) return [];
+    const before = text.slice(0, start).trimEnd();
+    const after = text.slice(start + otherText.length).trimStart();
     return [
-        { start: 0, end: start },
-        { start: start + otherText.length, end: text.length },
+        { start: 0, end: before.length },
+        { start: text.length - after.length, end: text.length },
     ].filter((range) => range.end > range.start);
 }
 

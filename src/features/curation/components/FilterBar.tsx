@@ -10,7 +10,7 @@ import { playSelectionHaptic } from '@/components/haptics';
 import { Icon } from '@/components/Icon';
 import { Pill } from '@/components/Pill';
 import { Touchable } from '@/components/Touchable';
-import { sizes } from '@/theme/theme';
+import { sizes, useAppTheme } from '@/theme/theme';
 import { HIGHLIGHT_COLORS, type HighlightColor } from '@/types/library';
 import type { NoteFilter } from '@/types/query';
 
@@ -29,6 +29,8 @@ interface ColorSwatchProps {
 
 function ColorSwatch({ color, isSelected, onPress }: ColorSwatchProps) {
     const { t } = useTranslation();
+    // The highlight colors are light in both themes; only the gray follows the theme.
+    const checkColor = useAppTheme().isDark && color !== 'gray' ? 'onAction' : 'contentPrimary';
     const size = isSelected ? SELECTION_SIZE : SWATCH_SIZE;
     const centered = { alignItems: 'center', justifyContent: 'center' } as const;
     return (
@@ -51,7 +53,7 @@ function ColorSwatch({ color, isSelected, onPress }: ColorSwatchProps) {
                 backgroundColor={color === 'gray' ? 'neutral' : color}
                 {...centered}
             >
-                {isSelected && <Icon icon={Check} size="small" isBold />}
+                {isSelected && <Icon icon={Check} size="small" color={checkColor} isBold />}
             </Box>
         </Touchable>
     );

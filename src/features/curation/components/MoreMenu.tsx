@@ -1,5 +1,5 @@
+import type { LucideIcon } from 'lucide-react-native';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
-import Trash from 'lucide-react-native/icons/trash';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -8,15 +8,22 @@ import { Row } from '@/components/Row';
 import { RowGroup } from '@/components/RowGroup';
 import { Sheet } from '@/components/Sheet';
 
+interface MenuAction {
+    icon: LucideIcon;
+    label: string;
+    description?: string;
+    isDestructive?: boolean;
+    onPress: () => void;
+}
+
 interface MoreMenuProps {
     title: string;
-    removeLabel: string;
-    onRemove: () => void;
-    /** Rows above the one that removes. */
+    actions: MenuAction[];
+    /** Rows above the actions. Unlike an action, they leave the menu open. */
     children?: ReactNode;
 }
 
-export function MoreMenu({ title, removeLabel, onRemove, children }: MoreMenuProps) {
+export function MoreMenu({ title, actions, children }: MoreMenuProps) {
     const { t } = useTranslation();
     const [isOpen, setIsOpen] = useState(false);
     return (
@@ -29,17 +36,17 @@ export function MoreMenu({ title, removeLabel, onRemove, children }: MoreMenuPro
             <Sheet title={title} isOpen={isOpen} onClose={() => setIsOpen(false)}>
                 <RowGroup>
                     {children}
-                    <Row
-                        icon={Trash}
-                        label={removeLabel}
-                        description={t('curation.removeHint')}
-                        isDestructive
-                        hasChevron={false}
-                        onPress={() => {
-                            setIsOpen(false);
-                            onRemove();
-                        }}
-                    />
+                    {actions.map((action) => (
+                        <Row
+                            key={action.label}
+                            {...action}
+                            hasChevron={false}
+                            onPress={() => {
+                                setIsOpen(false);
+                                action.onPress();
+                            }}
+                        />
+                    ))}
                 </RowGroup>
             </Sheet>
         </>

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
 
 import type { NoteWithBook } from '@/types/library';
@@ -13,8 +14,15 @@ export function NoteMenu({ note }: { note: NoteWithBook }) {
     return (
         <MoreMenu
             title={note.book.title}
-            removeLabel={t('curation.note.remove')}
-            onRemove={() => removeRecord(note.id, () => navigation.goBack())}
+            actions={[
+                {
+                    icon: Trash,
+                    label: t('curation.note.remove'),
+                    description: t('curation.removeHint'),
+                    isDestructive: true,
+                    onPress: () => removeRecord(note.id, () => navigation.goBack()),
+                },
+            ]}
         />
     );
 }

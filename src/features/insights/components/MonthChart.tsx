@@ -15,7 +15,13 @@ const MUTED_BAR_OPACITY = 0.3;
 /** Leaves room for a count that is wider than its bar. */
 const COUNT_LABEL_WIDTH = 56;
 
-function Bar({ count, maxCount }: { count: number; maxCount: number }) {
+interface BarProps {
+    count: number;
+    maxCount: number;
+    isEmphasized: boolean;
+}
+
+function Bar({ count, maxCount, isEmphasized }: BarProps) {
     const { colors } = useAppTheme();
     const height = Math.max(MIN_BAR_HEIGHT, (count / maxCount) * MAX_BAR_HEIGHT);
     return (
@@ -25,7 +31,7 @@ function Bar({ count, maxCount }: { count: number; maxCount: number }) {
                 height={height}
                 rx={Math.min(radii.cover, height / 2)}
                 fill={count > 0 ? colors.accent : colors.surfaceMuted}
-                opacity={count > 0 && count < maxCount ? MUTED_BAR_OPACITY : 1}
+                opacity={count > 0 && !isEmphasized ? MUTED_BAR_OPACITY : 1}
             />
         </Svg>
     );
@@ -66,7 +72,11 @@ export function MonthChart({ insights: { year, monthCounts } }: { insights: Year
                                 </Text>
                             </Box>
                         )}
-                        <Bar count={count} maxCount={maxCount} />
+                        <Bar
+                            count={count}
+                            maxCount={maxCount}
+                            isEmphasized={monthIndex === fullestIndex}
+                        />
                         <Text variant="small" allowFontScaling={false}>
                             {/* A narrow month name such as 12月 only fits as its number. */}
                             {formatMonth(monthIndex, 'narrow').replace(/(\d)\D+$/, '$1')}

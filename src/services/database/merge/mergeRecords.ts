@@ -11,12 +11,12 @@ import {
 } from './mergeRules';
 import { readBooks, readNotes, writeBooks, writeNotes } from './recordStorage';
 
-export interface MergeCounts {
+interface MergeCounts {
     addedCount: number;
     updatedCount: number;
 }
 
-export interface NoteMergeResult extends MergeCounts {
+interface NoteMergeResult extends MergeCounts {
     /** The removed books that gained a note. */
     removedBookIds: string[];
 }
