@@ -15,6 +15,9 @@
             }
             #root {
                 display: flex;
+                position: relative;
+                /* The hidden toast lies below the screen, and `hidden` would let tests scroll to it. */
+                overflow: clip;
             }
             input:focus {
                 outline: none;

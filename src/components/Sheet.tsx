@@ -54,8 +54,11 @@ function PresentedSheet({
     const { width } = useWindowDimensions();
     const insets = useSafeAreaInsets();
     const modal = useRef<BottomSheetModal>(null);
+    // The modal calls the `onDismiss` of an earlier render, in which `isOpen` was still true.
+    const isOpenRef = useRef(isOpen);
 
     useEffect(() => {
+        isOpenRef.current = isOpen;
         if (isOpen) modal.current?.present();
         else modal.current?.dismiss();
     }, [isOpen]);
@@ -74,7 +77,7 @@ function PresentedSheet({
             ref={modal}
             onDismiss={() => {
                 onDismissed();
-                if (isOpen) onClose();
+                if (isOpenRef.current) onClose();
             }}
             stackBehavior="push"
             // An accessible container would hide its controls from VoiceOver.
