@@ -56,3 +56,9 @@ test('swiping a second row closes the first', async ({ page }) => {
 
     await expect(page.getByRole('button', { name: 'Pause', exact: true })).toHaveCount(1);
 });
+
+test('a row opens its note', async ({ page }) => {
+    await press(page, /numbered 1 /);
+
+    await expect(page.getByText('2 of 12')).toBeVisible();
+});

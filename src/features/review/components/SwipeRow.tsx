@@ -1,7 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { type ReactNode, type RefObject, useRef, useState } from 'react';
-import { StyleSheet } from 'react-native';
-import { Pressable } from 'react-native-gesture-handler';
+import { type GestureResponderEvent, StyleSheet } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
 
@@ -12,7 +11,7 @@ import { Touchable } from '@/components/Touchable';
 import { spacing } from '@/theme/tokens';
 
 const ACTION_MIN_WIDTH = 72;
-const PRESSED_OPACITY = 0.65;
+const MAX_PRESS_DISTANCE = 10;
 
 export interface SwipeAction {
     label: string;
@@ -76,7 +75,14 @@ export function SwipeRow({
 }: SwipeRowProps) {
     const swipeable = useRef<SwipeableMethods>(null);
     const [isOpen, setIsOpen] = useState(false);
+    const pressStartX = useRef(0);
     const hasActions = actions.length > 0;
+
+    function handlePress({ nativeEvent }: GestureResponderEvent) {
+        // With a mouse, the release that ends a drag is also a click.
+        const isDrag = Math.abs(nativeEvent.pageX - pressStartX.current) > MAX_PRESS_DISTANCE;
+        if (!isDrag) onPress();
+    }
 
     function handleOpen() {
         playSelectionHaptic();
@@ -97,20 +103,20 @@ export function SwipeRow({
                 <ActionButtons actions={actions} progress={progress} isOpen={isOpen} />
             )}
         >
-            <Pressable
+            {/* On iOS, gesture-handler's Pressable drops accessibilityActions. */}
+            <Touchable
                 testID="swipe-row"
-                role="button"
                 accessibilityHint={accessibilityHint}
                 accessibilityActions={actions.map(({ label }) => ({ name: label, label }))}
                 onAccessibilityAction={({ nativeEvent }) =>
                     actions.find(({ label }) => label === nativeEvent.actionName)?.onPress()
                 }
-                onPress={onPress}
+                onPressIn={({ nativeEvent }) => (pressStartX.current = nativeEvent.pageX)}
+                onPress={handlePress}
                 onLongPress={hasActions ? () => swipeable.current?.openRight() : undefined}
-                style={({ pressed }) => ({ opacity: pressed ? PRESSED_OPACITY : 1 })}
             >
                 {children}
-            </Pressable>
+            </Touchable>
         </Swipeable>
     );
 }
