@@ -3,7 +3,7 @@ import { expect, type Page, test } from '@playwright/test';
 import { buildSlot } from '@dev/testing/reminders';
 
 import { buyPlus } from '../support/plus';
-import { openTab, press, reopenPreview } from '../support/preview';
+import { chooseInMenu, openTab, press, reopenPreview } from '../support/preview';
 import { listScheduled, openReminderOffer, openReminders, pickTime } from '../support/reminders';
 
 const listTimes = async (page: Page) => (await listScheduled(page)).map(({ time }) => time);
@@ -99,4 +99,14 @@ test('a draft returns with its options after buying from the sheet', async ({ pa
 
     await press(page, 'Random time', 'radio');
     await expect(page.getByLabel('Until', { exact: true })).toHaveValue('21:00');
+});
+
+test('denying notifications shows the banner and cancels the reminders', async ({ page }) => {
+    await openReminders(page, 'free', { slots: [buildSlot('08:00')] });
+    await expect(page.getByText(/^Next:/)).toBeVisible();
+
+    await chooseInMenu(page, 'Notification permission', 'denied');
+
+    await expect(page.getByRole('button', { name: 'Open system settings' })).toBeVisible();
+    await expect.poll(() => listTimes(page)).toEqual([]);
 });

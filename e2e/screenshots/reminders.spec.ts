@@ -14,9 +14,6 @@ const settings = buildSettings(
     '22:00-07:00',
 );
 
-// The offer opens before the first capture sets a phone's size.
-test.use({ viewport: { width: 390, height: 844 } });
-
 test('reminders of a subscriber', async ({ page }) => {
     await openReminders(page, 'subscriber', settings);
     await captureScreen(page, 'reminders');
@@ -51,6 +48,8 @@ test('reminders without the permission', async ({ page }) => {
 
 test('the offer after the first import', async ({ page }) => {
     await openReminderOffer(page);
+    // Waits for the sheet to stop, since it ignores a resize while it moves.
+    await page.getByRole('button', { name: 'Not now' }).click({ trial: true });
     await captureScreen(page, 'reminders-offer');
 });
 

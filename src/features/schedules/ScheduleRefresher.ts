@@ -2,10 +2,12 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppState } from 'react-native';
 
+import { usePermissions } from '@/features/plus/hooks/usePermissions';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
 import { useMyLibrary } from '@/hooks/useLibrary';
 import { useServices } from '@/hooks/useServices';
 import { formatLocalDate } from '@/services/dailyPick/localDate';
+import { getAccessEndTime } from '@/services/entitlement/permissions';
 import { useEntitlementStore } from '@/stores/useEntitlementStore';
 import { useRemindersStore } from '@/stores/useRemindersStore';
 
@@ -20,15 +22,15 @@ export function ScheduleRefresher() {
     const library = useMyLibrary();
     const { language } = useTranslation().i18n;
     const settings = useRemindersStore();
-    const isActive = useEntitlementStore(({ entitlement }) => entitlement.active);
-    const expiresAt = useEntitlementStore(({ entitlement }) => entitlement.expiresAt);
+    const permissions = usePermissions();
+    const accessEndTime = useEntitlementStore(getAccessEndTime);
     const now = useCurrentTime();
     const date = formatLocalDate(now);
     const utcOffset = new Date(now).getTimezoneOffset();
 
     useEffect(() => {
         void refreshSchedules(services);
-    }, [services, language, settings, isActive, expiresAt, date, utcOffset]);
+    }, [services, language, settings, permissions, accessEndTime, date, utcOffset]);
 
     useEffect(() => {
         let timer: ReturnType<typeof setTimeout> | undefined;
