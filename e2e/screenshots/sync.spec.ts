@@ -1,8 +1,9 @@
-import { expect, type Page, test } from '@playwright/test';
+import type { Page } from '@playwright/test';
 
 import { buildSampleRecords } from '@/services/sample/sampleLibrary';
+import { buildBook, buildNotes } from '@dev/testing/libraryFactories';
 
-import { openWireless } from '../support/cloud';
+import { expect, openSignedInPreview, openWireless, test } from '../support/cloud';
 import { buildEntitlementStores } from '../support/plus';
 import { chooseInMenu, openPreview, openTab, press } from '../support/preview';
 import { captureScreen } from '../support/screenshots';
@@ -10,6 +11,8 @@ import { captureScreen } from '../support/screenshots';
 const FAKE_SERVER = /^Fake server/;
 const fakeBackend = { 'development.backend': { kind: 'fake' }, reminders: { wasOffered: true } };
 const subscriber = { ...fakeBackend, ...buildEntitlementStores('subscriber') };
+
+test.use({ viewport: { width: 390, height: 844 } });
 
 async function captureWhenShown(page: Page, text: string | RegExp, name: string) {
     await expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
@@ -58,10 +61,26 @@ test('conflicts and interruptions', async ({ page }) => {
     await captureWhenShown(page, 'Sign in again to keep syncing.', 'home-sign-in-again');
     await press(page, 'Sign in');
     await captureWhenShown(page, 'This library is from another account', 'sync-other-account');
+    await press(page, /^Replace this device/);
+    await captureWhenShown(page, 'Delete your library?', 'sync-confirm-replace');
+    await press(page, 'Back');
     await press(page, /^Keep both/);
     await openTab(page, 'Settings');
     await chooseInMenu(page, 'Subscription', 'lapsed');
     await captureWhenShown(page, /^Sync is paused/, 'settings-sync-paused');
+});
+
+test('first sync', async ({ page, backend }) => {
+    const { accountId } = await backend.createSubscriber();
+    const records = { books: [buildBook()], notes: buildNotes(2_400) };
+    await openSignedInPreview(page, backend, accountId, { records });
+    let pushCount = 0;
+    // The books and the first batch of notes get through.
+    await page.route('**/sync/push', (route) => (++pushCount <= 2 ? route.continue() : undefined));
+    await press(page, 'Cloud sync', 'switch');
+    await captureWhenShown(page, /^Uploading/, 'settings-uploading');
+    await openTab(page, 'Home');
+    await captureScreen(page, 'home-uploading');
 });
 
 test('a build without a server', async ({ page }) => {
@@ -73,6 +92,7 @@ test('a build without a server', async ({ page }) => {
 });
 
 test('wireless', async ({ page }) => {
+    await page.clock.install();
     await openPreview(page, { stores: fakeBackend });
     await openWireless(page);
     await captureWhenShown(page, 'See Linekept Plus', 'wireless-locked');
@@ -82,6 +102,8 @@ test('wireless', async ({ page }) => {
     await captureWhenShown(page, 'Not paired yet', 'wireless-unpaired');
     await press(page, 'Get a pairing code');
     await captureWhenShown(page, 'Your pairing code', 'wireless-code');
+    await page.clock.fastForward('11:00');
+    await captureWhenShown(page, /^This code has expired/, 'wireless-code-expired');
     await chooseInMenu(page, FAKE_SERVER, 'Pair an eReader');
     await captureWhenShown(page, 'Waiting for the first sync', 'wireless-waiting');
     await chooseInMenu(page, FAKE_SERVER, 'Sync the eReader');

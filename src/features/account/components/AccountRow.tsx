@@ -55,7 +55,7 @@ export function AccountRow() {
     const label = t('account.title');
     if (!cloud) return <Row icon={CircleUser} label={label} description={t('sync.unavailable')} />;
 
-    function getValue(): string {
+    function getDescription(): string {
         if (!account) return t(isSigningIn ? 'account.signingIn' : 'account.signIn');
         return isExpired ? t('account.signInAgain') : (account.email ?? t('account.signedIn'));
     }
@@ -64,7 +64,7 @@ export function AccountRow() {
             <Row
                 icon={CircleUser}
                 label={label}
-                value={getValue()}
+                description={getDescription()}
                 onPress={() => (account ? setIsOpen(true) : signIn())}
             />
             <Sheet title={label} isOpen={isOpen} onClose={closeSheet}>

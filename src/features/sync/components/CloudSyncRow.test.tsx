@@ -95,9 +95,21 @@ test('a cloud library deleted elsewhere is deleted here only on request', async 
     expect(await library.notes.getNote(note.id)).not.toBeNull();
 
     await press(/^Delete it here too/);
+    await press('Delete from this device');
 
     await screen.findByText(UP_TO_DATE);
     expect(await library.notes.getNote(note.id)).toBeNull();
+});
+
+test('a second conflict prompts again', async () => {
+    const { account } = await openSyncedSettings();
+    await act(async () => account.deleteLibrary());
+    await press(/^Upload this library/);
+    await screen.findByText(UP_TO_DATE);
+
+    await act(async () => account.deleteLibrary());
+
+    expect(await screen.findByText('Your cloud library was deleted')).toBeOnTheScreen();
 });
 
 test('"I already have a library" signs in and shows the synced notes', async () => {

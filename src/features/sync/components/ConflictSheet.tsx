@@ -2,9 +2,10 @@ import { useMutation } from '@tanstack/react-query';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import Trash from 'lucide-react-native/icons/trash';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Button } from '@/components/Button';
 import { Row } from '@/components/Row';
 import { RowGroup } from '@/components/RowGroup';
 import { Sheet } from '@/components/Sheet';
@@ -28,11 +29,28 @@ export function ConflictSheet({ conflict }: { conflict: SyncConflict }) {
         onMutate: dismissPrompt,
         mutationFn: async (resolution: ConflictResolution) => engine?.resolveConflict(resolution),
     });
-    useEffect(() => () => useConflictPromptStore.setState({ isDismissed: false }), []);
+    // The sheet opens by itself, so a single stray tap must not delete the library.
+    const [isConfirming, setIsConfirming] = useState(false);
+    useEffect(() => useConflictPromptStore.setState({ isDismissed: false }), []);
 
     const key = `sync.conflict.${conflict}` as const;
-    return (
-        <Sheet title={t(`${key}.title`)} isOpen={!isDismissed} onClose={dismissPrompt}>
+    const confirmation = (
+        <>
+            <Text color="contentSecondary">{t('sync.delete.message')}</Text>
+            <Button
+                variant="danger"
+                label={t('sync.delete.confirm')}
+                onPress={() => resolveConflict('replace')}
+            />
+            <Button
+                variant="plain"
+                label={t('common.back')}
+                onPress={() => setIsConfirming(false)}
+            />
+        </>
+    );
+    const choices = (
+        <>
             <Text color="contentSecondary">
                 {t(`${key}.message`, { account: account?.email ?? t('account.thisAccount') })}
             </Text>
@@ -57,9 +75,24 @@ export function ConflictSheet({ conflict }: { conflict: SyncConflict }) {
                     label={t(`${key}.replace`)}
                     description={t(`${key}.replaceDetail`)}
                     hasChevron={false}
-                    onPress={() => resolveConflict('replace')}
+                    onPress={() => setIsConfirming(true)}
                 />
             </RowGroup>
+        </>
+    );
+
+    function closeSheet(): void {
+        dismissPrompt();
+        setIsConfirming(false);
+    }
+
+    return (
+        <Sheet
+            title={t(isConfirming ? 'sync.delete.title' : `${key}.title`)}
+            isOpen={!isDismissed}
+            onClose={closeSheet}
+        >
+            {isConfirming ? confirmation : choices}
         </Sheet>
     );
 }

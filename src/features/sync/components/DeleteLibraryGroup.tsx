@@ -18,15 +18,17 @@ import { toCloudFailure } from '@/services/api/apiError';
 
 import { useDeleteLibrary } from '../hooks/useDeleteLibrary';
 
-function DeleteLibraryForm({ onClose }: { onClose: () => void }) {
+interface DeleteLibraryFormProps {
+    deletion: ReturnType<typeof useDeleteLibrary>;
+    onClose: () => void;
+}
+
+function DeleteLibraryForm({ deletion, onClose }: DeleteLibraryFormProps) {
     const { t } = useTranslation();
     const { account } = useSession();
     const { signIn } = useSignIn();
-    const [includesCloud, setIncludesCloud] = useState(false);
-    const { mutate, isPending, error, reset } = useDeleteLibrary(() => {
-        onClose();
-        showToast(t('sync.delete.done'));
-    });
+    const { mutate, isPending, error, reset, variables: cloudAccountId } = deletion;
+    const [includesCloud, setIncludesCloud] = useState(Boolean(cloudAccountId));
     const failure = error && toCloudFailure(error);
 
     return (
@@ -85,7 +87,21 @@ export function DeleteLibraryGroup() {
     const { isReadOnly } = useLibrary();
     const [isOpen, setIsOpen] = useState(false);
     const closeSheet = () => setIsOpen(false);
+    const deletion = useDeleteLibrary({
+        onSuccess() {
+            closeSheet();
+            showToast(t('sync.delete.done'));
+        },
+        // The user may have swiped the sheet away while waiting.
+        onError: () => setIsOpen(true),
+    });
     if (isReadOnly) return null;
+
+    function openSheet(): void {
+        if (!deletion.isPending) deletion.reset();
+        setIsOpen(true);
+    }
+
     return (
         <Box marginTop="l">
             <RowGroup>
@@ -94,11 +110,11 @@ export function DeleteLibraryGroup() {
                     isDestructive
                     hasChevron={false}
                     label={t('sync.delete.row')}
-                    onPress={() => setIsOpen(true)}
+                    onPress={openSheet}
                 />
             </RowGroup>
             <Sheet title={t('sync.delete.title')} isOpen={isOpen} onClose={closeSheet}>
-                <DeleteLibraryForm onClose={closeSheet} />
+                <DeleteLibraryForm deletion={deletion} onClose={closeSheet} />
             </Sheet>
         </Box>
     );

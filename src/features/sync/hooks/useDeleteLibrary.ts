@@ -8,7 +8,7 @@ import { useSyncStore } from '@/stores/useSyncStore';
 import { useSyncEngine } from './useSyncEngine';
 
 /** The mutation's argument is the account whose cloud library is deleted too, or null. */
-export function useDeleteLibrary(onDeleted: () => void) {
+export function useDeleteLibrary(callbacks: { onSuccess: () => void; onError: () => void }) {
     const { coverStore } = useServices();
     const library = useMyLibrary();
     const engine = useSyncEngine();
@@ -26,6 +26,6 @@ export function useDeleteLibrary(onDeleted: () => void) {
                 throw error;
             }
         },
-        onSuccess: onDeleted,
+        ...callbacks,
     });
 }

@@ -1,20 +1,22 @@
 import { useTranslation } from 'react-i18next';
 
 import { StepList } from '@/components/StepList';
-import { useServices } from '@/hooks/useServices';
 
 const STEP_NAMES = ['signIn', 'openPage', 'enterCode', 'sync'] as const;
 
-export function useSetupUrl(): string | null {
-    const { webUrl } = useServices();
-    return webUrl && `${webUrl.replace(/\/$/, '')}/setup/`;
+interface SetupStepsProps {
+    doneCount: number;
+    /** Shown in the step that opens the setup page. */
+    setupUrl?: string | null;
 }
 
-export function SetupSteps({ doneCount }: { doneCount: number }) {
+export function SetupSteps({ doneCount, setupUrl }: SetupStepsProps) {
     const { t } = useTranslation();
+    const getDetail = (name: (typeof STEP_NAMES)[number]) =>
+        (name === 'openPage' && setupUrl) || t(`wireless.setup.${name}.detail`);
     const steps = STEP_NAMES.map((name, index) => ({
         title: t(`wireless.setup.${name}.title`),
-        description: t(index < doneCount ? 'common.done' : `wireless.setup.${name}.detail`),
+        description: index < doneCount ? t('common.done') : getDetail(name),
         isDone: index < doneCount,
     }));
     return <StepList label={t('wireless.setup.label')} steps={steps} />;

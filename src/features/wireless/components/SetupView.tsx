@@ -2,7 +2,6 @@ import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Box } from '@/components/Box';
 import { Button } from '@/components/Button';
 import { PageAddressCard } from '@/features/import/components/PageAddressCard';
 import { useServices } from '@/hooks/useServices';
@@ -11,7 +10,7 @@ import { type CloudFailure, toCloudFailure } from '@/services/api/apiError';
 
 import { FailureBanner } from './FailureBanner';
 import { type PairingCode, PairingCodeCard } from './PairingCodeCard';
-import { SetupSteps, useSetupUrl } from './SetupSteps';
+import { SetupSteps } from './SetupSteps';
 import { WirelessLayout } from './WirelessLayout';
 
 interface SetupViewProps {
@@ -24,8 +23,8 @@ interface SetupViewProps {
 
 export function SetupView({ api, subtitle, failure, onSignedIn, secondaryButton }: SetupViewProps) {
     const { t } = useTranslation();
-    const { clock } = useServices();
-    const setupUrl = useSetupUrl();
+    const { clock, webUrl } = useServices();
+    const setupUrl = webUrl && `${webUrl.replace(/\/$/, '')}/setup/`;
     const { mutate, reset, data, error, isPending } = useMutation({
         meta: { showsOwnError: true },
         async mutationFn(): Promise<PairingCode> {
@@ -53,13 +52,11 @@ export function SetupView({ api, subtitle, failure, onSignedIn, secondaryButton 
         </>
     );
     return (
-        <WirelessLayout subtitle={subtitle} footer={footer}>
+        <WirelessLayout subtitle={subtitle} footer={footer} contentKey={data?.code}>
             {shownFailure && <FailureBanner failure={shownFailure} onSignedIn={handleSignedIn} />}
-            <Box gap="sm">
-                {data && <PairingCodeCard key={data.code} {...data} />}
-                {setupUrl && <PageAddressCard url={setupUrl} />}
-            </Box>
-            <SetupSteps doneCount={1} />
+            {data && <PairingCodeCard key={data.code} {...data} />}
+            {!data && setupUrl && <PageAddressCard url={setupUrl} />}
+            <SetupSteps doneCount={1} setupUrl={data && setupUrl} />
         </WirelessLayout>
     );
 }

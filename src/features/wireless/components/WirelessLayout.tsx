@@ -9,13 +9,15 @@ interface WirelessLayoutProps {
     subtitle?: string;
     badge?: ReactNode;
     footer?: ReactNode;
+    /** A change scrolls back to the top. */
+    contentKey?: string;
     children: ReactNode;
 }
 
-export function WirelessLayout({ subtitle, badge, footer, children }: WirelessLayoutProps) {
+export function WirelessLayout({ subtitle, badge, children, ...screenProps }: WirelessLayoutProps) {
     const { t } = useTranslation();
     return (
-        <ScrollScreen bar={<NavigationBar />} footer={footer}>
+        <ScrollScreen bar={<NavigationBar />} {...screenProps}>
             <PageHeader title={t('import.source.wireless')} subtitle={subtitle} action={badge} />
             {children}
         </ScrollScreen>
