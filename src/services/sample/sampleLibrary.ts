@@ -17,8 +17,9 @@ interface SamplePassage {
 
 type SampleBook = (typeof sampleBooks)[number];
 
-const DAYS_PER_BOOK = 36;
-const DAYS_PER_PASSAGE = 3;
+const DAYS_PER_BOOK = 52;
+/** Uneven, as reading is: the days from each passage of a book to the day it was finished. */
+const PASSAGE_AGES_DAYS = [41, 38, 38, 30, 17, 16, 16, 9, 2, 1];
 const COLORS = ['yellow', 'green', 'yellow', 'blue', 'pink'] as const;
 
 export const SAMPLE_BOOK_PREVIEWS: BookPreview[] = sampleBooks.map(({ id, title, author }) => ({
@@ -33,10 +34,7 @@ function buildNotes({ id: bookId, chapters }: SampleBook, finishedAt: Date): Not
         chapter.passages.map((passage: SamplePassage) => ({ ...passage, chapter: chapter.title })),
     );
     return passages.map(({ highlight, annotation = null, favorite = false, chapter }, index) => {
-        const createdAt = subDays(
-            finishedAt,
-            (passages.length - index) * DAYS_PER_PASSAGE,
-        ).getTime();
+        const createdAt = subDays(finishedAt, PASSAGE_AGES_DAYS[index] ?? 0).getTime();
         return {
             id: `${bookId}-${index}`,
             bookId,
