@@ -2,6 +2,8 @@ import { expect, type Page } from '@playwright/test';
 
 import type { Book, Note } from '@/types/library';
 
+import { DEVICES, emulateDevice } from './devices';
+
 interface PreviewOptions {
     records?: { books: Book[]; notes: Note[] };
     /** Initial state of persisted stores, by store name. */
@@ -23,6 +25,7 @@ export async function openPreview(
         },
         { ...stores, settings },
     );
+    await emulateDevice(page, DEVICES.phone);
     await page.goto('/?frame=off');
     await expect(page.getByRole('heading').first()).toBeVisible({ timeout: 60_000 });
     if (records) await page.evaluate((seed) => window.linekept.seedLibrary(seed), records);

@@ -1,21 +1,10 @@
 import type { Page } from '@playwright/test';
 
-const DEVICES = {
-    phone: { width: 390, height: 844, top: 47, bottom: 34 },
-    'small-phone': { width: 320, height: 640, top: 20, bottom: 0 },
-    'tablet-portrait': { width: 820, height: 1180, top: 24, bottom: 20 },
-    'tablet-landscape': { width: 1180, height: 820, top: 24, bottom: 20 },
-};
+import { DEVICES, emulateDevice } from './devices';
 
 /** Long enough for a list to measure again and for a sheet to finish moving. */
 const LAYOUT_SETTLE_MS = 600;
 const HIDE_DEVELOPMENT_MENU = '[aria-label="Development menu"] { display: none }';
-
-async function emulateDevice(page: Page, { width, height, ...insets }: typeof DEVICES.phone) {
-    const session = await page.context().newCDPSession(page);
-    await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
-    await page.setViewportSize({ width, height });
-}
 
 /**
  * Saves the current screen as screenshots/<device>-<scheme>/<name>.png for each device in light and

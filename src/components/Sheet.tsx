@@ -87,7 +87,7 @@ function PresentedSheet({
             backdropComponent={Backdrop}
             style={{ marginHorizontal: Math.max(0, (width - sizes.column) / 2) }}
             backgroundStyle={{ backgroundColor: colors.surfaceRaised, borderRadius: radii.sheet }}
-            handleIndicatorStyle={{ backgroundColor: colors.neutral }}
+            handleIndicatorStyle={{ width: spacing.xl, backgroundColor: colors.neutral }}
         >
             <BottomSheetScrollView>
                 <Box
