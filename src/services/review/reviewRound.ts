@@ -3,7 +3,7 @@ import type { Library } from '@/services/database/library';
 import { createReviewRepository, type ReviewEntry, type ReviewSummary } from './reviewRepository';
 import { ROUND_SIZE } from './reviewSchedule';
 
-export type ReviewStep =
+type ReviewStep =
     | { kind: 'card'; entry: ReviewEntry; cardNumber: number; cardCount: number }
     | { kind: 'end'; summary: ReviewSummary };
 
