@@ -19,7 +19,6 @@ export function toImportFailure(error: unknown): ImportFailure {
     return { kind: STORAGE_FULL_PATTERN.test(String(error)) ? 'storageFull' : 'unexpected' };
 }
 
-/** React Native's AbortSignal has no `throwIfAborted`. */
 export function throwIfCancelled(signal: AbortSignal | undefined): void {
     if (signal?.aborted) throw new ImportError('cancelled');
 }

@@ -15,9 +15,8 @@ import { EmptyState } from '@/components/EmptyState';
 import { NavigationBar } from '@/components/NavigationBar';
 import { ScrollScreen } from '@/components/ScrollScreen';
 import { Text } from '@/components/Text';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import type { ImportFailure, ImportFailureKind } from '@/types/import';
-
-import { useAnnouncement } from '../hooks/useAnnouncement';
 
 const FAILURE_ICONS: Partial<Record<ImportFailureKind, LucideIcon>> = {
     storageFull: HardDrive,

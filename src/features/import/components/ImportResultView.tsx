@@ -11,12 +11,12 @@ import { IconTile } from '@/components/IconTile';
 import { NavigationBar } from '@/components/NavigationBar';
 import { ScrollScreen } from '@/components/ScrollScreen';
 import { Text } from '@/components/Text';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { ImportSuggestions } from '@/features/curation/components/ImportSuggestions';
 import { useOpenMyLibrary } from '@/features/sample/hooks/useOpenMyLibrary';
 import { countSkipped } from '@/services/import/skippedCounts';
 import type { ImportRun } from '@/types/import';
 
-import { useAnnouncement } from '../hooks/useAnnouncement';
 import { ImportRunDetails } from './ImportRunDetails';
 
 function describeResult(run: ImportRun, t: TFunction): { title: string; message: string } {
