@@ -1,6 +1,8 @@
 import { BackgroundTaskResult, registerTaskAsync } from 'expo-background-task';
 import { defineTask } from 'expo-task-manager';
 
+import { clearTimeZoneCache } from './clearTimeZoneCache';
+
 const TASK_NAME = 'refresh-schedules';
 
 /** On Android, this bounds how long after midnight the widgets can show yesterday's pick. */
@@ -11,9 +13,10 @@ const MINIMUM_INTERVAL_MINUTES = 60;
  * this at an entry's module scope: the system starts the bundle without mounting a component.
  */
 export function defineBackgroundTask(task: () => Promise<boolean>): void {
-    defineTask(TASK_NAME, async () =>
-        (await task()) ? BackgroundTaskResult.Success : BackgroundTaskResult.Failed,
-    );
+    defineTask(TASK_NAME, async () => {
+        clearTimeZoneCache();
+        return (await task()) ? BackgroundTaskResult.Success : BackgroundTaskResult.Failed;
+    });
     registerTaskAsync(TASK_NAME, { minimumInterval: MINIMUM_INTERVAL_MINUTES }).catch(
         (error: unknown) => console.warn(`Registering task ${TASK_NAME} failed:`, error),
     );

@@ -25,7 +25,7 @@ const MAX_BOOK_COLUMN_COUNT = 80;
 const SHORT_PASSAGE_FRACTION = 0.6;
 const SHORT_PASSAGE_SCALE = 1.15;
 
-export interface WidgetState {
+interface WidgetState {
     /** Null in an empty library. */
     note: NoteWithBook | null;
     coverUri?: string;

@@ -31,7 +31,7 @@ const DEFAULT_WINDOW_MINUTES = 120;
 const SUGGESTED_TIMES = [DEFAULT_REMINDER_TIME, '12:00', '18:00', '21:00', '15:00'];
 
 /** A fixed slot uses `start`. It keeps `end`, so that switching the kind loses nothing. */
-export interface SlotDraft extends TimeRange {
+interface SlotDraft extends TimeRange {
     /** Null for a new slot. */
     slot: ReminderSlot | null;
     kind: ReminderSlot['kind'];
