@@ -22,11 +22,12 @@ export interface JsonSource {
     warnings: readonly ImportWarning[];
 }
 
+/** Returns the elements of a JSON array, without its brackets. */
 export function serializeNotes(notes: readonly Note[]): string {
-    return notes.map((note) => JSON.stringify(toNoteRecord(note))).join(',\n');
+    return JSON.stringify(notes.map(toNoteRecord)).slice(1, -1);
 }
 
-/** Yields an export file with one record on each line, holding about one cover or page at a time. */
+/** Yields an export file, holding about one cover or page at a time. */
 export async function* writeJson(source: JsonSource): AsyncGenerator<string> {
     let chunk = '';
     for await (const fragment of writeFragments(source)) {

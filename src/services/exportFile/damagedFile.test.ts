@@ -1,0 +1,64 @@
+import { readFileSync } from 'node:fs';
+
+import { createSeededRandom } from '@/services/dailyPick/seededRandom';
+import { toImportFailure } from '@/services/import/importError';
+import { createExportServices, exportToText, readRecords } from '@dev/testing/exportFile';
+import { createPickedFile } from '@dev/testing/files';
+
+import { importExportFile } from './importExportFile';
+
+const RUN_COUNT = 100;
+const REPLACEMENT_BYTES = [...new TextEncoder().encode('0129aZ-:."\\,{}[] \0'), 0xc3, 0xff];
+
+const intactBytes = readFileSync(require.resolve('@dev/fixtures/version1/export.json'));
+const intactNoteCount = JSON.parse(intactBytes.toString()).notes.length;
+
+function* generateMutations() {
+    const random = createSeededRandom('mutations');
+    const pickIndex = (length: number) => Math.floor(random() * length);
+    for (let runIndex = 0; runIndex < RUN_COUNT; runIndex += 1) {
+        const bytes = Uint8Array.from(intactBytes);
+        for (let count = 0; count <= runIndex % 3; count += 1) {
+            bytes[pickIndex(bytes.length)] = REPLACEMENT_BYTES[pickIndex(REPLACEMENT_BYTES.length)];
+        }
+        yield createPickedFile(bytes);
+    }
+}
+
+it('refuses a truncated file and changes nothing', async () => {
+    const services = await createExportServices();
+
+    for (let byteCount = 0; byteCount < intactBytes.length - 1; byteCount += 37) {
+        const file = createPickedFile(intactBytes.subarray(0, byteCount));
+        const failure = await importExportFile(services, file).catch(toImportFailure);
+        expect(failure).toEqual({ kind: 'invalidFile' });
+    }
+
+    expect(await readRecords(services.library)).toEqual({ books: [], notes: [] });
+});
+
+it('refuses a mutated file, or imports or counts each of its notes', async () => {
+    for (const file of generateMutations()) {
+        const services = await createExportServices();
+
+        const result = await importExportFile(services, file).catch(toImportFailure);
+
+        if ('kind' in result) {
+            expect(['invalidFile', 'newerSchema']).toContain(result.kind);
+        } else {
+            const countedCount = result.added + (result.skippedByType.invalid ?? 0);
+            expect(countedCount).toBeGreaterThanOrEqual(intactNoteCount);
+        }
+    }
+});
+
+it('can back up and restore whatever a mutated file added', async () => {
+    for (const file of generateMutations()) {
+        const [services, restored] = [await createExportServices(), await createExportServices()];
+        await importExportFile(services, file).catch(toImportFailure);
+
+        await importExportFile(restored, createPickedFile(await exportToText(services, 'json')));
+
+        expect(await readRecords(restored.library)).toEqual(await readRecords(services.library));
+    }
+});
