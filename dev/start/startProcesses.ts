@@ -21,7 +21,8 @@ const processes: ConcurrentlyCommandInput[] = [
     {
         name: 'web',
         command: `vite web --port ${ports.web} --strictPort --clearScreen false`,
-        env: { EXPO_PUBLIC_API_URL: urls.api },
+        // Vite warns that its config imports .ts files, but the app's design tokens must be one.
+        env: { EXPO_PUBLIC_API_URL: urls.api, VITE_CONFIG_NATIVE_IGNORE_WARNING: 'true' },
     },
     { name: 'server', command: 'node --import tsx dev/start/runBackend.ts' },
 ];
