@@ -1,3 +1,4 @@
+import { useKeepAwake } from 'expo-keep-awake';
 import { useTranslation } from 'react-i18next';
 
 import { Box } from '@/components/Box';
@@ -28,6 +29,8 @@ export function ImportProgressView({
     onCancel,
 }: ImportProgressViewProps) {
     const { t } = useTranslation();
+    // Auto-lock would suspend the app in the middle of a long import.
+    useKeepAwake(undefined, { suppressDeactivateWarnings: true });
     const books = progress?.previewBooks.toReversed() ?? [];
     return (
         <ScrollScreen
