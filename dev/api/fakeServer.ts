@@ -1,7 +1,7 @@
+import type { Schemas } from '@/services/api/api';
 import type { Transport } from '@/services/api/transport';
 import type { Entitlement } from '@/services/entitlement/billing';
 import type { KoboBookRows } from '@/services/kobo/koboRows';
-import type { Schemas } from '@/services/api/api';
 import type { Clock } from '@/services/system';
 
 import { createFakeCloudLibrary } from './fakeCloudLibrary';
@@ -13,8 +13,6 @@ interface FakeServerOptions {
     /** Records or batches per response. */
     pageSize?: number;
 }
-
-export type FakeServer = ReturnType<typeof createFakeServer>;
 
 /** The app's routes in memory. An access token is `<account id>.<anything>`. */
 export function createFakeServer({ clock, getEntitlement, pageSize = 1_000 }: FakeServerOptions) {

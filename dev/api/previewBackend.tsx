@@ -16,7 +16,7 @@ const STORAGE_KEY = 'linekept.development.backend';
 
 type BackendKind = 'server' | 'fake' | 'none';
 
-export interface BackendSelection {
+interface BackendSelection {
     kind?: BackendKind;
     /** Replaces the build's settings, as with a test backend on ephemeral ports. */
     settings?: CloudSettings;

@@ -12,8 +12,6 @@ const FAKE_SERVER = /^Fake server/;
 const fakeBackend = { 'development.backend': { kind: 'fake' }, reminders: { wasOffered: true } };
 const subscriber = { ...fakeBackend, ...buildEntitlementStores('subscriber') };
 
-test.use({ viewport: { width: 390, height: 844 } });
-
 async function captureWhenShown(page: Page, text: string | RegExp, name: string) {
     await expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
     await captureScreen(page, name);
@@ -24,17 +22,18 @@ async function openSyncedSettings(page: Page) {
     await openTab(page, 'Settings');
     await press(page, 'Cloud sync', 'switch');
     await expect(page.getByText(/^Up to date/)).toBeVisible();
+    await captureScreen(page, 'settings-synced');
 }
 
 test('an existing library', async ({ page }) => {
     await openPreview(page, { stores: fakeBackend, isFirstLaunch: true });
+    await captureScreen(page, 'onboarding');
     await press(page, 'I already have a library');
     await captureWhenShown(page, 'Welcome back', 'onboarding-existing-library');
 });
 
 test('account and deletion', async ({ page }) => {
     await openSyncedSettings(page);
-    await captureScreen(page, 'settings-synced');
     await press(page, /^Account/);
     await captureWhenShown(page, 'Sign out', 'account');
     await press(page, 'Close');
@@ -107,7 +106,6 @@ test('wireless', async ({ page }) => {
     await chooseInMenu(page, FAKE_SERVER, 'Pair an eReader');
     await captureWhenShown(page, 'Waiting for the first sync', 'wireless-waiting');
     await chooseInMenu(page, FAKE_SERVER, 'Sync the eReader');
-    await captureWhenShown(page, /^Last sync/, 'wireless-paired');
     await press(page, 'Refresh');
     await captureWhenShown(page, /notes added$/, 'wireless-result');
 });
@@ -118,6 +116,7 @@ test('wireless failures', async ({ page }) => {
     await press(page, 'Sign in');
     await chooseInMenu(page, FAKE_SERVER, 'Pair an eReader');
     await chooseInMenu(page, FAKE_SERVER, 'Sync the eReader');
+    await captureWhenShown(page, /^Last sync/, 'wireless-paired');
     await press(page, /^Kobo Libra Colour/);
     await captureWhenShown(page, /^Once unpaired/, 'wireless-unpair');
     await press(page, 'Close');

@@ -1,4 +1,4 @@
-export type ApiFailureKind =
+type ApiFailureKind =
     /** No response, a timeout, 429 or 5xx. The request may have taken effect. */
     | 'offline'
     | 'unauthenticated'

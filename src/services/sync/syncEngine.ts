@@ -24,7 +24,7 @@ export interface SyncStatus {
 /** `merge` uploads the local library into the cloud library; `replace` deletes it first. */
 export type ConflictResolution = 'merge' | 'replace';
 
-export interface SyncEngineOptions extends ImportServices {
+interface SyncEngineOptions extends ImportServices {
     cloud: Cloud;
     connectivity: Connectivity;
     random: RandomSource;

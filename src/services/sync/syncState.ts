@@ -1,7 +1,7 @@
 import { countRows, selectFirst, type SqlExecutor } from '@/services/database/sqlDatabase';
 
 /** Whose cloud library this device's library follows, and how much of it has been pulled. */
-export interface SyncState {
+interface SyncState {
     accountId: string;
     /** Both are null until the first page is pulled. */
     libraryGeneration: string | null;

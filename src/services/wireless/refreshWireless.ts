@@ -33,50 +33,47 @@ async function readLastBatchId({ library, accountId }: RefreshContext): Promise<
 }
 
 /** Stores the page's `lastBatchId` in the import's transaction, so no batch is ever skipped. */
-function importChunks(context: RefreshContext, chunks: ImportChunk[], lastPage: RefreshPage) {
-    const [pairing, ...otherPairings] = lastPage.pairings;
+async function importPage(
+    context: RefreshContext,
+    { batches, pairings, lastBatchId }: RefreshPage,
+    continuedRun: ImportRun | null,
+): Promise<ImportRun> {
+    const { hasher, accountId } = context;
+    async function* mapBatches(): AsyncGenerator<ImportChunk> {
+        for (const { batch, uploadedAt: readAt } of batches) {
+            const { coverHash } = batch;
+            yield await mapKoboBook(batch, { hasher, source: 'wireless', readAt, coverHash });
+        }
+    }
     return runImport(context, {
         source: 'wireless',
-        chunks,
-        eReaderModel: otherPairings.length === 0 ? pairing?.readerModel : null,
+        chunks: mapBatches(),
+        eReaderModel: pairings.length === 1 ? pairings[0]?.readerModel : null,
+        continuedRun,
         async beforeCommit(transaction) {
             await transaction.execute(
                 'REPLACE INTO wireless_state (account_id, last_batch_id) VALUES (?, ?)',
-                [context.accountId, lastPage.lastBatchId],
+                [accountId, lastBatchId],
             );
         },
     });
 }
 
-/** Imports the new batches as one run. If a page fails, it imports the earlier ones and rejects. */
+/** Imports the new batches as one run. Each page commits by itself. */
 async function importBatches(context: RefreshContext) {
-    const { api, hasher } = context;
     const storedBatchId = await readLastBatchId(context);
     const pages = fetchPages<RefreshPage>((previousPage) =>
-        api.refreshWireless({
+        context.api.refreshWireless({
             lastBatchId: previousPage?.lastBatchId ?? storedBatchId,
             favoritesMigrated: false,
         }),
     );
-    const chunks: ImportChunk[] = [];
+    let run: ImportRun | null = null;
+    // fetchPages yields at least one page.
     let lastPage!: RefreshPage;
-    try {
-        for await (const page of pages) {
-            for (const { batch, uploadedAt: readAt } of page.batches) {
-                const { coverHash } = batch;
-                chunks.push(
-                    await mapKoboBook(batch, { hasher, source: 'wireless', readAt, coverHash }),
-                );
-            }
-            lastPage = page;
-        }
-    } catch (error) {
-        if (error instanceof ApiError && chunks.length > 0) {
-            await importChunks(context, chunks, lastPage);
-        }
-        throw error;
+    for await (lastPage of pages) {
+        if (lastPage.batches.length > 0) run = await importPage(context, lastPage, run);
     }
-    const run = chunks.length > 0 ? await importChunks(context, chunks, lastPage) : null;
     return { run, lastPage };
 }
 
