@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { BookCover } from '@/components/BookCover';
 import { Box } from '@/components/Box';
 import { Button } from '@/components/Button';
+import { ErrorText } from '@/components/ErrorText';
 import { PillGroup } from '@/components/PillGroup';
 import { Row } from '@/components/Row';
 import { RowGroup } from '@/components/RowGroup';
@@ -103,9 +104,9 @@ export function ExportForm({ initialScope, onShared }: ExportFormProps) {
             )}
             {hint && <Text variant="caption">{hint}</Text>}
             {exportMutation.isError && (
-                <Text role="alert" variant="caption" color="danger">
+                <ErrorText>
                     {t(isStorageFull ? 'export.failure.storageFull' : 'export.failure.unexpected')}
-                </Text>
+                </ErrorText>
             )}
             <Button
                 icon={Share}
