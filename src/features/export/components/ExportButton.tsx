@@ -2,7 +2,7 @@ import FileUp from 'lucide-react-native/icons/file-up';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { IconButton } from '@/components/IconButton';
+import { Button } from '@/components/Button';
 import { useLibrary } from '@/hooks/useLibrary';
 
 import type { InitialExportScope } from './ExportForm';
@@ -15,7 +15,13 @@ export function ExportButton({ initialScope }: { initialScope: InitialExportScop
     if (useLibrary().isReadOnly) return null;
     return (
         <>
-            <IconButton icon={FileUp} label={t('export.title')} onPress={() => setIsOpen(true)} />
+            <Button
+                shape="pill"
+                variant="secondary"
+                icon={FileUp}
+                label={t('export.title')}
+                onPress={() => setIsOpen(true)}
+            />
             <ExportSheet
                 isOpen={isOpen}
                 onClose={() => setIsOpen(false)}
