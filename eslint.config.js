@@ -38,14 +38,34 @@ const importZones = [
 ];
 
 const apisMissingFromHermes = [
-    { property: 'toSorted', message: 'Hermes does not implement Array.prototype.toSorted.' },
-    { object: 'Array', property: 'fromAsync', message: 'Hermes does not implement it.' },
-    ...['PluralRules', 'RelativeTimeFormat', 'ListFormat', 'Segmenter'].map((property) => ({
-        object: 'Intl',
-        property,
-        message: 'Hermes does not implement it.',
-    })),
-];
+    ...[
+        'toSorted',
+        'getOrInsert',
+        'getOrInsertComputed',
+        'toBase64',
+        'toHex',
+        'formatRange',
+        'formatRangeToParts',
+    ].map((property) => ({ property })),
+    ...[
+        'Array.fromAsync',
+        'Intl.DisplayNames',
+        'Intl.DurationFormat',
+        'Intl.ListFormat',
+        'Intl.Locale',
+        'Intl.PluralRules',
+        'Intl.RelativeTimeFormat',
+        'Intl.Segmenter',
+        'Intl.supportedValuesOf',
+        'JSON.rawJSON',
+        'RegExp.escape',
+        'Uint8Array.fromBase64',
+        'Uint8Array.fromHex',
+    ].map((name) => {
+        const [object, property] = name.split('.');
+        return { object, property };
+    }),
+].map((api) => ({ ...api, message: 'Hermes does not implement it.' }));
 
 const barrelImports = [
     { name: 'lucide-react-native', message: 'Import lucide-react-native/icons/<name>.' },
@@ -88,7 +108,7 @@ module.exports = defineConfig([
         ignores: testFiles,
         rules: {
             'no-restricted-properties': ['error', ...apisMissingFromHermes],
-            'no-restricted-globals': ['error', '__DEV__'],
+            'no-restricted-globals': ['error', '__DEV__', 'crypto', 'Temporal'],
             // Metro does not tree-shake, so a barrel import bundles the whole package.
             'no-restricted-imports': ['error', { paths: barrelImports }],
         },

@@ -1,9 +1,19 @@
+import { Dimensions } from 'react-native';
+
+import type { Language } from '@/i18n';
 import { mergeBooks, mergeNotes } from '@/services/database/merge/mergeRecords';
+import { useSettingsStore } from '@/stores/useSettingsStore';
 import type { Book, Note } from '@/types/library';
 
 import { readRecords } from '../testing/readRecords';
 import { openPreviewLibrary, type ReadOutcome, useReadOutcomeStore } from './library';
 import { previewServices } from './previewServices';
+
+// A browser has no font scale, so `Dimensions` reports 1 after every resize.
+let emulatedFontScale = 1;
+Dimensions.addEventListener('change', (dimensions) => {
+    dimensions.window.fontScale = emulatedFontScale;
+});
 
 /** What browser tests and screenshots can do besides using the screens. */
 export const automation = {
@@ -18,6 +28,12 @@ export const automation = {
     readLibrary: async () => readRecords(await previewServices.getLibrary()),
     saveLibrary: async () => (await openPreviewLibrary()).saveLibrary(),
     setReadOutcome: (outcome: ReadOutcome) => useReadOutcomeStore.setState({ outcome }),
+    setLanguage: (language: Language | 'system') => void useSettingsStore.setState({ language }),
+    /** Sets the `fontScale` that `useWindowDimensions` reports. It resizes no text. */
+    reportFontScale(fontScale: number): void {
+        emulatedFontScale = fontScale;
+        window.visualViewport?.dispatchEvent(new Event('resize'));
+    },
     openLink: previewServices.links.openLink,
 };
 

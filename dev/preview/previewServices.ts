@@ -34,6 +34,7 @@ export const previewServices = {
     notifier: fakeNotifier,
     widgets: createFakeWidgets(),
     TimePicker: BrowserTimePicker,
+    setNativeColorScheme() {},
     webUrl: process.env.EXPO_PUBLIC_WEB_URL || 'http://localhost:5173',
     // `?link=linekept://note/ID` launches the preview as that link would launch the app.
     links: createFakeLinks(new URLSearchParams(location.search).get('link')),

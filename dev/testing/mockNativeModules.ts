@@ -13,3 +13,5 @@ jest.mock('@react-native-async-storage/async-storage', () =>
     jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
 jest.mock('react-native-view-shot', () => ({ captureRef: async () => 'file:///cache/card.png' }));
+// The preset's native module lacks performHapticsAsync.
+jest.mock('expo-haptics');

@@ -35,5 +35,6 @@ export function createTestServices(library: Library, clock: ReturnType<typeof cr
         notifier: fakeNotifier,
         widgets: createFakeWidgets(),
         TimePicker: FakeTimePicker,
+        setNativeColorScheme() {},
     } satisfies AppServices;
 }

@@ -57,6 +57,8 @@ describe('the iOS project', () => {
         ['background processing', /<string>processing<\/string>/],
         ['the task identifier', /BGTaskSchedulerPermittedIdentifiers/],
         ['the link scheme', /<string>linekept<\/string>/],
+        ['the usage string that Save Image needs', /NSPhotoLibraryAddUsageDescription/],
+        ['settings as part of backups', /RCTAsyncStorageExcludeFromBackup<\/key>\s*<false\/>/],
     ])('declares %s', (_name, pattern) => {
         expect(readOutput('ios/Linekept/Info.plist')).toMatch(pattern);
     });
@@ -85,6 +87,25 @@ describe('the Android project', () => {
         'android:scheme="linekept"',
     ])('declares %s', (declaration) => {
         expect(readOutput(`${ANDROID_MAIN}/AndroidManifest.xml`)).toContain(declaration);
+    });
+
+    test('asks for no permission that the app does not use', () => {
+        const manifest = readOutput(`${ANDROID_MAIN}/AndroidManifest.xml`);
+
+        const permissions = manifest
+            .match(/<uses-permission [^>]*>/g)!
+            .filter((element) => !element.includes('tools:node="remove"'))
+            .map((element) => element.match(/permission\.(\w+)/)![1]);
+
+        expect(permissions).toEqual(['INTERNET', 'SCHEDULE_EXACT_ALARM', 'VIBRATE']);
+    });
+
+    // The rules of the expo-secure-store plugin would back up shared preferences only.
+    test('leaves the library in backups', () => {
+        const manifest = readOutput(`${ANDROID_MAIN}/AndroidManifest.xml`);
+
+        expect(manifest).toContain('android:allowBackup="true"');
+        expect(manifest).not.toMatch(/fullBackupContent|dataExtractionRules/);
     });
 });
 

@@ -14,6 +14,9 @@ const VARIANT_COLORS = {
     danger: { background: 'danger', content: 'onAction' },
 } satisfies Record<string, { background: ColorName; content: ColorName }>;
 
+/** A pill shares its row with other content, so its label grows less than other text. */
+export const MAX_PILL_FONT_SCALE = 1.5;
+
 export interface ButtonProps {
     label: string;
     onPress: () => void;
@@ -65,6 +68,7 @@ export function Button({
                 color={content}
                 textAlign="center"
                 flexShrink={1}
+                maxFontSizeMultiplier={isPill ? MAX_PILL_FONT_SCALE : undefined}
             >
                 {label}
             </Text>

@@ -6,7 +6,7 @@ import { Box } from './Box';
 interface CoverFanProps {
     /** The first is in front; the second and third lean out behind it. */
     books: readonly BookPreview[];
-    size?: 'shelf' | 'hero';
+    size?: 'card' | 'shelf' | 'hero';
 }
 
 export function CoverFan({ books: [frontBook, ...backBooks], size = 'shelf' }: CoverFanProps) {

@@ -1,13 +1,15 @@
 import Svg, { Path, Rect } from 'react-native-svg';
 
+import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 import { useAppTheme } from '@/theme/theme';
 
 /** An eReader joined to a phone by a cable. */
 export function EReaderIllustration() {
     const { colors } = useAppTheme();
+    const scale = useIsShortWindow() ? 0.65 : 1;
     const line = { fill: 'none', strokeLinecap: 'round', strokeWidth: 4 } as const;
     return (
-        <Svg aria-hidden width={244} height={174} viewBox="0 0 244 174">
+        <Svg aria-hidden width={244 * scale} height={174 * scale} viewBox="0 0 244 174">
             <Path d="M56 140v12q0 17 18 17h116q18 0 18-17v-12" stroke={colors.accent} {...line} />
             <Rect width={112} height={142} rx={12} fill={colors.action} />
             <Rect x={10} y={10} width={92} height={112} rx={3} fill={colors.surfaceRaised} />

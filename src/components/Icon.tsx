@@ -27,6 +27,7 @@ export function Icon({
             color={colors[color]}
             fill={isFilled ? colors[color] : 'none'}
             strokeWidth={isBold ? 2.25 : 1.75}
+            style={{ flexShrink: 0 }}
         />
     );
 }

@@ -1,8 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import X from 'lucide-react-native/icons/x';
-import type { ReactNode } from 'react';
+import { Children, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+
+import { sizes } from '@/theme/theme';
+import { spacing } from '@/theme/tokens';
 
 import { Box } from './Box';
 import { Column } from './Column';
@@ -26,9 +29,11 @@ export function NavigationBar({
 }: NavigationBarProps) {
     const { t } = useTranslation();
     const navigation = useNavigation();
+    // A long title moves off center rather than under the controls.
+    const controlsWidth = Children.count(children) * (sizes.touchTarget + spacing.s);
     return (
         <Column flexDirection="row" alignItems="center" gap="s" paddingVertical="s">
-            <Box flexGrow={1} flexBasis={0}>
+            <Box flexGrow={1} flexBasis={0} minWidth={sizes.touchTarget}>
                 <IconButton
                     icon={dismissIcon === 'back' ? ArrowLeft : X}
                     label={t(`common.${dismissIcon}`)}
@@ -36,13 +41,19 @@ export function NavigationBar({
                 />
             </Box>
             {title ? (
-                <Text variant="bodyStrong" numberOfLines={1} maxFontSizeMultiplier={1.3}>
+                <Text
+                    variant="bodyStrong"
+                    flexShrink={1}
+                    numberOfLines={1}
+                    maxFontSizeMultiplier={1.3}
+                >
                     {title}
                 </Text>
             ) : null}
             <Box
                 flexGrow={title ? 1 : 0}
                 flexBasis={title ? 0 : 'auto'}
+                minWidth={controlsWidth}
                 flexDirection="row"
                 justifyContent="flex-end"
                 gap="s"

@@ -22,6 +22,7 @@ export function Pill({ label, isSelected, onPress, role = 'radio', leading }: Pi
             aria-label={label}
             aria-checked={isSelected}
             minHeight={sizes.touchTarget}
+            paddingVertical="xs"
             justifyContent="center"
             onPress={() => {
                 playSelectionHaptic();

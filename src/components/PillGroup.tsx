@@ -1,5 +1,3 @@
-import { ScrollView } from 'react-native';
-
 import { Box } from './Box';
 import { Pill } from './Pill';
 
@@ -23,23 +21,22 @@ export function PillGroup<Value extends string>({
     onChange,
 }: PillGroupProps<Value>) {
     return (
-        <Box flexShrink={1}>
-            <ScrollView
-                horizontal
-                showsHorizontalScrollIndicator={false}
-                keyboardShouldPersistTaps="handled"
-            >
-                <Box role="radiogroup" aria-label={label} flexDirection="row" gap="s">
-                    {choices.map((choice) => (
-                        <Pill
-                            key={choice.value}
-                            label={choice.label}
-                            isSelected={choice.value === value}
-                            onPress={() => onChange(choice.value)}
-                        />
-                    ))}
-                </Box>
-            </ScrollView>
+        <Box
+            role="radiogroup"
+            aria-label={label}
+            flexDirection="row"
+            flexWrap="wrap"
+            flexShrink={1}
+            columnGap="s"
+        >
+            {choices.map((choice) => (
+                <Pill
+                    key={choice.value}
+                    label={choice.label}
+                    isSelected={choice.value === value}
+                    onPress={() => onChange(choice.value)}
+                />
+            ))}
         </Box>
     );
 }

@@ -2,6 +2,8 @@ import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 
+import { useIsLargeText } from '@/hooks/useIsLargeText';
+
 import { Box } from './Box';
 import { Icon } from './Icon';
 import { IconTile } from './IconTile';
@@ -9,6 +11,8 @@ import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 const MIN_ROW_HEIGHT = 60;
+/** With large text, a toggle still fits beside this width, and a button moves below it. */
+const MIN_LARGE_TEXT_WIDTH = '70%';
 
 interface RowProps {
     label: string;
@@ -40,25 +44,28 @@ export function Row({
     hasChevron = Boolean(onPress) && !trailing,
     isDestructive = false,
 }: RowProps) {
+    const isLargeText = useIsLargeText();
     const color = isDestructive ? 'danger' : 'contentPrimary';
     const layout = {
         flex: 1,
         flexDirection: 'row',
         alignItems: 'center',
         gap: 'sm',
+        minWidth: isLargeText ? MIN_LARGE_TEXT_WIDTH : 0,
         minHeight: MIN_ROW_HEIGHT,
         paddingVertical: 'sm',
     } as const;
     const content = (
         <>
-            {leading ?? (icon && <IconTile icon={icon} color={color} />)}
+            {leading ?? (icon && !isLargeText && <IconTile icon={icon} color={color} />)}
             <Box flexGrow={1} flexShrink={1}>
                 <Text variant={labelVariant} color={color}>
                     {label}
                 </Text>
                 {description ? <Text variant="caption">{description}</Text> : null}
+                {value && isLargeText ? <Text variant="caption">{value}</Text> : null}
             </Box>
-            {value ? (
+            {value && !isLargeText ? (
                 <Text variant="caption" maxWidth="50%" numberOfLines={1}>
                     {value}
                 </Text>
@@ -68,7 +75,14 @@ export function Row({
         </>
     );
     return (
-        <Box flexDirection="row" alignItems="center" gap="sm" paddingHorizontal="m">
+        <Box
+            flexDirection="row"
+            flexWrap={isLargeText ? 'wrap' : 'nowrap'}
+            alignItems="center"
+            justifyContent="flex-end"
+            columnGap="sm"
+            paddingHorizontal="m"
+        >
             {onPress ? (
                 <Touchable onPress={onPress} {...layout}>
                     {content}
@@ -76,7 +90,11 @@ export function Row({
             ) : (
                 <Box {...layout}>{content}</Box>
             )}
-            {trailing}
+            {trailing && (
+                <Box flexDirection="row" paddingVertical="s">
+                    {trailing}
+                </Box>
+            )}
         </Box>
     );
 }

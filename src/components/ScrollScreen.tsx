@@ -1,9 +1,11 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { ScrollView, type ScrollViewProps } from 'react-native';
 
 import { useBottomInset } from '@/hooks/useBottomInset';
+import { sizes } from '@/theme/theme';
 import { spacing } from '@/theme/tokens';
 
+import { Box } from './Box';
 import { Column } from './Column';
 import { Screen } from './Screen';
 
@@ -27,6 +29,9 @@ export function ScrollScreen({
 }: ScrollScreenProps) {
     const bottomInset = useBottomInset();
     const paddingBottom = spacing.l + (footer ? 0 : bottomInset);
+    const [viewportHeight, setViewportHeight] = useState(Infinity);
+    const [contentHeight, setContentHeight] = useState(0);
+    const isContentCutOff = contentHeight - paddingBottom > viewportHeight;
     return (
         <Screen>
             {bar}
@@ -34,18 +39,25 @@ export function ScrollScreen({
                 key={contentKey}
                 contentContainerStyle={{ flexGrow: 1, paddingBottom }}
                 keyboardShouldPersistTaps="handled"
+                onLayout={({ nativeEvent }) => setViewportHeight(nativeEvent.layout.height)}
+                onContentSizeChange={(_width, height) => setContentHeight(height)}
                 refreshControl={refreshControl}
             >
                 <Column flexGrow={1}>{children}</Column>
             </ScrollView>
             {footer && (
-                <Column
-                    gap="s"
-                    paddingTop="s"
-                    style={{ paddingBottom: Math.max(bottomInset, spacing.m) }}
+                <Box
+                    borderTopWidth={sizes.border}
+                    borderColor={isContentCutOff ? 'outline' : 'transparent'}
                 >
-                    {footer}
-                </Column>
+                    <Column
+                        gap="s"
+                        paddingTop="s"
+                        style={{ paddingBottom: Math.max(bottomInset, spacing.m) }}
+                    >
+                        {footer}
+                    </Column>
+                </Box>
             )}
         </Screen>
     );

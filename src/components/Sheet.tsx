@@ -15,6 +15,7 @@ import { radii, spacing } from '@/theme/tokens';
 
 import { Box } from './Box';
 import { IconButton } from './IconButton';
+import { useSheetHost } from './SheetHost';
 import { Text } from './Text';
 
 export interface SheetProps {
@@ -53,6 +54,7 @@ function PresentedSheet({
     const { colors } = useAppTheme();
     const { width } = useWindowDimensions();
     const insets = useSafeAreaInsets();
+    const { topInset } = useSheetHost(isOpen);
     const modal = useRef<BottomSheetModal>(null);
     // The modal calls the `onDismiss` of an earlier render, in which `isOpen` was still true.
     const isOpenRef = useRef(isOpen);
@@ -83,7 +85,7 @@ function PresentedSheet({
             // An accessible container would hide its controls from VoiceOver.
             accessible={false}
             accessibilityRole="none"
-            topInset={insets.top + spacing.l}
+            topInset={topInset + spacing.l}
             backdropComponent={Backdrop}
             style={{ marginHorizontal: Math.max(0, (width - sizes.column) / 2) }}
             backgroundStyle={{ backgroundColor: colors.surfaceRaised, borderRadius: radii.sheet }}
@@ -94,6 +96,7 @@ function PresentedSheet({
                     role="dialog"
                     aria-modal
                     aria-label={title}
+                    onAccessibilityEscape={onClose}
                     gap="sm"
                     paddingHorizontal="m"
                     paddingTop="xs"
@@ -101,7 +104,13 @@ function PresentedSheet({
                 >
                     {title && (
                         <Box flexDirection="row" alignItems="center" gap="sm">
-                            <Text role="heading" variant="title" flex={1} numberOfLines={2}>
+                            <Text
+                                role="heading"
+                                variant="title"
+                                flex={1}
+                                maxFontSizeMultiplier={1.6}
+                                numberOfLines={2}
+                            >
                                 {title}
                             </Text>
                             <IconButton icon={X} label={t('common.close')} onPress={onClose} />

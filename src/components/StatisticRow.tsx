@@ -16,10 +16,15 @@ export function StatisticRow({ statistics }: { statistics: { label: string; valu
                     flex={1}
                     alignItems="center"
                 >
-                    <Text variant="statistic" numberOfLines={1} adjustsFontSizeToFit>
+                    <Text
+                        variant="statistic"
+                        numberOfLines={1}
+                        adjustsFontSizeToFit
+                        maxFontSizeMultiplier={1.3}
+                    >
                         {formatNumber(value)}
                     </Text>
-                    <Text variant="caption" textAlign="center">
+                    <Text variant="caption" textAlign="center" maxFontSizeMultiplier={1.5}>
                         {label}
                     </Text>
                 </Box>

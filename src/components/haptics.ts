@@ -1,9 +1,20 @@
-import { ImpactFeedbackStyle, impactAsync, selectionAsync } from 'expo-haptics';
+import {
+    AndroidHaptics,
+    ImpactFeedbackStyle,
+    impactAsync,
+    performAndroidHapticsAsync,
+    selectionAsync,
+} from 'expo-haptics';
+import { Platform } from 'react-native';
+
+// On Android, selectionAsync and impactAsync run the vibrator directly, as a 50 ms buzz.
 
 export function playSelectionHaptic(): void {
-    void selectionAsync();
+    if (Platform.OS === 'android') void performAndroidHapticsAsync(AndroidHaptics.Clock_Tick);
+    else void selectionAsync();
 }
 
 export function playImpactHaptic(): void {
-    void impactAsync(ImpactFeedbackStyle.Light);
+    if (Platform.OS === 'android') void performAndroidHapticsAsync(AndroidHaptics.Virtual_Key);
+    else void impactAsync(ImpactFeedbackStyle.Light);
 }

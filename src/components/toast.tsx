@@ -12,6 +12,7 @@ import { Touchable } from './Touchable';
 
 /** Clears the tab bar and the action row of Note Detail. */
 const BOTTOM_OFFSET = 72;
+const MAX_WIDTH = 420;
 const VISIBLE_MS = 3000;
 const VISIBLE_WITH_ACTION_MS = 6000;
 
@@ -37,7 +38,7 @@ function renderNotice({
     props: { action },
 }: ToastConfigParams<{ action?: ToastAction }>) {
     return (
-        <Column aria-hidden={!isVisible}>
+        <Column aria-hidden={!isVisible} maxWidth={MAX_WIDTH}>
             <Box
                 role="alert"
                 flexDirection="row"
@@ -46,6 +47,9 @@ function renderNotice({
                 minHeight={sizes.button}
                 paddingHorizontal="m"
                 borderRadius="card"
+                // The border sets the toast apart from a primary button, which has its color.
+                borderWidth={sizes.border}
+                borderColor="surfaceBase"
                 backgroundColor="action"
                 style={{ boxShadow: shadows.cover }}
             >
@@ -54,6 +58,8 @@ function renderNotice({
                 </Text>
                 {action && (
                     <Touchable
+                        // The hidden toast stays mounted, and its button must not take focus.
+                        disabled={!isVisible}
                         minHeight={sizes.touchTarget}
                         minWidth={sizes.touchTarget}
                         justifyContent="center"

@@ -1,7 +1,7 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { useState } from 'react';
 
+import { SheetHost } from '@/components/SheetHost';
 import { EntitlementMonitor } from '@/features/plus/components/EntitlementMonitor';
 import { SampleBannerLayout } from '@/features/sample/components/SampleBannerLayout';
 import { ScheduleRefresher } from '@/features/schedules/ScheduleRefresher';
@@ -18,7 +18,7 @@ export function AppNavigation() {
     const theme = { ...baseTheme, colors: { ...baseTheme.colors, background: colors.surfaceBase } };
     return (
         <NavigationContainer theme={theme} onReady={() => setIsReady(true)}>
-            <BottomSheetModalProvider>
+            <SheetHost>
                 <SampleBannerLayout>
                     <RootNavigator />
                 </SampleBannerLayout>
@@ -26,7 +26,7 @@ export function AppNavigation() {
                 <ScheduleRefresher />
                 <SyncMonitor />
                 {isReady && <IncomingLinkHandler />}
-            </BottomSheetModalProvider>
+            </SheetHost>
         </NavigationContainer>
     );
 }

@@ -1,4 +1,5 @@
 import { createStackNavigator } from '@react-navigation/stack';
+import { Platform } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { DuplicatesScreen } from '@/features/curation/screens/DuplicatesScreen';
@@ -33,7 +34,13 @@ export function RootNavigator() {
     return (
         <Stack.Navigator
             initialRouteName={hasSeenOnboarding ? 'Tabs' : 'Onboarding'}
-            screenOptions={{ headerShown: false, animation, cardStyle: { flex: 1 } }}
+            screenOptions={{
+                headerShown: false,
+                animation,
+                // By default, turning the animation off also disables the iOS edge swipe.
+                gestureEnabled: Platform.OS === 'ios',
+                cardStyle: { flex: 1 },
+            }}
         >
             <Stack.Screen name="Onboarding" component={OnboardingScreen} />
             <Stack.Screen name="Tabs" component={TabNavigator} />

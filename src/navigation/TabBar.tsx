@@ -35,6 +35,12 @@ const TAB_ICONS: Record<keyof TabParamList, LucideIcon> = {
 /** On Android, BlurView blurs only a view that it is given, and the navigator exposes none. */
 const CAN_BLUR = Platform.OS !== 'android';
 
+/** iOS has no trait for `tablist` or `tab`. In a `tabbar`, VoiceOver reads each child as a tab. */
+const TAB_LIST_ROLE =
+    Platform.OS === 'ios'
+        ? ({ accessibilityRole: 'tabbar' } as const)
+        : ({ role: 'tablist' } as const);
+
 function TabButtons({ state, navigation, flex }: BottomTabBarProps & { flex?: number }) {
     const { t } = useTranslation();
     return state.routes.map((route, index) => {
@@ -84,7 +90,7 @@ export function TabBar(props: BottomTabBarProps) {
     if (useIsTablet()) {
         return (
             <Box
-                role="tablist"
+                {...TAB_LIST_ROLE}
                 width={sizes.rail + left}
                 gap="m"
                 backgroundColor="surfaceBase"
@@ -108,7 +114,7 @@ export function TabBar(props: BottomTabBarProps) {
                 <BlurView tint={isDark ? 'dark' : 'light'} style={StyleSheet.absoluteFill} />
             )}
             <Box
-                role="tablist"
+                {...TAB_LIST_ROLE}
                 flexDirection="row"
                 backgroundColor={CAN_BLUR ? 'tabBarTint' : 'surfaceBase'}
                 borderTopWidth={sizes.border}

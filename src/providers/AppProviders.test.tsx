@@ -1,7 +1,10 @@
 import { screen } from '@testing-library/react-native';
+import { hide as hideSplashScreen } from 'expo-splash-screen';
 
 import { createTestLibrary } from '@dev/testing/library';
 import { openTab, press, renderApp } from '@dev/testing/renderApp';
+
+jest.mock('expo-splash-screen');
 
 test('a library that fails to open can be opened again', async () => {
     const getLibrary = jest.fn().mockRejectedValue(new Error('disk I/O error'));
@@ -25,6 +28,22 @@ test('an error thrown by a screen shows the recovery screen', async () => {
     await press('Which eReaders work?');
 
     expect(await screen.findByText('Something went wrong')).toBeOnTheScreen();
+    printError.mockRestore();
+});
+
+test('an error during launch hides the splash screen', async () => {
+    const printError = jest.spyOn(console, 'error').mockImplementation();
+    jest.mocked(hideSplashScreen).mockClear();
+    const clock = {
+        getTime(): never {
+            throw new Error('render failed');
+        },
+    };
+
+    await renderApp({ services: { clock } });
+
+    expect(await screen.findByText('Something went wrong')).toBeOnTheScreen();
+    expect(hideSplashScreen).toHaveBeenCalled();
     printError.mockRestore();
 });
 

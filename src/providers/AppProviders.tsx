@@ -1,6 +1,7 @@
 import { Literata_400Regular } from '@expo-google-fonts/literata/400Regular';
 import { Literata_600SemiBold } from '@expo-google-fonts/literata/600SemiBold';
 import { useFonts } from 'expo-font';
+import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { type ReactNode, useEffect, useState } from 'react';
 import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
 import { useTranslation } from 'react-i18next';
@@ -24,6 +25,10 @@ const FONTS = { [SERIF_FONT]: Literata_400Regular, [SERIF_BOLD_FONT]: Literata_6
 
 function RecoveryScreen({ resetErrorBoundary }: FallbackProps) {
     const { t } = useTranslation();
+    // After an error in the first screen, LibraryProvider's effect never runs.
+    useEffect(() => {
+        hideSplashScreen();
+    }, []);
     return (
         <ScrollScreen>
             <ErrorState

@@ -3,6 +3,7 @@ import { type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { showToast } from '@/components/toast';
+import { subscribeToSaveFailures } from '@/stores/createPersistedStore';
 
 declare module '@tanstack/react-query' {
     interface Register {
@@ -32,6 +33,8 @@ export function QueryProvider({ children }: { children: ReactNode }) {
             }),
         [mutationCache, t],
     );
+
+    useEffect(() => subscribeToSaveFailures(() => showToast(t('common.saveError'))), [t]);
 
     return <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>;
 }

@@ -1,3 +1,5 @@
+import { z } from 'zod';
+
 import { createDailyPickPlanner } from '@/services/dailyPick/dailyPickPlanner';
 import type { Library } from '@/services/database/library';
 import type { Clock, RandomSource } from '@/services/system';
@@ -7,8 +9,10 @@ import { createPersistedStore } from './createPersistedStore';
 
 type Planner = ReturnType<typeof createDailyPickPlanner>;
 
+const schema = z.object({ picks: z.array(z.object({ date: z.iso.date(), noteId: z.string() })) });
+
 export const usePickHistoryStore = createPersistedStore<{ picks: DailyPick[] }>(
-    { name: 'pickHistory', version: 1 },
+    { name: 'pickHistory', version: 1, schema },
     { picks: [] },
 );
 

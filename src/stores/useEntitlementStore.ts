@@ -1,11 +1,22 @@
+import { z } from 'zod';
+
 import { type Billing, type Entitlement, NO_ENTITLEMENT } from '@/services/entitlement/billing';
 import type { EntitlementCache } from '@/services/entitlement/permissions';
 import type { Clock } from '@/services/system';
 
 import { createPersistedStore } from './createPersistedStore';
 
+const schema = z.object({
+    entitlement: z.object({
+        active: z.boolean(),
+        trial: z.boolean(),
+        expiresAt: z.number().nullable(),
+    }),
+    checkedAt: z.number(),
+});
+
 export const useEntitlementStore = createPersistedStore<EntitlementCache>(
-    { name: 'entitlement', version: 1 },
+    { name: 'entitlement', version: 1, schema },
     { entitlement: NO_ENTITLEMENT, checkedAt: 0 },
 );
 

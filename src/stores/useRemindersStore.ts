@@ -1,6 +1,9 @@
+import { z } from 'zod';
+
 import { MAX_REMINDER_SLOTS } from '@/services/entitlement/permissions';
 import {
     DEFAULT_REMINDER_SETTINGS,
+    REMINDER_SOURCES,
     type ReminderSettings,
     type ReminderSlot,
     type ReminderSource,
@@ -18,8 +21,30 @@ interface RemindersState extends ReminderSettings {
     wasOffered: boolean;
 }
 
+const timeOfDay = z.iso.time({ precision: z.TimePrecision.Minute });
+const slotFields = { id: z.string(), enabled: z.boolean(), source: z.enum(REMINDER_SOURCES) };
+
+const schema = z.object({
+    slots: z.array(
+        z.discriminatedUnion('kind', [
+            z.object({ ...slotFields, kind: z.literal('fixed'), time: timeOfDay }),
+            z.object({
+                ...slotFields,
+                kind: z.literal('window'),
+                windowStart: timeOfDay,
+                windowEnd: timeOfDay,
+            }),
+        ]),
+    ),
+    hasQuietHours: z.boolean(),
+    quietStart: timeOfDay,
+    quietEnd: timeOfDay,
+    createdSlotCount: z.int(),
+    wasOffered: z.boolean(),
+});
+
 export const useRemindersStore = createPersistedStore<RemindersState>(
-    { name: 'reminders', version: 1 },
+    { name: 'reminders', version: 1, schema },
     { ...DEFAULT_REMINDER_SETTINGS, createdSlotCount: 0, wasOffered: false },
 );
 

@@ -36,6 +36,7 @@ export const lightTheme = createTheme({
         pageTitle: { fontSize: 32, lineHeight: 40, fontWeight: '800', letterSpacing: -0.8 },
         display: { fontFamily: SERIF_FONT, fontSize: 32, lineHeight: 44 },
         headline: { fontFamily: SERIF_BOLD_FONT, fontSize: 24, lineHeight: 32 },
+        headlineSmall: { fontFamily: SERIF_BOLD_FONT, fontSize: 18, lineHeight: 24 },
         statistic: { fontFamily: SERIF_BOLD_FONT, fontSize: 30, lineHeight: 38 },
         passageDetail: { fontFamily: SERIF_FONT, fontSize: 26, lineHeight: 40 },
         passageFeatured: { fontFamily: SERIF_FONT, fontSize: 23, lineHeight: 36 },

@@ -38,4 +38,6 @@ export interface AppServices {
     notifier: Notifier;
     widgets: Widgets;
     TimePicker: ComponentType<TimePickerProps>;
+    /** Applies to what the system draws for the app: pickers, the share sheet and scroll bars. */
+    setNativeColorScheme: (colorScheme: 'auto' | 'light' | 'dark') => void;
 }

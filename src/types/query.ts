@@ -6,7 +6,8 @@ export interface Page<Item> {
     nextCursor: string | null;
 }
 
-export type BookOrder = 'recent' | 'title';
+export const BOOK_ORDERS = ['recent', 'title'] as const;
+export type BookOrder = (typeof BOOK_ORDERS)[number];
 
 export const SEARCH_SCOPES = ['all', 'title', 'author', 'highlight', 'note'] as const;
 export type SearchScope = (typeof SEARCH_SCOPES)[number];

@@ -32,6 +32,8 @@ export interface ImportRequest extends ImportOptions {
     /** Notes plus skipped records, when known in advance. */
     recordCount?: number;
     eReaderModel?: string | null;
+    /** Adds to this run's counts instead of recording a new run. */
+    continuedRun?: ImportRun | null;
     beforeCommit?: (transaction: SqlExecutor) => Promise<void>;
 }
 
@@ -41,7 +43,9 @@ export async function runImport(
     request: ImportRequest,
 ): Promise<ImportRun> {
     throwIfCancelled(request.signal);
-    const startedRun = createImportRun(request.source, clock.getTime(), request.eReaderModel);
+    const startedRun =
+        request.continuedRun ??
+        createImportRun(request.source, clock.getTime(), request.eReaderModel);
     await library.importRuns.saveRun(startedRun);
     try {
         const { run, hasChanges } = await library.database.runTransaction(async (transaction) => {

@@ -1,9 +1,12 @@
+import { Appearance, AppState } from 'react-native';
+
 import { createAccountBilling } from '@/services/account/accountBilling';
 import { openLibrary } from '@/services/database/library';
 import { memoizeAsync } from '@/services/memoizeAsync';
 import { type Clock, systemClock } from '@/services/system';
 import type { AppServices } from '@/types/appServices';
 
+import { clearTimeZoneCache } from './clearTimeZoneCache';
 import { createExpoCloud } from './expoCloud';
 import { expoConnectivity } from './expoConnectivity';
 import { createExpoCoverStore } from './expoCoverStore';
@@ -18,6 +21,9 @@ import { NativeTimePicker } from './NativeTimePicker';
 import { createExpoWidgets } from './widgets/expoWidgets';
 
 export function createPlatformServices(clock: Clock = systemClock): AppServices {
+    // Registered before any component's listener, so that those read the current time zone.
+    AppState.addEventListener('change', clearTimeZoneCache);
+
     const cloud = createExpoCloud();
     const coverStore = createExpoCoverStore();
     return {
@@ -41,5 +47,6 @@ export function createPlatformServices(clock: Clock = systemClock): AppServices 
         notifier: expoNotifier,
         widgets: createExpoWidgets(coverStore),
         TimePicker: NativeTimePicker,
+        setNativeColorScheme: Appearance.setColorScheme,
     };
 }

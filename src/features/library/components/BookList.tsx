@@ -53,7 +53,7 @@ function BookListHeader() {
                 action={!isReadOnly && importButton}
             />
             <SearchButton onPress={() => navigation.navigate('Search')} />
-            <Box flexDirection="row" justifyContent="space-between" marginTop="s">
+            <Box flexDirection="row" flexWrap="wrap" justifyContent="space-between" marginTop="s">
                 <PillGroup
                     label={t('library.sortBy')}
                     choices={BOOK_ORDERS.map((value) => ({

@@ -17,16 +17,30 @@ import type { NoteFilter } from '@/types/query';
 
 import { useBook } from '../hooks/useBooks';
 
+const MAX_LARGE_TITLE_LENGTH = 40;
+/** Where the header would get less width beside the actions, they move above it. */
+const MIN_HEADER_WIDTH = 340;
+
 function BookHeader({ book }: { book: BookSummary }) {
     const { t } = useTranslation();
     return (
-        <Box flexDirection="row" alignItems="center" gap="l" paddingVertical="s">
+        <Box
+            flexDirection="row"
+            alignItems="center"
+            gap="l"
+            paddingVertical="s"
+            flexGrow={1}
+            flexShrink={1}
+            flexBasis={MIN_HEADER_WIDTH}
+        >
             <BookCover book={book} size="shelf" hasShadow />
             <Box flex={1} gap="xs">
                 <Text
                     role="heading"
-                    variant="headline"
-                    numberOfLines={5}
+                    variant={
+                        book.title.length > MAX_LARGE_TITLE_LENGTH ? 'headlineSmall' : 'headline'
+                    }
+                    numberOfLines={6}
                     maxFontSizeMultiplier={1.4}
                 >
                     {book.title}
@@ -59,8 +73,14 @@ function renderNote(note: NoteWithBook, previousNote: NoteWithBook | undefined):
     );
 }
 
+interface BookNotesProps {
+    bookId: string;
+    /** Controls beside the header, where no navigation bar holds them. */
+    actions?: ReactNode;
+}
+
 /** A book's notes in reading order, under their chapters. */
-export function BookNotes({ bookId }: { bookId: string }) {
+export function BookNotes({ bookId, actions }: BookNotesProps) {
     const { t } = useTranslation();
     const { data: book } = useBook(bookId);
     const [filter, setFilter] = useState<NoteFilter>({});
@@ -74,7 +94,21 @@ export function BookNotes({ bookId }: { bookId: string }) {
             header={
                 book && (
                     <Box gap="s">
-                        <BookHeader book={book} />
+                        <Box
+                            flexDirection="row"
+                            flexWrap="wrap-reverse"
+                            alignItems="flex-end"
+                            justifyContent="flex-end"
+                            columnGap="m"
+                            paddingTop={actions ? 's' : 'none'}
+                        >
+                            <BookHeader book={book} />
+                            {actions && (
+                                <Box flexDirection="row" gap="s" paddingVertical="s">
+                                    {actions}
+                                </Box>
+                            )}
+                        </Box>
                         <FilterBar filter={filter} onChange={setFilter} />
                     </Box>
                 )

@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
 import { Box } from '@/components/Box';
-import { Column } from '@/components/Column';
 import { Screen } from '@/components/Screen';
 import { useIsTablet } from '@/hooks/useIsTablet';
 import { useSettingsStore } from '@/stores/useSettingsStore';
@@ -46,10 +45,10 @@ export function LibraryScreen() {
                     />
                 </Box>
                 <Box key={selectedBook.id} flex={1}>
-                    <Column flexDirection="row" justifyContent="flex-end" gap="s" paddingTop="m">
-                        <BookActions bookId={selectedBook.id} />
-                    </Column>
-                    <BookNotes bookId={selectedBook.id} />
+                    <BookNotes
+                        bookId={selectedBook.id}
+                        actions={<BookActions bookId={selectedBook.id} />}
+                    />
                 </Box>
             </Box>
         </Screen>

@@ -5,13 +5,19 @@ import { Icon } from '@/components/Icon';
 import { MarkedText } from '@/components/MarkedText';
 import type { TextRange } from '@/types/query';
 
-export function AnnotationLine({ text, ranges }: { text: string; ranges?: TextRange[] }) {
+interface AnnotationLineProps {
+    text: string;
+    ranges?: TextRange[];
+    allowFontScaling?: boolean;
+}
+
+export function AnnotationLine(props: AnnotationLineProps) {
     return (
         <Box flexDirection="row" gap="s">
             <Box paddingTop="xxs">
                 <Icon icon={PenLine} size="small" color="contentMuted" />
             </Box>
-            <MarkedText text={text} ranges={ranges} variant="caption" flex={1} numberOfLines={4} />
+            <MarkedText {...props} variant="caption" flex={1} numberOfLines={4} />
         </Box>
     );
 }

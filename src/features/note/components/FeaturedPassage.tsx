@@ -16,6 +16,8 @@ export function FeaturedPassage({ text, variant, ...textProps }: FeaturedPassage
             text={text}
             ranges={isShort ? [{ start: 0, end: text.length }] : []}
             variant={isShort ? variant : 'passageLong'}
+            // A tinted passage at 160% is still larger than a plain one at 200%.
+            maxFontSizeMultiplier={isShort ? 1.6 : undefined}
             {...textProps}
         />
     );

@@ -24,7 +24,11 @@ export function NoteBody({ note }: { note: NoteWithBook }) {
             {note.annotation && (
                 <Box padding="m" gap="s" borderRadius="card" backgroundColor="surfaceMuted">
                     <Text variant="label">{t('note.yourNote')}</Text>
-                    <MarkedText text={note.annotation} selectable />
+                    <MarkedText
+                        text={note.annotation}
+                        variant={note.highlight === '' ? 'passageLong' : 'body'}
+                        selectable
+                    />
                 </Box>
             )}
             <BookRow

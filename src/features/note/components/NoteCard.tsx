@@ -94,7 +94,7 @@ export const NoteCard = memo(function NoteCard({
                 {annotation && <AnnotationLine {...markField(annotation, 'note', searchQuery)} />}
             </Touchable>
             <Box flexDirection="row" alignItems="center" paddingLeft="m" paddingRight="xs">
-                <Text variant="small" flex={1} numberOfLines={2}>
+                <Text variant="small" flex={1} paddingVertical="s" numberOfLines={2}>
                     {joinDetails(
                         showsBook && note.chapter,
                         note.createdAt > 0 && formatDate(note.createdAt),

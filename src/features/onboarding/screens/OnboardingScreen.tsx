@@ -13,6 +13,7 @@ import { Touchable } from '@/components/Touchable';
 import { ExistingLibraryButton } from '@/features/account/components/ExistingLibraryButton';
 import { useOpenMyLibrary } from '@/features/sample/hooks/useOpenMyLibrary';
 import { useOpenSampleLibrary } from '@/features/sample/hooks/useOpenSampleLibrary';
+import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 import type { ScreenProps } from '@/navigation/routes';
 import { SAMPLE_BOOK_PREVIEWS } from '@/services/sample/sampleLibrary';
 
@@ -20,13 +21,19 @@ export function OnboardingScreen({ navigation }: ScreenProps<'Onboarding'>) {
     const { t } = useTranslation();
     const openMyLibrary = useOpenMyLibrary();
     const openSampleLibrary = useOpenSampleLibrary();
+    const isShortWindow = useIsShortWindow();
     return (
         <ScrollScreen>
-            <Box flexGrow={1} justifyContent="center" gap="m" paddingVertical="l">
-                <CoverFan books={SAMPLE_BOOK_PREVIEWS} size="hero" />
+            <Box
+                flexGrow={1}
+                justifyContent="center"
+                gap={isShortWindow ? 'sm' : 'm'}
+                paddingVertical={isShortWindow ? 'sm' : 'l'}
+            >
+                <CoverFan books={SAMPLE_BOOK_PREVIEWS} size={isShortWindow ? 'card' : 'hero'} />
                 <Text
                     role="heading"
-                    variant="display"
+                    variant={isShortWindow ? 'headline' : 'display'}
                     textAlign="center"
                     maxFontSizeMultiplier={1.4}
                 >

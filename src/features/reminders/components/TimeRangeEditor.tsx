@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { Box } from '@/components/Box';
+import { ErrorText } from '@/components/ErrorText';
 import { RowGroup } from '@/components/RowGroup';
 import { Text } from '@/components/Text';
 import type { TimeRange } from '@/services/reminders/timeOfDay';
@@ -29,11 +30,7 @@ export function TimeRangeEditor({ range: { start, end }, onChange }: TimeRangeEd
                 />
             </RowGroup>
             {end < start && <Text variant="caption">{t('reminders.rangeEditor.endsNextDay')}</Text>}
-            {end === start && (
-                <Text role="alert" variant="caption" color="danger">
-                    {t('reminders.rangeEditor.isEmpty')}
-                </Text>
-            )}
+            {end === start && <ErrorText>{t('reminders.rangeEditor.isEmpty')}</ErrorText>}
         </Box>
     );
 }

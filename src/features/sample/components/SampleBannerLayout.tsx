@@ -5,7 +5,6 @@ import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area
 
 import { Box } from '@/components/Box';
 import { Button } from '@/components/Button';
-import { Column } from '@/components/Column';
 import { IconButton } from '@/components/IconButton';
 import { Text } from '@/components/Text';
 import { useLibrary } from '@/hooks/useLibrary';
@@ -16,7 +15,7 @@ function SampleBanner() {
     const { t } = useTranslation();
     const openMyLibrary = useOpenMyLibrary();
     return (
-        <Column paddingVertical="xs">
+        <Box paddingHorizontal="m" paddingVertical="xs">
             <Box
                 flexDirection="row"
                 alignItems="center"
@@ -37,7 +36,12 @@ function SampleBanner() {
                     <Text variant="captionStrong" maxFontSizeMultiplier={1.3}>
                         {t('onboarding.sample.title')}
                     </Text>
-                    <Text variant="small" color="contentPrimary" maxFontSizeMultiplier={1.3}>
+                    <Text
+                        variant="small"
+                        color="contentPrimary"
+                        numberOfLines={1}
+                        maxFontSizeMultiplier={1.3}
+                    >
                         {t('onboarding.sample.origin')}
                     </Text>
                 </Box>
@@ -47,7 +51,7 @@ function SampleBanner() {
                     onPress={() => openMyLibrary('ChooseImport')}
                 />
             </Box>
-        </Column>
+        </Box>
     );
 }
 

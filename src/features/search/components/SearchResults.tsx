@@ -2,6 +2,7 @@ import { keepPreviousData } from '@tanstack/react-query';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useTranslation } from 'react-i18next';
 
+import { Box } from '@/components/Box';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { PagedList } from '@/components/PagedList';
@@ -33,7 +34,9 @@ function ResultsHeader({ query }: { query: SearchQuery }) {
     return (
         <>
             {data.books.length > 0 && (
-                <MatchingBooks key={query.text} books={data.books} query={query} />
+                <Box marginTop="s">
+                    <MatchingBooks key={query.text} books={data.books} query={query} />
+                </Box>
             )}
             {data.noteCount > 0 && (
                 <SectionLabel>

@@ -7,6 +7,7 @@ import { ScrollView } from 'react-native';
 import { Box } from '@/components/Box';
 import { Column } from '@/components/Column';
 import { EmptyState } from '@/components/EmptyState';
+import { HorizontalScrollView } from '@/components/HorizontalScrollView';
 import { IconButton } from '@/components/IconButton';
 import { PillGroup } from '@/components/PillGroup';
 import { Screen } from '@/components/Screen';
@@ -28,7 +29,7 @@ export function SearchScreen({ navigation }: ScreenProps<'Search'>) {
 
     return (
         <Screen>
-            <Column gap="s" paddingVertical="s">
+            <Column gap="s" paddingTop="s">
                 <Box flexDirection="row" alignItems="center" gap="s">
                     <IconButton
                         icon={ArrowLeft}
@@ -41,15 +42,17 @@ export function SearchScreen({ navigation }: ScreenProps<'Search'>) {
                         onSubmit={recordSearch}
                     />
                 </Box>
-                <PillGroup
-                    label={t('search.scopeLabel')}
-                    choices={SEARCH_SCOPES.map((value) => ({
-                        value,
-                        label: t(`search.scope.${value}`),
-                    }))}
-                    value={query.scope}
-                    onChange={(scope) => updateQuery({ scope })}
-                />
+                <HorizontalScrollView>
+                    <PillGroup
+                        label={t('search.scopeLabel')}
+                        choices={SEARCH_SCOPES.map((value) => ({
+                            value,
+                            label: t(`search.scope.${value}`),
+                        }))}
+                        value={query.scope}
+                        onChange={(scope) => updateQuery({ scope })}
+                    />
+                </HorizontalScrollView>
             </Column>
             {deferredQuery.text.trim() === '' ? (
                 <ScrollView keyboardDismissMode="on-drag" keyboardShouldPersistTaps="handled">

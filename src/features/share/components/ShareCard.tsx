@@ -24,6 +24,7 @@ interface ShareCardProps {
     includesAnnotation: boolean;
 }
 
+/** The shared image. Others read it, so it ignores this device's text size. */
 export function ShareCard({ note, cardStyle, includesAnnotation }: ShareCardProps) {
     const { t } = useTranslation();
     const theme = cardStyle === 'ink' ? darkTheme : lightTheme;
@@ -42,20 +43,27 @@ export function ShareCard({ note, cardStyle, includesAnnotation }: ShareCardProp
                             passage.length > MAX_LARGE_TEXT_LENGTH ? 'passage' : 'passageFeatured'
                         }
                         numberOfLines={MAX_LINE_COUNT}
+                        allowFontScaling={false}
                     />
-                    {annotation && <AnnotationLine text={annotation} />}
+                    {annotation && <AnnotationLine text={annotation} allowFontScaling={false} />}
                     <Box height={sizes.border} backgroundColor="neutral" opacity={0.6} />
                     <Box flexDirection="row" alignItems="center" gap="sm">
                         <BookCover book={note.book} size="tiny" />
                         <Box flex={1}>
-                            <Text variant="captionStrong" numberOfLines={2}>
+                            <Text
+                                allowFontScaling={false}
+                                variant="captionStrong"
+                                numberOfLines={2}
+                            >
                                 {note.book.title}
                             </Text>
-                            <Text variant="small" numberOfLines={1}>
+                            <Text allowFontScaling={false} variant="small" numberOfLines={1}>
                                 {note.book.author}
                             </Text>
                         </Box>
-                        <Text variant="label">{t('common.appName')}</Text>
+                        <Text allowFontScaling={false} variant="label">
+                            {t('common.appName')}
+                        </Text>
                     </Box>
                 </Box>
             </LinearGradient>

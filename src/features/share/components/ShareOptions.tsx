@@ -5,6 +5,8 @@ import { View } from 'react-native';
 
 import { Box } from '@/components/Box';
 import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { ErrorText } from '@/components/ErrorText';
 import { PillGroup } from '@/components/PillGroup';
 import { Text } from '@/components/Text';
 import { Toggle } from '@/components/Toggle';
@@ -24,7 +26,7 @@ export function ShareOptions({ note }: { note: NoteWithBook }) {
     const { cardRef, shareNote, isSharingImage, hasFailed } = useShareNote(text);
     return (
         <>
-            <Box borderRadius="tile" overflow="hidden">
+            <Card borderRadius="tile" overflow="hidden">
                 {/* Android cannot capture a view that it has flattened into its parent. */}
                 <View ref={cardRef} collapsable={false}>
                     <ShareCard
@@ -33,7 +35,7 @@ export function ShareOptions({ note }: { note: NoteWithBook }) {
                         includesAnnotation={includesAnnotation}
                     />
                 </View>
-            </Box>
+            </Card>
             <Box flexDirection="row" flexWrap="wrap" justifyContent="space-between" columnGap="s">
                 <PillGroup
                     label={t('share.cardStyle')}
@@ -52,11 +54,7 @@ export function ShareOptions({ note }: { note: NoteWithBook }) {
                     </Box>
                 )}
             </Box>
-            {hasFailed && (
-                <Text role="alert" variant="caption" color="danger">
-                    {t('share.error')}
-                </Text>
-            )}
+            {hasFailed && <ErrorText>{t('share.error')}</ErrorText>}
             <Button
                 icon={ImageIcon}
                 label={t('share.shareImage')}
