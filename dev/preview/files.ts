@@ -38,6 +38,9 @@ export const browserFiles: Files = {
         return URL.createObjectURL(new Blob(parts));
     },
 
+    // A blob is released with the page.
+    deleteCacheFiles() {},
+
     async shareFile({ uri, name }) {
         downloadFile(uri, name);
     },

@@ -38,6 +38,7 @@ export function createFakeFiles(): FakeFiles {
             textByUri.set(uri, await joinChunks(chunks));
             return uri;
         },
+        deleteCacheFiles: () => textByUri.clear(),
         async shareFile(file) {
             files.sharedFiles.push({ ...file, text: textByUri.get(file.uri) });
         },

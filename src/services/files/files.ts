@@ -31,6 +31,8 @@ export interface Files {
     pickFile(): Promise<PickedFile | null>;
     /** Writes `chunks` as UTF-8, one at a time, and resolves to the file's URI. */
     writeCacheFile(name: string, chunks: AsyncIterable<string>): Promise<string>;
+    /** Deletes what `writeCacheFile` has written. */
+    deleteCacheFiles(): void;
     shareFile(file: SharedFile): Promise<void>;
     shareText(text: string): Promise<void>;
 }

@@ -60,6 +60,14 @@ it('writes every chunk, and keeps only the latest export', async () => {
     expect(existsSync(firstUri)).toBe(false);
 });
 
+it('deletes the latest export on request', async () => {
+    const uri = await expoFiles.writeCacheFile('notes.md', toChunks('text'));
+
+    expoFiles.deleteCacheFiles();
+
+    expect(existsSync(uri)).toBe(false);
+});
+
 it('shares a file with its MIME type', async () => {
     await expoFiles.shareFile({ uri: 'file:///a.md', name: 'a.md', format: 'markdown' });
 

@@ -24,6 +24,13 @@ function toPickedFile(name: string, file: File): PickedFile {
     };
 }
 
+const getExportDirectory = () => new Directory(Paths.cache, 'exports');
+
+function deleteCacheFiles(): void {
+    const directory = getExportDirectory();
+    if (directory.exists) directory.delete();
+}
+
 export const expoFiles: Files = {
     async pickFile() {
         // No type filter: mail and chat apps often label a .json file application/octet-stream,
@@ -36,8 +43,8 @@ export const expoFiles: Files = {
     async writeCacheFile(name, chunks) {
         // On Android the receiving app can read a file after shareAsync resolves, so each file is
         // kept until the next write.
-        const directory = new Directory(Paths.cache, 'exports');
-        if (directory.exists) directory.delete();
+        deleteCacheFiles();
+        const directory = getExportDirectory();
         directory.create();
 
         const file = new File(directory, name);
@@ -45,6 +52,8 @@ export const expoFiles: Files = {
         for await (const chunk of chunks) await file.write(chunk, { append: true });
         return file.uri;
     },
+
+    deleteCacheFiles,
 
     async shareFile({ uri, name, format }) {
         await shareAsync(uri, { mimeType: MIME_TYPES[format], dialogTitle: name });
