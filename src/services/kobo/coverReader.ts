@@ -1,10 +1,10 @@
+import { MAX_COVER_BYTES } from '@/services/import/limits';
+
 import type { EReaderVolume } from './eReaderVolume';
 
 const IMAGES_DIRECTORY = '.kobo-images';
 const LEGACY_IMAGES_DIRECTORY = '.kobo/images';
 const COVER_KINDS = ['N3_LIBRARY_FULL', 'N3_LIBRARY_GRID', 'N3_FULL'];
-/** Also the limit of the sync server. */
-const MAX_COVER_BYTES = 8 * 1024 * 1024;
 
 export interface CoverReader {
     /** Resolves to null when the volume has no JPEG for `imageId`. */

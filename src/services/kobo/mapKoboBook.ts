@@ -1,4 +1,5 @@
-import { exceedsPassageLimit } from '@/services/import/limits';
+import type { SqlValue } from '@/services/database/sqlDatabase';
+import { exceedsPassageLimit, MAX_METADATA_LENGTH } from '@/services/import/limits';
 import type { Hasher } from '@/services/system';
 import type { ImportChunk, SkippedByType, SkippedType } from '@/types/import';
 import { HIGHLIGHT_COLORS, type Book, type ImportSource, type Note } from '@/types/library';
@@ -37,12 +38,12 @@ export async function mapKoboBook(
         volumeId,
         ...noteRows.map((row) => volumeId + toText(row.BookmarkID)),
     ]);
-    const title = toText(rows.bookRow?.Title).trim();
+    const title = toMetadataText(rows.bookRow?.Title);
     const book: Book = {
         id: bookId,
         sourceBookId: volumeId,
         title: title || createFallbackTitle(volumeId),
-        author: toText(rows.bookRow?.Attribution).trim(),
+        author: toMetadataText(rows.bookRow?.Attribution),
         format,
         hasFallbackTitle: title === '',
         coverHash,
@@ -61,7 +62,7 @@ export async function mapKoboBook(
             sourceNoteId: toText(row.BookmarkID),
             highlight: toText(row.Text).trim(),
             annotation: toText(row.Annotation).trim() || null,
-            chapter: locations[index]?.chapter ?? null,
+            chapter: toMetadataText(locations[index]?.chapter) || null,
             locationKey: locations[index]?.locationKey ?? '',
             // HIGHLIGHT_COLORS is in the order of the eReader's color codes.
             color: HIGHLIGHT_COLORS[Number.parseInt(toText(row.Color), 10)] ?? null,
@@ -77,6 +78,16 @@ export async function mapKoboBook(
         };
     });
     return { books: [book], notes, covers: [], skippedByType, warnings: [] };
+}
+
+/** An overlong value counts as missing, so that its notes are still imported. */
+function toMetadataText(value: SqlValue | undefined): string {
+    const text = toText(value).trim();
+    return text.length > MAX_METADATA_LENGTH ? '' : text;
+}
+
+function isValidId(value: SqlValue | undefined): boolean {
+    return Boolean(value) && toText(value).length <= MAX_METADATA_LENGTH;
 }
 
 function findSkippedType(row: BookmarkRow, format: ContentFormat): SkippedType | null {
@@ -96,8 +107,6 @@ function findSkippedType(row: BookmarkRow, format: ContentFormat): SkippedType |
     if (format === 'pdf' || format === 'unsupported') return format;
     if (type !== '' && type !== 'highlight' && type !== 'note') return 'unsupported';
     if (!hasText) return 'empty';
-    if (!row.BookmarkID || exceedsPassageLimit(text) || exceedsPassageLimit(annotation)) {
-        return 'invalid';
-    }
-    return null;
+    if (!isValidId(row.BookmarkID) || !isValidId(row.VolumeID)) return 'invalid';
+    return exceedsPassageLimit(text) || exceedsPassageLimit(annotation) ? 'invalid' : null;
 }
