@@ -16,16 +16,16 @@ html { font: ${100 * fontScale}%/1.4 system-ui, sans-serif; -webkit-text-size-ad
 body { margin: 0; background: ${colors.surfaceBase}; color: ${colors.contentSecondary}; }
 main { max-width: 588px; margin: 0 auto; padding: 0 ${spacing.m}px ${spacing.xl}px; overflow-wrap: break-word; }
 h1, h2, tbody th { color: ${colors.contentPrimary}; }
-h1 { margin: ${spacing.s}px 0; font-size: 2rem; font-weight: 800; line-height: 1.25; letter-spacing: -0.02em; }
+h1 { margin: ${spacing.s}px 0; font-size: min(2rem, 42px); font-weight: 800; line-height: 1.25; letter-spacing: -0.02em; }
 h2 { margin: ${spacing.l}px 0 0; font-size: 1.125rem; }
 p, ul { margin: ${spacing.s}px 0; }
 ul { padding-left: ${spacing.l}px; }
 table { width: 100%; margin-top: ${spacing.m}px; border: 1px solid ${colors.outline}; border-radius: ${radii.card}px;
-    border-spacing: 0; background: ${colors.surfaceRaised}; font-size: 0.875rem; table-layout: fixed; }
+    border-spacing: 0; background: ${colors.surfaceRaised}; font-size: min(0.875rem, 21px); table-layout: fixed; }
 th, td { padding: ${spacing.sm}px ${spacing.xs}px; text-align: center; }
 th:first-child { width: 44%; padding-left: ${spacing.m}px; text-align: start; }
 th { font-weight: 600; }
-thead, small { color: ${colors.contentMuted}; font-size: 0.75rem; }
+thead, small { color: ${colors.contentMuted}; font-size: min(0.75rem, 18px); }
 tbody th, td { border-top: 1px solid ${colors.outline}; }
 strong { color: ${colors.positive}; }`;
 }

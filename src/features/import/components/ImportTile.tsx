@@ -7,6 +7,8 @@ import { IconTile } from '@/components/IconTile';
 import { PlusBadge } from '@/components/PlusBadge';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
+import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 import { sizes } from '@/theme/theme';
 
 interface ImportTileProps {
@@ -18,6 +20,8 @@ interface ImportTileProps {
 }
 
 export function ImportTile({ icon, title, description, isLocked, onPress }: ImportTileProps) {
+    const isLargeText = useIsLargeText();
+    const isShortWindow = useIsShortWindow();
     return (
         <Touchable
             onPress={onPress}
@@ -25,13 +29,13 @@ export function ImportTile({ icon, title, description, isLocked, onPress }: Impo
             alignItems="center"
             gap="sm"
             paddingHorizontal="m"
-            paddingVertical="l"
+            paddingVertical={isShortWindow ? 'm' : 'l'}
             borderRadius="tile"
             borderWidth={sizes.border}
             borderColor="outline"
             backgroundColor="surfaceRaised"
         >
-            <IconTile icon={icon} size="extraLarge" />
+            {!isLargeText && <IconTile icon={icon} size={isShortWindow ? 'large' : 'extraLarge'} />}
             <Box flex={1} gap="xxs">
                 <Box flexDirection="row" flexWrap="wrap" alignItems="center" columnGap="s">
                     <Text variant="title">{title}</Text>

@@ -21,7 +21,13 @@ export function PageAddressCard({ url }: { url: string }) {
             <Text variant="label" textAlign="center">
                 {t('import.file.addressLabel')}
             </Text>
-            <Text selectable variant="headline" textAlign="center" maxWidth="100%">
+            <Text
+                selectable
+                variant="headline"
+                textAlign="center"
+                maxWidth="100%"
+                maxFontSizeMultiplier={1.2}
+            >
                 {url.replace(/^https:\/\/|\/$/g, '')}
             </Text>
             <Box flexDirection="row" flexWrap="wrap" justifyContent="center" gap="s" marginTop="xs">
