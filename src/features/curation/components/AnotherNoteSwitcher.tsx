@@ -23,7 +23,7 @@ export function AnotherNoteSwitcher({ pick, renderCard }: AnotherNoteSwitcherPro
                 anotherNote ?? pick,
                 t(anotherNote ? 'curation.another.label' : 'home.pick'),
             )}
-            <Box flexDirection="row" justifyContent="center" marginTop="xs">
+            <Box flexDirection="row" flexWrap="wrap" justifyContent="center" marginTop="xs">
                 {anotherNote && (
                     <Button
                         shape="pill"

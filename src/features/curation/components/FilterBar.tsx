@@ -1,12 +1,12 @@
 import Check from 'lucide-react-native/icons/check';
 import ListFilter from 'lucide-react-native/icons/list-filter';
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
 
 import { Box } from '@/components/Box';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { playSelectionHaptic } from '@/components/haptics';
+import { HorizontalScrollView } from '@/components/HorizontalScrollView';
 import { Icon } from '@/components/Icon';
 import { Pill } from '@/components/Pill';
 import { Touchable } from '@/components/Touchable';
@@ -68,11 +68,7 @@ interface FilterBarProps {
 export function FilterBar({ filter = {}, onChange }: FilterBarProps) {
     const { t } = useTranslation();
     return (
-        <ScrollView
-            horizontal
-            showsHorizontalScrollIndicator={false}
-            keyboardShouldPersistTaps="handled"
-        >
+        <HorizontalScrollView>
             <Box
                 role="group"
                 aria-label={t('curation.filter.label')}
@@ -106,7 +102,7 @@ export function FilterBar({ filter = {}, onChange }: FilterBarProps) {
                     />
                 ))}
             </Box>
-        </ScrollView>
+        </HorizontalScrollView>
     );
 }
 
