@@ -8,9 +8,8 @@ import { SCHEMA_VERSION } from './schemaVersion';
 /** With the `u` flag this matches only an unpaired surrogate, which UTF-8 cannot encode. */
 const UNPAIRED_SURROGATE = /[\uD800-\uDFFF]/u;
 
-const text = z
-    .string()
-    .refine((value) => !exceedsPassageLimit(value) && !UNPAIRED_SURROGATE.test(value));
+const text = z.string().refine((value) => !UNPAIRED_SURROGATE.test(value));
+const passage = text.refine((value) => !exceedsPassageLimit(value));
 
 const timestamp = z.iso.datetime({ offset: true }).refine((value) => Date.parse(value) >= 0);
 
@@ -36,8 +35,8 @@ export const noteRecordSchema = z.object({
     id: z.string(),
     bookId: z.string(),
     sourceNoteId: text.min(1),
-    highlight: text,
-    annotation: text.nullish(),
+    highlight: passage,
+    annotation: passage.nullish(),
     chapter: text.nullish(),
     locationKey: z.string().regex(/^\d{8}(\.\d{8})*$/),
     color: z.enum(HIGHLIGHT_COLORS).nullish(),
