@@ -75,6 +75,7 @@ export function ExportForm({ initialScope, onShared }: ExportFormProps) {
                 role="radiogroup"
                 aria-label={t('export.formatLabel')}
                 flexDirection="row"
+                flexWrap="wrap"
                 gap="sm"
             >
                 {EXPORT_FORMATS.map((choice) => (

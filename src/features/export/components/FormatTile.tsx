@@ -6,6 +6,7 @@ import { playSelectionHaptic } from '@/components/haptics';
 import { IconTile } from '@/components/IconTile';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import type { ExportFormat } from '@/services/exportFile/exportFileName';
 
 const FORMAT_ICONS = { markdown: FileText, json: Braces };
@@ -19,6 +20,7 @@ interface FormatTileProps {
 
 export function FormatTile({ format, isSelected, onPress }: FormatTileProps) {
     const { t } = useTranslation();
+    const isLargeText = useIsLargeText();
     return (
         <Touchable
             role="radio"
@@ -27,14 +29,17 @@ export function FormatTile({ format, isSelected, onPress }: FormatTileProps) {
                 playSelectionHaptic();
                 onPress();
             }}
-            flex={1}
+            flexGrow={1}
+            flexBasis={isLargeText ? '100%' : 0}
             gap="xs"
             padding="m"
             borderRadius="tile"
             borderWidth={TILE_BORDER_WIDTH}
             borderColor={isSelected ? 'action' : 'outline'}
         >
-            <IconTile icon={FORMAT_ICONS[format]} color={isSelected ? 'accent' : undefined} />
+            {!isLargeText && (
+                <IconTile icon={FORMAT_ICONS[format]} color={isSelected ? 'accent' : undefined} />
+            )}
             <Text variant="bodyStrong" marginTop="xs">
                 {t(`export.format.${format}.title`)}
             </Text>
