@@ -11,6 +11,7 @@ import { Box } from '@/components/Box';
 import { IconTile } from '@/components/IconTile';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
+import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 import type { PlusFeature } from '@/services/entitlement/permissions';
 
 const BENEFITS: { feature: PlusFeature; icon: LucideIcon }[] = [
@@ -24,10 +25,11 @@ const BENEFITS: { feature: PlusFeature; icon: LucideIcon }[] = [
 function Benefit({ feature, icon }: (typeof BENEFITS)[number]) {
     const { t } = useTranslation();
     const navigation = useNavigation();
+    const isShortWindow = useIsShortWindow();
     const linksToCompatibility = feature === 'wireless';
     const content = (
-        <Box flexDirection="row" alignItems="center" gap="m">
-            <IconTile icon={icon} size="large" color="accent" />
+        <Box flexDirection="row" alignItems="center" gap={isShortWindow ? 'sm' : 'm'}>
+            <IconTile icon={icon} size={isShortWindow ? 'regular' : 'large'} color="accent" />
             <Box flex={1}>
                 <Text variant="bodyStrong">{t(`plus.benefits.${feature}.title`)}</Text>
                 <Text variant="caption">
@@ -50,12 +52,13 @@ function Benefit({ feature, icon }: (typeof BENEFITS)[number]) {
 }
 
 export function BenefitList({ firstFeature }: { firstFeature?: PlusFeature }) {
+    const isShortWindow = useIsShortWindow();
     const benefits = [
         ...BENEFITS.filter(({ feature }) => feature === firstFeature),
         ...BENEFITS.filter(({ feature }) => feature !== firstFeature),
     ];
     return (
-        <Box gap="l">
+        <Box gap={isShortWindow ? 'sm' : 'l'}>
             {benefits.map((benefit) => (
                 <Benefit key={benefit.feature} {...benefit} />
             ))}

@@ -7,12 +7,14 @@ import { Box } from '@/components/Box';
 import { Button, type ButtonProps } from '@/components/Button';
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 
 import { useCheckout } from '../hooks/useCheckout';
 import { useOffer } from '../hooks/useOffer';
 import { OfferTerms } from './OfferTerms';
 
 function Notice({ message, isError }: { message: string; isError: boolean }) {
+    useAnnouncement(message);
     const color = isError ? 'danger' : 'contentSecondary';
     return (
         <Box

@@ -1,6 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo } from 'react-native';
 
 import { playImpactHaptic } from '@/components/haptics';
 import { useServices } from '@/hooks/useServices';
@@ -33,8 +32,7 @@ export function useCheckout() {
             return { message: t(`plus.outcome.${action}.${outcome}`), isError };
         },
         onSuccess: (notice) => {
-            if (notice) AccessibilityInfo.announceForAccessibility(notice.message);
-            else playImpactHaptic();
+            if (!notice) playImpactHaptic();
         },
     });
 

@@ -8,6 +8,8 @@ import { Mark } from '@/components/MarkedText';
 import { NavigationBar } from '@/components/NavigationBar';
 import { ScrollScreen } from '@/components/ScrollScreen';
 import { Text } from '@/components/Text';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import type { ScreenProps } from '@/navigation/routes';
 import { isSubscribed } from '@/services/entitlement/permissions';
 
@@ -22,11 +24,13 @@ const MIN_DISPLAY_WIDTH = 360;
 
 function SubscriberFooter({ label, onPress }: { label: string; onPress: () => void }) {
     const { t } = useTranslation();
+    const description = useStatusDescription();
+    useAnnouncement(description);
     return (
         <>
             <Box role="alert" gap="xxs" marginBottom="xs">
                 <Text variant="bodyStrong" color="positive" textAlign="center">
-                    {useStatusDescription()}
+                    {description}
                 </Text>
                 <Text variant="small" textAlign="center">
                     {t('plus.afterLapse')}
@@ -43,6 +47,8 @@ export function PaywallScreen({ route, navigation }: ScreenProps<'Paywall'>) {
     const hasPlus = isSubscribed(useSubscriptionStatus());
     const [hadPlusOnOpen] = useState(hasPlus);
     const isNarrow = useWindowDimensions().width < MIN_DISPLAY_WIDTH;
+    // With large text, a fixed footer would leave no room for the benefits.
+    const isLargeText = useIsLargeText();
     usePendingAction();
 
     const subscriberHeadline = hadPlusOnOpen ? 'member' : 'welcome';
@@ -58,7 +64,7 @@ export function PaywallScreen({ route, navigation }: ScreenProps<'Paywall'>) {
     return (
         <ScrollScreen
             bar={<NavigationBar dismissIcon="close" />}
-            footer={footer}
+            footer={!isLargeText && footer}
             contentKey={headline}
         >
             <Box paddingHorizontal={isNarrow ? 'none' : 's'}>
@@ -67,9 +73,9 @@ export function PaywallScreen({ route, navigation }: ScreenProps<'Paywall'>) {
                 </Text>
                 <Text
                     role="heading"
-                    variant={isNarrow ? 'headline' : 'display'}
+                    variant={isNarrow || isLargeText ? 'headline' : 'display'}
                     maxFontSizeMultiplier={1.4}
-                    marginBottom="l"
+                    marginBottom={isNarrow ? 'm' : 'l'}
                 >
                     {t(`plus.headline.${headline}.plain`)}
                     {'\n'}
@@ -77,6 +83,11 @@ export function PaywallScreen({ route, navigation }: ScreenProps<'Paywall'>) {
                 </Text>
                 <BenefitList firstFeature={route.params?.feature} />
             </Box>
+            {isLargeText && (
+                <Box gap="s" marginTop="l">
+                    {footer}
+                </Box>
+            )}
         </ScrollScreen>
     );
 }

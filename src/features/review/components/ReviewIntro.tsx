@@ -1,8 +1,10 @@
+import Repeat from 'lucide-react-native/icons/repeat';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Box } from '@/components/Box';
 import { EmptyState } from '@/components/EmptyState';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useLibraryQuery } from '@/hooks/useLibraryQuery';
 import { createSeededRandom } from '@/services/dailyPick/seededRandom';
 import { selectNoteId } from '@/services/dailyPick/selectNoteId';
@@ -60,9 +62,11 @@ interface ReviewIntroProps {
 /** Explains review while the list is empty. */
 export function ReviewIntro({ exampleStatus, children }: ReviewIntroProps) {
     const { t } = useTranslation();
+    const isLargeText = useIsLargeText();
     return (
         <EmptyState
-            illustration={<ExampleCards status={exampleStatus} />}
+            icon={Repeat}
+            illustration={isLargeText ? undefined : <ExampleCards status={exampleStatus} />}
             title={t('review.intro.title')}
             message={t('review.intro.message')}
         >
