@@ -10,15 +10,19 @@ interface BannerProps {
 /** A notice that stays on screen while its condition holds. */
 export function Banner({ message, action }: BannerProps) {
     return (
-        <Box gap="sm" padding="m" borderRadius="card" backgroundColor="textHighlight">
-            <Text variant="caption" color="contentPrimary">
+        <Box
+            flexDirection="row"
+            flexWrap="wrap"
+            alignItems="center"
+            gap="sm"
+            padding="m"
+            borderRadius="card"
+            backgroundColor="textHighlight"
+        >
+            <Text variant="caption" color="contentPrimary" flexGrow={1} flexShrink={1}>
                 {message}
             </Text>
-            {action && (
-                <Box flexDirection="row">
-                    <Button shape="pill" {...action} />
-                </Box>
-            )}
+            {action && <Button shape="pill" {...action} />}
         </Box>
     );
 }

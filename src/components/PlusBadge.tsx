@@ -22,7 +22,7 @@ export function PlusBadge() {
             borderColor="accent"
         >
             <Icon icon={Lock} size="tiny" color="accent" isBold />
-            <Text variant="smallStrong" color="accent">
+            <Text variant="smallStrong" color="accent" maxFontSizeMultiplier={1.5}>
                 {t('common.plus')}
             </Text>
         </Box>

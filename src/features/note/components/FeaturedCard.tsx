@@ -49,10 +49,10 @@ export function FeaturedCard({ note, label, action }: FeaturedCardProps) {
                     <Text variant="label" color="accent" marginBottom="s">
                         {label}
                     </Text>
-                    <Text variant="title" numberOfLines={2}>
+                    <Text variant="title" numberOfLines={2} maxFontSizeMultiplier={1.5}>
                         {note.book.title}
                     </Text>
-                    <Text variant="caption" numberOfLines={1}>
+                    <Text variant="caption" numberOfLines={2} maxFontSizeMultiplier={1.5}>
                         {note.book.author}
                     </Text>
                 </Box>

@@ -26,7 +26,13 @@ export function ReminderOffer({ note }: { note: NoteWithBook }) {
     return (
         <Sheet isOpen={isOpen} onClose={decline}>
             <NotificationPreview note={note} />
-            <Text role="heading" variant="headline" textAlign="center" paddingHorizontal="m">
+            <Text
+                role="heading"
+                variant="headline"
+                maxFontSizeMultiplier={1.6}
+                textAlign="center"
+                paddingHorizontal="m"
+            >
                 {t(
                     isInRange(time, MORNING)
                         ? 'reminders.offer.morningTitle'

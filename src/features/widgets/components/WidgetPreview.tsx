@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { BookCover } from '@/components/BookCover';
 import { Box } from '@/components/Box';
-import { Text } from '@/components/Text';
+import { Text, type TextProps } from '@/components/Text';
 import { buildWidgetContent } from '@/services/widgets/widgetContent';
 import type { WidgetNote } from '@/services/widgets/widgets';
 import { SERIF_FONT } from '@/theme/theme';
@@ -28,17 +28,22 @@ interface NoteLayoutProps {
     book: BookPreview;
 }
 
+/** The preview has a fixed size, so its text ignores the font scale. */
+function PreviewText(props: TextProps) {
+    return <Text allowFontScaling={false} {...props} />;
+}
+
 function BookLine({ content, book }: NoteLayoutProps) {
     return (
         <Box flexDirection="row" alignItems="center" gap="sm">
             <BookCover book={book} size="tiny" />
             <Box flex={1}>
-                <Text variant="smallStrong" numberOfLines={1}>
+                <PreviewText variant="smallStrong" numberOfLines={1}>
                     {content.bookTitle}
-                </Text>
-                <Text variant="small" color="contentSecondary" numberOfLines={1}>
+                </PreviewText>
+                <PreviewText variant="small" color="contentSecondary" numberOfLines={1}>
                     {content.bookDetails}
-                </Text>
+                </PreviewText>
             </Box>
         </Box>
     );
@@ -57,28 +62,27 @@ function NoteLayout(props: NoteLayoutProps) {
             <Box flex={1} justifyContent="space-between" gap="s">
                 <Box gap="s">
                     {isLarge && (
-                        <Text variant="label" color="accent">
+                        <PreviewText variant="label" color="accent">
                             {content.label}
-                        </Text>
+                        </PreviewText>
                     )}
-                    <Text
+                    <PreviewText
                         fontFamily={SERIF_FONT}
                         fontSize={content.fontSize}
                         lineHeight={content.fontSize * LINE_HEIGHT_RATIO}
-                        allowFontScaling={false}
                     >
                         {content.text}
-                    </Text>
+                    </PreviewText>
                     {content.annotation ? (
-                        <Text variant="caption">{content.annotation}</Text>
+                        <PreviewText variant="caption">{content.annotation}</PreviewText>
                     ) : null}
                 </Box>
                 {isLarge ? (
                     <BookLine {...props} />
                 ) : (
-                    <Text variant="smallStrong" color="accent" numberOfLines={1}>
+                    <PreviewText variant="smallStrong" color="accent" numberOfLines={1}>
                         {content.bookTitle}
-                    </Text>
+                    </PreviewText>
                 )}
             </Box>
         </Box>
@@ -94,9 +98,9 @@ export function WidgetPreview({ size, note }: { size: PreviewSize; note: NoteWit
         <Wallpaper minHeight={WALLPAPER_MIN_HEIGHT}>
             {size === 'lockScreen' ? (
                 <Box {...frame} justifyContent="center">
-                    <Text variant="caption" fontFamily={SERIF_FONT} color="coverTitle">
+                    <PreviewText variant="caption" fontFamily={SERIF_FONT} color="coverTitle">
                         {content.text}
-                    </Text>
+                    </PreviewText>
                 </Box>
             ) : (
                 <Box
@@ -110,12 +114,16 @@ export function WidgetPreview({ size, note }: { size: PreviewSize; note: NoteWit
                         <NoteLayout size={size} content={content} book={note.book} />
                     ) : (
                         <>
-                            <Text variant="label" color="accent">
+                            <PreviewText variant="label" color="accent">
                                 {content.label}
-                            </Text>
-                            <Text variant="caption" fontFamily={SERIF_FONT} color="contentPrimary">
+                            </PreviewText>
+                            <PreviewText
+                                variant="caption"
+                                fontFamily={SERIF_FONT}
+                                color="contentPrimary"
+                            >
                                 {content.text}
-                            </Text>
+                            </PreviewText>
                         </>
                     )}
                 </Box>

@@ -5,6 +5,7 @@ import { Platform } from 'react-native';
 
 import { Box } from '@/components/Box';
 import { Button } from '@/components/Button';
+import { HorizontalScrollView } from '@/components/HorizontalScrollView';
 import { NavigationBar } from '@/components/NavigationBar';
 import { PageHeader } from '@/components/PageHeader';
 import { PillGroup } from '@/components/PillGroup';
@@ -55,12 +56,17 @@ export function WidgetsScreen() {
         <ScrollScreen bar={<NavigationBar />}>
             <PageHeader title={t('widgets.title')} subtitle={t('widgets.subtitle')} />
             <Box gap="sm">
-                <PillGroup
-                    label={t('widgets.size')}
-                    choices={SIZES.map((value) => ({ value, label: t(`widgets.sizes.${value}`) }))}
-                    value={size}
-                    onChange={setSize}
-                />
+                <HorizontalScrollView>
+                    <PillGroup
+                        label={t('widgets.size')}
+                        choices={SIZES.map((value) => ({
+                            value,
+                            label: t(`widgets.sizes.${value}`),
+                        }))}
+                        value={size}
+                        onChange={setSize}
+                    />
+                </HorizontalScrollView>
                 <QueryView query={pickQuery}>
                     {(note) => <WidgetPreview size={size} note={note} />}
                 </QueryView>
