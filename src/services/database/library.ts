@@ -109,8 +109,11 @@ export async function openLibrary({ id, connection, clock, isReadOnly }: Library
                 await clearSearchIndex(transaction);
                 return deletedRowCount;
             });
-            // Deleted text stays in the file's free pages until they are released.
-            await database.executeScript('VACUUM; PRAGMA wal_checkpoint(TRUNCATE)');
+            // Deleted text stays in the file's free pages until they are released. The deletion
+            // has committed, so a failure here, as with full storage, must not report it as failed.
+            await database
+                .executeScript('VACUUM; PRAGMA wal_checkpoint(TRUNCATE)')
+                .catch((error: unknown) => console.warn('VACUUM failed:', error));
         },
     };
 }
