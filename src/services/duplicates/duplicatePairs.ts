@@ -8,7 +8,7 @@ import type { Page } from '@/types/query';
 export interface DuplicatePair {
     older: NoteWithBook;
     newer: NoteWithBook;
-    /** Only the older note has an annotation, so `keepNewerNotes` needs its id to remove it. */
+    /** The newer note lacks the older one's annotation, so `keepNewerNotes` needs its id. */
     needsOwnDecision: boolean;
 }
 
@@ -32,7 +32,7 @@ const FAVORITE_FLAG = { table: 'notes', column: 'favorite' } as const;
 
 const VISIBLE_PAIRS = `(
     SELECT duplicate_pairs.rowid AS pair_row_id, older_note_id, newer_note_id,
-        older.annotation IS NOT NULL AND newer.annotation IS NULL AS needs_own_decision,
+        instr(ifnull(newer.annotation, ''), older.annotation) IS 0 AS needs_own_decision,
         older.favorite AND NOT newer.favorite AS moves_favorite
     FROM duplicate_pairs
     CROSS JOIN visible_notes AS older ON older.id = older_note_id

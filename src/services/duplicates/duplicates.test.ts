@@ -208,6 +208,21 @@ describe('keepNewerNotes', () => {
         expect(await listPairNames(library)).toEqual(['original -> later']);
     });
 
+    it.each([
+        ['Something else', 0],
+        ['Mine', 1],
+        ['Mine, and more', 1],
+    ])('resolves "Mine" against the newer annotation "%s" %i times', async (annotation, count) => {
+        const library = await createImportedLibrary(
+            [{ ...original, annotation: 'Mine' }],
+            [{ ...laterNote, annotation }],
+        );
+
+        const resolution = await keepNewerNotes(library);
+
+        expect(resolution.removedNoteIds).toHaveLength(count);
+    });
+
     describe('when only the older note has an annotation', () => {
         const annotatedNote = { ...original, annotation: 'Mine' };
 
