@@ -1,4 +1,3 @@
-import type { CoverStore } from '@/services/covers/coverStore';
 import type { Library } from '@/services/database/library';
 import { createSyncEngine, type SyncEngine } from '@/services/sync/syncEngine';
 import type { AppServices } from '@/types/appServices';
@@ -7,10 +6,14 @@ import { usePickHistoryStore } from './dailyPickPlanners';
 import { useCoverDownloadStore } from './useCoverDownloadStore';
 
 /** The library's change notification then clears reminders and widgets. */
-export async function clearLocalLibrary(library: Library, coverStore: CoverStore): Promise<void> {
+export async function clearLocalLibrary(
+    library: Library,
+    { coverStore, files }: AppServices,
+): Promise<void> {
     usePickHistoryStore.setState({ picks: [] });
     await library.clear();
     await coverStore.clear();
+    files.deleteCacheFiles();
     useCoverDownloadStore.setState({}, true);
 }
 
@@ -18,7 +21,7 @@ const enginesByLibrary = new WeakMap<Library, SyncEngine>();
 
 /** Returns the one engine of `library`, or null in a build without a server. */
 export function getSyncEngine(library: Library, services: AppServices): SyncEngine | null {
-    const { cloud, coverStore } = services;
+    const { cloud } = services;
     if (!cloud) return null;
     let engine = enginesByLibrary.get(library);
     if (!engine) {
@@ -26,7 +29,7 @@ export function getSyncEngine(library: Library, services: AppServices): SyncEngi
             ...services,
             cloud,
             library,
-            clearLocalLibrary: () => clearLocalLibrary(library, coverStore),
+            clearLocalLibrary: () => clearLocalLibrary(library, services),
             onCoverSaved: (coverHash) => useCoverDownloadStore.setState({ [coverHash]: true }),
         });
         enginesByLibrary.set(library, engine);

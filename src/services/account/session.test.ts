@@ -1,6 +1,7 @@
 import { createFakeIdentityProvider } from '@dev/account/fakeIdentityProvider';
 import { createMemoryTokenStore } from '@dev/account/memoryTokenStore';
 
+import type { Tokens } from './identityProvider';
 import { createSession } from './session';
 
 const account = { id: 'reader', email: null };
@@ -10,7 +11,10 @@ async function setUpStoredSession() {
     const identityProvider = createFakeIdentityProvider();
     const tokenStore = createMemoryTokenStore();
     async function launchApp() {
-        const identifyAccount = async (token) => ({ id: token.split('.')[0], email: null });
+        const identifyAccount = async (token: string) => ({
+            id: token.replace(/\..*/, ''),
+            email: null,
+        });
         const session = createSession({ identityProvider, tokenStore, identifyAccount });
         await session.loadAccount();
         return session;
@@ -69,7 +73,7 @@ it('remembers that the provider refused the refresh token', async () => {
 
 it('does not store a refresh that completes after sign-out', async () => {
     const { session, tokens, identityProvider, tokenStore } = await setUpStoredSession();
-    const response = Promise.withResolvers();
+    const response = Promise.withResolvers<Tokens>();
     jest.spyOn(identityProvider, 'refreshTokens').mockReturnValue(response.promise);
     const accessToken = tokens.getAccessToken();
 
@@ -82,7 +86,7 @@ it('does not store a refresh that completes after sign-out', async () => {
 
 it('revokes the refresh token at sign-out', async () => {
     const { session, identityProvider, tokenStore } = await setUpStoredSession();
-    const { refreshToken } = await tokenStore.read();
+    const refreshToken = (await tokenStore.read())?.refreshToken ?? '';
 
     await session.signOut();
 

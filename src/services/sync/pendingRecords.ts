@@ -10,7 +10,7 @@ import {
 import { countRows, type SqlExecutor } from '@/services/database/sqlDatabase';
 import type { Book, Note } from '@/types/library';
 
-/** The server's limits are 1,000 records and 16 MiB of JSON. */
+/** The server's limits are 1,000 records and 16 MiB of JSON, in which a byte can take six. */
 const MAX_BATCH_RECORDS = 1_000;
 const MAX_BATCH_TEXT_BYTES = 2 * 1024 * 1024;
 /** The server rejects a favorite or removal stamped further ahead of its own time. */
@@ -65,12 +65,15 @@ export async function readPendingBatch<Entity, Row>(
         `WITH candidates AS (
             SELECT row_id, ${byteCount} AS byte_count FROM ${name}
             WHERE is_pending AND row_id > ? ORDER BY row_id LIMIT ${MAX_BATCH_RECORDS}
-        ), offsets AS (
-            SELECT row_id, sum(byte_count) OVER (ORDER BY row_id) - byte_count AS byte_offset
+        ), totals AS (
+            SELECT row_id, byte_count, sum(byte_count) OVER (ORDER BY row_id) AS total_byte_count
             FROM candidates
         )
         SELECT row_id, revision, ${columns} FROM ${name}
-        WHERE row_id IN (SELECT row_id FROM offsets WHERE byte_offset < ${MAX_BATCH_TEXT_BYTES})
+        WHERE row_id IN (
+            SELECT row_id FROM totals
+            WHERE total_byte_count <= max(byte_count, ${MAX_BATCH_TEXT_BYTES})
+        )
         ORDER BY row_id`,
         [afterRowId],
     );

@@ -1,5 +1,5 @@
 import { buildBook, buildNote } from '@dev/testing/libraryFactories';
-import { setUpFakeServer } from '@dev/testing/syncDevice';
+import { setUpFakeServer, type SyncDevice } from '@dev/testing/syncDevice';
 
 const book = buildBook();
 const note = buildNote();
@@ -10,7 +10,7 @@ beforeEach(() => jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 
 afterEach(() => jest.clearAllTimers());
 
 /** Runs the timers that are due within `durationMs`, and each sync that they start. */
-async function advanceTime({ engine }, durationMs = 0) {
+async function advanceTime({ engine }: SyncDevice, durationMs = 0) {
     await jest.advanceTimersByTimeAsync(durationMs);
     while (engine.store.getState().isSyncing) await jest.advanceTimersByTimeAsync(0);
 }
@@ -27,9 +27,9 @@ async function setUpRunningDevice() {
 }
 
 /** Holds the device's next pull until the returned function is called. */
-async function holdNextPull(device) {
-    const requested = Promise.withResolvers();
-    const released = Promise.withResolvers();
+async function holdNextPull(device: SyncDevice) {
+    const requested = Promise.withResolvers<void>();
+    const released = Promise.withResolvers<'normal'>();
     device.setOutcome(() => {
         device.setOutcome('normal');
         requested.resolve();
@@ -101,7 +101,7 @@ describe('failures', () => {
     it('doubles the retry delay up to five minutes, whatever changes meanwhile', async () => {
         const { device } = await setUpRunningDevice();
         const startTime = Date.now();
-        const requestSeconds = [];
+        const requestSeconds: number[] = [];
         device.setOutcome(() => {
             requestSeconds.push((Date.now() - startTime) / 1_000);
             return '500';
@@ -225,7 +225,7 @@ describe('another account', () => {
     it.each([
         ['merge', 2],
         ['replace', 1],
-    ])('has the same notes as the device after "%s"', async (resolution, noteCount) => {
+    ] as const)('has the same notes as the device after "%s"', async (resolution, noteCount) => {
         const { device, switchAccount, partnerLibrary } = await setUpAccountSwitch();
         await switchAccount();
         await advanceTime(device);

@@ -1,6 +1,6 @@
 import { createKoboFixture } from '@dev/kobo/koboFixture';
 import { buildBook, buildNotes, createTestId } from '@dev/testing/libraryFactories';
-import { setUpFakeServer } from '@dev/testing/syncDevice';
+import { setUpFakeServer, type SyncDevice } from '@dev/testing/syncDevice';
 
 import { countPendingNotes } from '../sync/pendingRecords';
 
@@ -16,10 +16,11 @@ async function setUpPairedAccount() {
         book.addBookmark(`First passage of book ${index}`);
         book.addBookmark(`Second passage of book ${index}`);
     }
-    fixture.books[0].addMarkup();
+    const firstBook = fixture.books[0]!;
+    firstBook.addMarkup();
     backend.server.pairEReader('reader');
     backend.server.uploadBooks('reader', fixture.books);
-    return { ...backend, books: fixture.books, device: await backend.connectDevice() };
+    return { ...backend, firstBook, device: await backend.connectDevice() };
 }
 
 async function setUpAccountWithFavorites() {
@@ -31,7 +32,7 @@ async function setUpAccountWithFavorites() {
     return context;
 }
 
-async function listFavorites(device) {
+async function listFavorites(device: SyncDevice) {
     return (await device.readRecords()).notes.filter((note) => note.favorite);
 }
 
@@ -60,13 +61,13 @@ describe('batches', () => {
     });
 
     it("updates a book's title, author and cover", async () => {
-        const { device, server, account, books, clock } = await setUpPairedAccount();
+        const { device, server, account, firstBook, clock } = await setUpPairedAccount();
         await device.refreshWireless();
         const coverHash = createTestId('cover');
         account.library.covers.set(coverHash, Uint8Array.of(0xff, 0xd8).buffer);
-        const bookRow = { ...books[0].bookRow, Title: 'Renamed', Attribution: 'Ines Calder' };
+        const bookRow = { ...firstBook.bookRow, Title: 'Renamed', Attribution: 'Ines Calder' };
         clock.setTime(clock.getTime() + 1_000);
-        server.uploadBooks('reader', [{ ...books[0], bookRow, coverHash }]);
+        server.uploadBooks('reader', [{ ...firstBook, bookRow, coverHash }]);
 
         await device.refreshWireless();
 
@@ -77,9 +78,9 @@ describe('batches', () => {
     });
 
     it('fetches a cover that arrived after its batch', async () => {
-        const { device, server, account, books } = await setUpPairedAccount();
+        const { device, server, account, firstBook } = await setUpPairedAccount();
         const coverHash = createTestId('cover');
-        server.uploadBooks('reader', [{ ...books[0], coverHash }]);
+        server.uploadBooks('reader', [{ ...firstBook, coverHash }]);
         await device.refreshWireless();
         account.library.covers.set(coverHash, Uint8Array.of(0xff, 0xd8).buffer);
 
@@ -97,7 +98,7 @@ describe('batches', () => {
 
         const { run } = await device.refreshWireless();
 
-        expect(run.bookCount).toBe(5 - 2 * (requestNumber - 1));
+        expect(run?.bookCount).toBe(5 - 2 * (requestNumber - 1));
         expect((await device.readRecords()).notes).toHaveLength(10);
     });
 
@@ -130,7 +131,7 @@ describe('batches', () => {
         await device.refreshWireless();
         await device.engine.deleteLibrary(null);
 
-        expect((await device.refreshWireless()).run.added).toBe(10);
+        expect((await device.refreshWireless()).run?.added).toBe(10);
     });
 });
 
@@ -150,7 +151,7 @@ describe('wireless favorites', () => {
 
         await device.refreshWireless();
 
-        expect((await listFavorites(device))[0].favoriteChangedAt).toBe(FAVORITED_AT);
+        expect((await listFavorites(device))[0]?.favoriteChangedAt).toBe(FAVORITED_AT);
         expect(await countPendingNotes(device.library.database)).toBe(15);
     });
 
@@ -171,7 +172,7 @@ describe('wireless favorites', () => {
                 : 'normal',
         );
         await device.refreshWireless();
-        await device.library.notes.setFavorite((await listFavorites(device))[0].id, false);
+        await device.library.notes.setFavorite((await listFavorites(device))[0]!.id, false);
         device.setOutcome('normal');
 
         await device.refreshWireless();

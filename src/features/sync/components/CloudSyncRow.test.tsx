@@ -21,7 +21,9 @@ async function openSyncedSettings() {
 }
 
 function pullToRefresh() {
-    return act(() => RefreshControl.latestRef.props.onRefresh());
+    // React Native's Jest mock keeps the control that was mounted last.
+    const { latestRef } = RefreshControl as unknown as { latestRef: RefreshControl };
+    return act(() => latestRef.props.onRefresh?.());
 }
 
 test('the toggle signs in and uploads the library', async () => {

@@ -13,10 +13,25 @@ import { showToast } from '@/components/toast';
 import { Toggle } from '@/components/Toggle';
 import { useSession } from '@/features/account/hooks/useSession';
 import { useSignIn } from '@/features/account/hooks/useSignIn';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useLibrary } from '@/hooks/useLibrary';
 import { toCloudFailure } from '@/services/api/apiError';
 
 import { useDeleteLibrary } from '../hooks/useDeleteLibrary';
+
+function DeletionFailure({ error, onSignedIn }: { error: Error; onSignedIn: () => void }) {
+    const { t } = useTranslation();
+    const { signIn } = useSignIn();
+    const failure = toCloudFailure(error);
+    const needsSignIn = failure === 'unauthenticated';
+    const message = t(`sync.delete.${needsSignIn || failure === 'offline' ? failure : 'failed'}`);
+    const action = {
+        label: t('account.signIn'),
+        onPress: () => signIn({ isForced: true, onSignedIn }),
+    };
+    useAnnouncement(message);
+    return <Banner message={message} action={needsSignIn ? action : undefined} />;
+}
 
 interface DeleteLibraryFormProps {
     deletion: ReturnType<typeof useDeleteLibrary>;
@@ -26,10 +41,8 @@ interface DeleteLibraryFormProps {
 function DeleteLibraryForm({ deletion, onClose }: DeleteLibraryFormProps) {
     const { t } = useTranslation();
     const { account } = useSession();
-    const { signIn } = useSignIn();
     const { mutate, isPending, error, reset, variables: cloudAccountId } = deletion;
     const [includesCloud, setIncludesCloud] = useState(Boolean(cloudAccountId));
-    const failure = error && toCloudFailure(error);
 
     return (
         <>
@@ -50,21 +63,7 @@ function DeleteLibraryForm({ deletion, onClose }: DeleteLibraryFormProps) {
                     />
                 </RowGroup>
             )}
-            {failure === 'unauthenticated' ? (
-                <Banner
-                    message={t('sync.delete.unauthenticated')}
-                    action={{
-                        label: t('account.signIn'),
-                        onPress: () => signIn({ isForced: true, onSignedIn: reset }),
-                    }}
-                />
-            ) : (
-                failure && (
-                    <Banner
-                        message={t(`sync.delete.${failure === 'offline' ? failure : 'failed'}`)}
-                    />
-                )
-            )}
+            {error && <DeletionFailure error={error} onSignedIn={reset} />}
             <Button
                 variant="danger"
                 label={t(includesCloud ? 'sync.delete.confirmWithCloud' : 'sync.delete.confirm')}

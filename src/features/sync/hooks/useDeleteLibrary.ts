@@ -9,7 +9,7 @@ import { useSyncEngine } from './useSyncEngine';
 
 /** The mutation's argument is the account whose cloud library is deleted too, or null. */
 export function useDeleteLibrary(callbacks: { onSuccess: () => void; onError: () => void }) {
-    const { coverStore } = useServices();
+    const services = useServices();
     const library = useMyLibrary();
     const engine = useSyncEngine();
     return useMutation({
@@ -20,7 +20,7 @@ export function useDeleteLibrary(callbacks: { onSuccess: () => void; onError: ()
             useSyncStore.setState({ isEnabled: false });
             try {
                 if (engine) await engine.deleteLibrary(cloudAccountId);
-                else await clearLocalLibrary(library, coverStore);
+                else await clearLocalLibrary(library, services);
             } catch (error) {
                 useSyncStore.setState({ isEnabled });
                 throw error;

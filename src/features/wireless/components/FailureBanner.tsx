@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/Banner';
 import { Box } from '@/components/Box';
 import { useSignIn } from '@/features/account/hooks/useSignIn';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import type { CloudFailure } from '@/services/api/apiError';
 
 interface FailureBannerProps {
@@ -15,6 +16,8 @@ export function FailureBanner({ failure, onSignedIn }: FailureBannerProps) {
     const { t } = useTranslation();
     const navigation = useNavigation();
     const { signIn } = useSignIn();
+    const message = t(`wireless.failure.${failure}`);
+    useAnnouncement(message);
     const actionByFailure = {
         offline: undefined,
         unexpected: undefined,
@@ -29,7 +32,7 @@ export function FailureBanner({ failure, onSignedIn }: FailureBannerProps) {
     };
     return (
         <Box role="alert" marginBottom="m">
-            <Banner message={t(`wireless.failure.${failure}`)} action={actionByFailure[failure]} />
+            <Banner message={message} action={actionByFailure[failure]} />
         </Box>
     );
 }
