@@ -1,7 +1,7 @@
 //! SQL for books and notes.
 //!
-//! Each distinct row count is another prepared statement in MySQL's memory, so only statements
-//! of one row or of exactly `CHUNK_SIZE` rows are cached.
+//! Each distinct row count is another prepared statement in MySQL's memory, so only a few row
+//! counts are cached.
 
 use std::collections::HashMap;
 
@@ -16,17 +16,14 @@ use crate::{
     limits::{MAX_PAGE_RECORDS, MAX_PUSH_BODY_BYTES},
 };
 
-const CHUNK_SIZE: usize = 100;
+const IDS_PER_SELECT: usize = 512;
+const ROWS_PER_UPSERT: usize = 100;
 /// A larger record gets its own statement, which keeps chunks below `max_allowed_packet`.
 const MAX_CHUNKED_RECORD_BYTES: usize = 64 * 1024;
 
 pub struct Versioned<R> {
     pub version: u64,
     pub record: R,
-}
-
-fn is_cached(row_count: usize) -> bool {
-    row_count == 1 || row_count == CHUNK_SIZE
 }
 
 fn start_select<R: Record>(index: &str, account_key: AccountKey) -> QueryBuilder<sqlx::MySql> {
@@ -47,13 +44,12 @@ pub async fn load_records_by_id<R: Record>(
 ) -> ApiResult<HashMap<Sha256Hash, R>> {
     let mut records = HashMap::new();
     let mut byte_count = 0;
-    for chunk in ids.chunks(CHUNK_SIZE) {
+    for chunk in ids.chunks(IDS_PER_SELECT) {
+        let mut padded_ids = chunk.to_vec();
+        padded_ids.resize(chunk.len().next_power_of_two(), chunk[0]);
         let mut builder = start_select::<R>("PRIMARY", account_key);
-        push_in_list(builder.push(" AND id"), chunk);
-        let query = builder.build_query_as::<R>();
-        let mut rows = query
-            .persistent(is_cached(chunk.len()))
-            .fetch(&mut *connection);
+        push_in_list(builder.push(" AND id"), &padded_ids);
+        let mut rows = builder.build_query_as::<R>().fetch(&mut *connection);
         while let Some(record) = rows.try_next().await? {
             byte_count += record.text_byte_count();
             if byte_count > MAX_PUSH_BODY_BYTES {
@@ -108,9 +104,13 @@ pub async fn save_records<R: Record>(
     let (small_rows, large_rows): (Vec<_>, Vec<_>) = rows
         .iter()
         .partition(|row| row.record.text_byte_count() <= MAX_CHUNKED_RECORD_BYTES);
-    for chunk in small_rows.chunks(CHUNK_SIZE).chain(large_rows.chunks(1)) {
+    for chunk in small_rows
+        .chunks(ROWS_PER_UPSERT)
+        .chain(large_rows.chunks(1))
+    {
         let mut builder = build_upsert(account_key, chunk);
-        let query = builder.build().persistent(is_cached(chunk.len()));
+        let is_cached = matches!(chunk.len(), 1 | ROWS_PER_UPSERT);
+        let query = builder.build().persistent(is_cached);
         query.execute(&mut *connection).await?;
     }
     Ok(())
