@@ -61,10 +61,13 @@ test('offers help after the picker is dismissed', async () => {
 });
 
 test('describes the picker of the platform', async () => {
-    await startImport();
+    await renderApp();
+    await press('Import my highlights');
+
+    await press(/^Cable/);
 
     expect(
-        screen.getByText(Platform.OS === 'ios' ? /under Browse/ : /side menu/),
+        await screen.findByText(Platform.OS === 'ios' ? /under Browse/ : /side menu/),
     ).toBeOnTheScreen();
 });
 
