@@ -19,7 +19,8 @@ function* generateMutations() {
     for (let runIndex = 0; runIndex < RUN_COUNT; runIndex += 1) {
         const bytes = Uint8Array.from(intactBytes);
         for (let count = 0; count <= runIndex % 3; count += 1) {
-            bytes[pickIndex(bytes.length)] = REPLACEMENT_BYTES[pickIndex(REPLACEMENT_BYTES.length)];
+            const replacement = REPLACEMENT_BYTES[pickIndex(REPLACEMENT_BYTES.length)] ?? 0;
+            bytes[pickIndex(bytes.length)] = replacement;
         }
         yield createPickedFile(bytes);
     }
