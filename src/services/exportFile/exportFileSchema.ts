@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { exceedsPassageLimit } from '@/services/import/limits';
+import { exceedsPassageLimit, MAX_METADATA_LENGTH } from '@/services/import/limits';
 import { BOOK_FORMATS, HIGHLIGHT_COLORS } from '@/types/library';
 
 import { SCHEMA_VERSION } from './schemaVersion';
@@ -10,8 +10,15 @@ const UNPAIRED_SURROGATE = /[\uD800-\uDFFF]/u;
 
 const text = z.string().refine((value) => !UNPAIRED_SURROGATE.test(value));
 const passage = text.refine((value) => !exceedsPassageLimit(value));
+const metadata = text.max(MAX_METADATA_LENGTH);
 
-const timestamp = z.iso.datetime({ offset: true }).refine((value) => Date.parse(value) >= 0);
+/** An offset can move a time into the year 10000, which this format cannot write. */
+const MAX_TIME = Date.UTC(10_000, 0, 1) - 1;
+
+const timestamp = z.iso.datetime({ offset: true }).refine((value) => {
+    const time = Date.parse(value);
+    return time >= 0 && time <= MAX_TIME;
+});
 
 const removalFields = {
     deleted: z.boolean().nullish(),
@@ -20,9 +27,9 @@ const removalFields = {
 
 export const bookRecordSchema = z.object({
     id: z.string(),
-    sourceBookId: text.min(1),
-    title: text,
-    author: text.nullish(),
+    sourceBookId: metadata.min(1),
+    title: metadata,
+    author: metadata.nullish(),
     format: z.enum(BOOK_FORMATS),
     updatedAt: timestamp,
     hasFallbackTitle: z.boolean().nullish(),
@@ -34,11 +41,14 @@ export const bookRecordSchema = z.object({
 export const noteRecordSchema = z.object({
     id: z.string(),
     bookId: z.string(),
-    sourceNoteId: text.min(1),
+    sourceNoteId: metadata.min(1),
     highlight: passage,
     annotation: passage.nullish(),
-    chapter: text.nullish(),
-    locationKey: z.string().regex(/^\d{8}(\.\d{8})*$/),
+    chapter: metadata.nullish(),
+    locationKey: z
+        .string()
+        .max(MAX_METADATA_LENGTH, { abort: true })
+        .regex(/^\d{8}(\.\d{8})*$/),
     color: z.enum(HIGHLIGHT_COLORS).nullish(),
     createdAt: timestamp,
     modifiedAt: timestamp,

@@ -1,6 +1,11 @@
 import * as fc from 'fast-check';
 
-import { MAX_EXPORT_FILE_BYTES, MAX_PASSAGE_BYTES } from '@/services/import/limits';
+import {
+    MAX_COVER_BYTES,
+    MAX_EXPORT_FILE_BYTES,
+    MAX_METADATA_LENGTH,
+    MAX_PASSAGE_BYTES,
+} from '@/services/import/limits';
 import {
     buildNoteOfBook,
     createExportServices,
@@ -136,6 +141,15 @@ describe('a bad record', () => {
             { ...otherNoteRecord, createdAt: '2026-02-30T00:00:00Z' },
         ],
         ['has a date without a zone', { ...otherNoteRecord, modifiedAt: '2026-03-01T10:00:00' }],
+        ['has a date after 9999', { ...otherNoteRecord, createdAt: '9999-12-31T23:59:59-01:00' }],
+        [
+            'has an overlong chapter',
+            { ...otherNoteRecord, chapter: 'x'.repeat(MAX_METADATA_LENGTH + 1) },
+        ],
+        [
+            'has an overlong locationKey',
+            { ...otherNoteRecord, locationKey: '00000000'.padEnd(8_999_999, '.00000000') },
+        ],
         ['has a malformed locationKey', { ...otherNoteRecord, locationKey: '1.2' }],
         ['has the id of another note', { ...otherNoteRecord, id: noteRecord.id, highlight: 'x' }],
         ['has no book in the file', { ...otherNoteRecord, bookId: createTestId('absent') }],
@@ -181,6 +195,14 @@ describe('a bad record', () => {
             expect(books).toEqual([buildBook()]);
         },
     );
+
+    it('keeps its book and warns when it is a cover that is too large to sync', async () => {
+        const coverJpegBase64 = btoa('\xff\xd8\xff'.padEnd(MAX_COVER_BYTES + 1));
+
+        const { run } = await importFile({ books: [{ ...bookRecord, coverJpegBase64 }] });
+
+        expect(run).toMatchObject({ added: 1, warnings: ['coversUnreadable'] });
+    });
 
     it('never affects the other note, whatever value a field has', async () => {
         const fieldName = fc.constantFrom(...Object.keys(otherNoteRecord), 'deleted');

@@ -2,7 +2,7 @@ import { toByteArray } from 'base64-js';
 
 import type { PickedFile } from '@/services/files/files';
 import { ImportError } from '@/services/import/importError';
-import { MAX_EXPORT_FILE_BYTES } from '@/services/import/limits';
+import { MAX_COVER_BYTES, MAX_EXPORT_FILE_BYTES } from '@/services/import/limits';
 import { runImport, type ImportOptions, type ImportServices } from '@/services/import/runImport';
 import { countSkipped } from '@/services/import/skippedCounts';
 import type { Hasher } from '@/services/system';
@@ -37,6 +37,7 @@ async function decodeCover(base64: unknown, hasher: Hasher): Promise<Cover | nul
         return null;
     }
     const jpegBytes = toByteArray(base64);
+    if (jpegBytes.length > MAX_COVER_BYTES) return null;
     return { hash: await hasher.hashBytes(jpegBytes), jpegBytes };
 }
 
