@@ -13,6 +13,7 @@ async function openPaywall(page: Page, stores?: Record<string, object>) {
 test('purchase', async ({ page }) => {
     await openPaywall(page);
     await captureScreen(page, 'paywall');
+    await captureScreen(page, 'paywall-scrolled', page.getByText('Every widget size'));
     await press(page, 'Privacy');
     await captureScreen(page, 'privacy');
     await press(page, 'Back');
