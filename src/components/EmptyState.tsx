@@ -26,7 +26,7 @@ export function EmptyState({ title, message, icon, illustration, children }: Emp
             width="100%"
             maxWidth={MAX_WIDTH}
             alignSelf="center"
-            paddingVertical={isShortWindow ? 's' : 'xl'}
+            paddingVertical={isShortWindow && illustration ? 's' : 'xl'}
             paddingHorizontal="s"
         >
             <Box alignItems="center" marginBottom="l">

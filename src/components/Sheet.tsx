@@ -52,7 +52,7 @@ function PresentedSheet({
 }: SheetProps & { onDismissed: () => void }) {
     const { t } = useTranslation();
     const { colors } = useAppTheme();
-    const { width } = useWindowDimensions();
+    const { width, height } = useWindowDimensions();
     const insets = useSafeAreaInsets();
     const { topInset } = useSheetHost(isOpen);
     const modal = useRef<BottomSheetModal>(null);
@@ -85,7 +85,9 @@ function PresentedSheet({
             // An accessible container would hide its controls from VoiceOver.
             accessible={false}
             accessibilityRole="none"
-            topInset={topInset + spacing.l}
+            topInset={topInset}
+            // After a rotation, the library does not move a sheet that would fill its container.
+            maxDynamicContentSize={height - topInset - spacing.l}
             backdropComponent={Backdrop}
             style={{ marginHorizontal: Math.max(0, (width - sizes.column) / 2) }}
             backgroundStyle={{ backgroundColor: colors.surfaceRaised, borderRadius: radii.sheet }}

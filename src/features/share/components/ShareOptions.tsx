@@ -11,6 +11,7 @@ import { PillGroup } from '@/components/PillGroup';
 import { Text } from '@/components/Text';
 import { Toggle } from '@/components/Toggle';
 import { useCopyText } from '@/hooks/useCopyText';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { formatNoteAsText, getSecondaryText } from '@/services/notes/noteText';
 import type { NoteWithBook } from '@/types/library';
 
@@ -24,6 +25,7 @@ export function ShareOptions({ note }: { note: NoteWithBook }) {
     const [includesAnnotation, setIncludesAnnotation] = useState(false);
     const text = formatNoteAsText(note, { includesAnnotation });
     const { cardRef, shareNote, isSharingImage, hasFailed } = useShareNote(text);
+    const buttonBasis = useIsLargeText() ? '100%' : 0;
     return (
         <>
             <Card borderRadius="tile" overflow="hidden">
@@ -61,15 +63,15 @@ export function ShareOptions({ note }: { note: NoteWithBook }) {
                 isLoading={isSharingImage}
                 onPress={() => shareNote('image')}
             />
-            <Box flexDirection="row" gap="s">
-                <Box flex={1}>
+            <Box flexDirection="row" flexWrap="wrap" gap="s">
+                <Box flexGrow={1} flexBasis={buttonBasis}>
                     <Button
                         variant="secondary"
                         label={t('share.shareText')}
                         onPress={() => shareNote('text')}
                     />
                 </Box>
-                <Box flex={1}>
+                <Box flexGrow={1} flexBasis={buttonBasis}>
                     <Button
                         variant="secondary"
                         label={t('common.copy')}
