@@ -16,6 +16,8 @@ CREATE TABLE books (
     -- is_pending marks a local change that sync has not pushed; revision counts local changes.
     is_pending INTEGER NOT NULL,
     revision INTEGER NOT NULL DEFAULT 0,
+    -- <flag>_replaced_at is the synced <flag>_changed_at that a pending change replaced.
+    deleted_replaced_at INTEGER NOT NULL DEFAULT 0,
     normalized_title TEXT NOT NULL,
     normalized_author TEXT NOT NULL,
     -- Maintained by the triggers below, over the notes that are not deleted.
@@ -40,6 +42,8 @@ CREATE TABLE notes (
     favorite_changed_at INTEGER NOT NULL,
     is_pending INTEGER NOT NULL,
     revision INTEGER NOT NULL DEFAULT 0,
+    deleted_replaced_at INTEGER NOT NULL DEFAULT 0,
+    favorite_replaced_at INTEGER NOT NULL DEFAULT 0,
     created_at INTEGER NOT NULL,
     modified_at INTEGER NOT NULL,
     imported_at INTEGER NOT NULL,

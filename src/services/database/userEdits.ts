@@ -24,6 +24,7 @@ export function setFlag(
     return transaction.execute(
         `UPDATE ${table}
         SET ${column} = ?, ${column}_changed_at = max(?, ${column}_changed_at + 1),
+            ${column}_replaced_at = iif(is_pending, ${column}_replaced_at, ${column}_changed_at),
             is_pending = 1, revision = revision + 1
         WHERE id IN (SELECT value FROM json_each(?)) AND ${column} != ?`,
         [Number(value), editTime, JSON.stringify(ids), Number(value)],

@@ -20,8 +20,8 @@ export interface SyncedTable<Entity, Row> {
     name: 'books' | 'notes';
     columns: string;
     textColumns: string[];
-    /** The timestamps that this device's clock sets. */
-    changeTimeColumns: string[];
+    /** The flags whose `_changed_at` column this device's clock sets. */
+    flagColumns: string[];
     toRecord(row: Row): Entity;
     areEqual(left: Entity, right: Entity): boolean;
 }
@@ -30,7 +30,7 @@ export const BOOKS_TABLE: SyncedTable<Book, BookRow> = {
     name: 'books',
     columns: BOOK_COLUMNS,
     textColumns: ['source_book_id', 'title', 'author'],
-    changeTimeColumns: ['deleted_changed_at'],
+    flagColumns: ['deleted'],
     toRecord: toBook,
     areEqual: areBooksEqual,
 };
@@ -39,7 +39,7 @@ export const NOTES_TABLE: SyncedTable<Note, NoteRow> = {
     name: 'notes',
     columns: NOTE_COLUMNS,
     textColumns: ['source_note_id', 'highlight', 'annotation', 'chapter'],
-    changeTimeColumns: ['deleted_changed_at', 'favorite_changed_at'],
+    flagColumns: ['deleted', 'favorite'],
     toRecord: toNote,
     areEqual: areNotesEqual,
 };
@@ -98,20 +98,24 @@ export async function clearPendingFlags<Entity, Row>(
 }
 
 /**
- * Converts the timestamps that the server would reject from this device's clock to the server's.
- * Resolves to the number of corrected timestamps.
+ * Converts the timestamps that the server would reject from this device's clock to the server's,
+ * keeping each later than the synced change that it replaced. Resolves to the number of corrected timestamps.
  */
 export async function correctChangeTimes<Entity, Row>(
     transaction: SqlExecutor,
-    { name, changeTimeColumns }: SyncedTable<Entity, Row>,
+    { name, flagColumns }: SyncedTable<Entity, Row>,
     { deviceTime, serverTime }: { deviceTime: number; serverTime: number },
 ): Promise<number> {
+    const latestAcceptedTime = serverTime + MAX_CLOCK_SKEW_MS;
     let correctedCount = 0;
-    for (const column of changeTimeColumns) {
+    for (const column of flagColumns) {
         correctedCount += await transaction.execute(
-            `UPDATE ${name} SET ${column} = max(1, min(${column} - ?, ?))
-            WHERE is_pending AND ${column} > ?`,
-            [deviceTime - serverTime, serverTime, serverTime + MAX_CLOCK_SKEW_MS],
+            `UPDATE ${name} SET ${column}_changed_at = max(
+                min(${column}_changed_at - ?, ?),
+                min(${column}_replaced_at + 1, ?)
+            )
+            WHERE is_pending AND ${column}_changed_at > ?`,
+            [deviceTime - serverTime, serverTime, latestAcceptedTime, latestAcceptedTime],
         );
     }
     return correctedCount;

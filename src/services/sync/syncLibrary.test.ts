@@ -206,6 +206,20 @@ describe('clocks', () => {
         },
     );
 
+    it('lets a device a day ahead undo a change from a device a few minutes ahead', async () => {
+        const { first, second } = await setUpSyncedDevices({
+            firstOffsetMs: 4 * millisecondsInMinute,
+            secondOffsetMs: millisecondsInDay,
+        });
+        await first.library.notes.setFavorite(note.id, true);
+        await syncInOrder(first, second);
+
+        await second.library.notes.setFavorite(note.id, false);
+        await syncInOrder(second, first);
+
+        expect(await readFavorites(first, second)).toEqual([false, false]);
+    });
+
     it('lets a later change beat one stamped a day ahead', async () => {
         const { first, second, advanceMinutes } = await setUpSyncedDevices({
             firstOffsetMs: millisecondsInDay,
