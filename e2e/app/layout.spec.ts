@@ -1,0 +1,27 @@
+import { expect, test } from '@playwright/test';
+
+import { buildSampleRecords } from '@/services/sample/sampleLibrary';
+
+import { openPreview, openTab, press } from '../support/preview';
+
+test.beforeEach(async ({ page }) => {
+    await openPreview(page, { records: buildSampleRecords(Date.now()) });
+    await openTab(page, 'Favorites');
+});
+
+test('an open sheet stays on screen when the phone rotates', async ({ page }) => {
+    await press(page, 'Export');
+    await expect(page.getByRole('dialog')).toBeInViewport({ ratio: 0.99 });
+
+    await page.setViewportSize({ width: 844, height: 390 });
+
+    await expect(page.getByRole('radio', { name: /^Markdown/ })).toBeInViewport({ ratio: 0.99 });
+});
+
+test('the Undo button of a hidden toast is disabled', async ({ page }) => {
+    await page.getByRole('button', { name: 'Remove from favorites' }).first().click();
+
+    await press(page, 'Undo');
+
+    await expect(page.getByRole('button', { name: 'Undo', includeHidden: true })).toBeDisabled();
+});
