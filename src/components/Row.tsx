@@ -51,7 +51,7 @@ export function Row({
         flexDirection: 'row',
         alignItems: 'center',
         gap: 'sm',
-        minWidth: isLargeText ? MIN_LARGE_TEXT_WIDTH : 0,
+        minWidth: isLargeText && (description || leading) ? MIN_LARGE_TEXT_WIDTH : 0,
         minHeight: MIN_ROW_HEIGHT,
         paddingVertical: 'sm',
     } as const;
