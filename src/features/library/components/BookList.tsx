@@ -17,12 +17,11 @@ import type { PagedQuery } from '@/hooks/usePagedQuery';
 import { joinDetails } from '@/i18n/formatters';
 import { useSettingsStore } from '@/stores/useSettingsStore';
 import type { BookSummary } from '@/types/library';
+import { BOOK_ORDERS } from '@/types/query';
 
 import { useLibraryTotals } from '../hooks/useBooks';
 import { BookRow } from './BookRow';
 import { ImportPrompt } from './ImportPrompt';
-
-const BOOK_ORDERS = ['recent', 'title'] as const;
 
 function BookListHeader() {
     const { t } = useTranslation();
