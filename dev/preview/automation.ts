@@ -1,4 +1,4 @@
-import { Dimensions } from 'react-native';
+import { Dimensions, type ScaledSize } from 'react-native';
 
 import type { Language } from '@/i18n';
 import { mergeBooks, mergeNotes } from '@/services/database/merge/mergeRecords';
@@ -11,7 +11,7 @@ import { previewServices } from './previewServices';
 
 // A browser has no font scale, so `Dimensions` reports 1 after every resize.
 let emulatedFontScale = 1;
-Dimensions.addEventListener('change', (dimensions) => {
+Dimensions.addEventListener('change', (dimensions: { window: ScaledSize }) => {
     dimensions.window.fontScale = emulatedFontScale;
 });
 
