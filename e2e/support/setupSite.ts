@@ -18,7 +18,7 @@ export interface SetupSite {
 }
 
 /** Writes the files of `npm run build:uploader` to `outputDirectory`, built for this computer. */
-export async function buildHostUploader(outputDirectory: string): Promise<void> {
+async function buildHostUploader(outputDirectory: string): Promise<void> {
     await promisify(execFile)('cargo', ['build', '--locked'], { cwd: UPLOADER_DIRECTORY });
     const targetDirectory = path.resolve(
         UPLOADER_DIRECTORY,
