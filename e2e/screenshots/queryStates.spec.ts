@@ -41,3 +41,20 @@ for (const [state, outcome] of Object.entries(READ_OUTCOMES_BY_STATE)) {
         });
     });
 }
+
+test('a library that cannot be opened', async ({ page }) => {
+    await page.route('**/sqlite3.wasm', (route) => route.abort());
+    await openPreview(page);
+    await expect(page.getByText('Your library didn’t open')).toBeVisible();
+    await captureScreen(page, 'library-open-error');
+});
+
+test('an error thrown by a screen', async ({ page }) => {
+    await openPreview(page, { records });
+    await expect(page.getByTestId('featured-card')).toBeVisible();
+    // Each note card formats a date while it renders.
+    await page.evaluate(() => Object.assign(Date.prototype, { toLocaleString: undefined }));
+    await openTab(page, 'Favorites');
+    await expect(page.getByText('Something went wrong')).toBeVisible();
+    await captureScreen(page, 'recovery');
+});

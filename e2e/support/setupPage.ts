@@ -36,7 +36,7 @@ type Account = Awaited<ReturnType<typeof createAccount>>;
 /** A subscriber who does through the API what the app's Wireless screen does. */
 async function createAccount(backend: Backend) {
     const { accessToken } = await backend.createSubscriber();
-    async function request(method: string, route: string): Promise<Response> {
+    async function sendRequest(method: string, route: string): Promise<Response> {
         const headers = { Authorization: `Bearer ${accessToken}` };
         const response = await fetch(`${backend.apiUrl}/wireless/${route}`, { method, headers });
         expect(response.ok, `${method} ${route}`).toBe(true);
@@ -44,10 +44,10 @@ async function createAccount(backend: Backend) {
     }
     return {
         createCode: async (): Promise<string> =>
-            (await (await request('POST', 'pairing-codes')).json()).code,
+            (await (await sendRequest('POST', 'pairing-codes')).json()).code,
         listPairings: async (): Promise<components['schemas']['Pairing'][]> =>
-            (await (await request('GET', 'pairings')).json()).pairings,
-        unpair: (pairingId: string) => request('DELETE', `pairings/${pairingId}`),
+            (await (await sendRequest('GET', 'pairings')).json()).pairings,
+        unpair: (pairingId: string) => sendRequest('DELETE', `pairings/${pairingId}`),
     };
 }
 

@@ -37,7 +37,7 @@ async function chooseVolume(page: Page, files?: VolumeFiles) {
     await press(page, 'Choose eReader');
 }
 
-async function install(page: Page, code: string) {
+async function installUploader(page: Page, code: string) {
     await chooseVolume(page, NICKEL_MENU_FILES);
     await acceptRisks(page);
     await submitCode(page, code);
@@ -80,7 +80,7 @@ test('no request contains the serial number', async ({ page, account }) => {
     const requestTexts: string[] = [];
     page.on('request', (request) => requestTexts.push(request.url() + request.postData()));
 
-    await install(page, await account.createCode());
+    await installUploader(page, await account.createCode());
 
     expect(requestTexts.filter((text) => text.includes('4.45.23640'))).toHaveLength(2);
     expect(requestTexts.join()).not.toContain(SECRET_MARKER);
@@ -177,7 +177,7 @@ test('a page served in place of the uploader is not installed', async ({ page })
 });
 
 test('Repair restores a damaged uploader and keeps the pairing', async ({ page, account }) => {
-    await install(page, await account.createCode());
+    await installUploader(page, await account.createCode());
     const [originalFiles, originalPairings] = [
         await readPickerVolume(page),
         await account.listPairings(),
@@ -196,7 +196,7 @@ test('Repair restores a damaged uploader and keeps the pairing', async ({ page, 
 });
 
 test('Repair asks for a code after the app unpaired the eReader', async ({ page, account }) => {
-    await install(page, await account.createCode());
+    await installUploader(page, await account.createCode());
     const [pairing] = await account.listPairings();
     await account.unpair(pairing!.id);
     await reopenVolume(page);
@@ -207,7 +207,7 @@ test('Repair asks for a code after the app unpaired the eReader', async ({ page,
 });
 
 test('Uninstall removes its own files and unpairs the eReader', async ({ page, account }) => {
-    await install(page, await account.createCode());
+    await installUploader(page, await account.createCode());
     await reopenVolume(page);
 
     await press(page, 'Uninstall');

@@ -13,14 +13,14 @@ import { locateBookmarks } from './locateBookmarks';
 const addBook = (options?: BookOptions) => createKoboFixture().addBook(options);
 
 /** Returns [text, chapter] in locationKey order. */
-function locate({ volumeId, contentRows, bookmarkRows }: FixtureBook) {
+function locateFixtureBookmarks({ volumeId, contentRows, bookmarkRows }: FixtureBook) {
     return locateBookmarks(volumeId, contentRows, bookmarkRows)
         .map((location, index) => ({ ...location, text: bookmarkRows[index]?.Text }))
         .sort((first, second) => compareTexts(first.locationKey, second.locationKey))
         .map(({ text, chapter }) => [text, chapter]);
 }
 
-const listTexts = (book: FixtureBook) => locate(book).map(([text]) => text);
+const listTexts = (book: FixtureBook) => locateFixtureBookmarks(book).map(([text]) => text);
 
 describe.each(BOOK_LAYOUTS)('%s', (layout) => {
     it('recovers the reading order and chapters from rows in any order', () => {
@@ -49,7 +49,7 @@ describe.each(BOOK_LAYOUTS)('%s', (layout) => {
                             `${fileIndex}:${paragraph}`,
                             files.slice(0, fileIndex + 1).findLast(([, chapter]) => chapter)?.[1],
                         ]);
-                    expect(locate(book)).toEqual(expected);
+                    expect(locateFixtureBookmarks(book)).toEqual(expected);
                 },
             ),
             { seed: 1, numRuns: 50 },
@@ -67,7 +67,7 @@ describe.each(BOOK_LAYOUTS)('%s', (layout) => {
         book.addBookmark('second', { fileIndex: 1 });
         book.addBookmark('first', { paragraph: 50 });
 
-        expect(locate(book)).toEqual([
+        expect(locateFixtureBookmarks(book)).toEqual([
             ['first', 'Preface'],
             ['second', 'One'],
         ]);
@@ -77,7 +77,7 @@ describe.each(BOOK_LAYOUTS)('%s', (layout) => {
         const book = addBook({ layout, title: 'Wow! C# (1)!' });
         book.addBookmark('text');
 
-        expect(locate(book)).toEqual([['text', 'One']]);
+        expect(locateFixtureBookmarks(book)).toEqual([['text', 'One']]);
     });
 
     it('orders files without content rows', () => {
@@ -91,7 +91,7 @@ describe.each(BOOK_LAYOUTS)('%s', (layout) => {
         book.addBookmark('second', { fileIndex: 1 });
         book.addBookmark('first', { paragraph: 9 });
 
-        expect(locate({ ...book, contentRows: [] })).toEqual([
+        expect(locateFixtureBookmarks({ ...book, contentRows: [] })).toEqual([
             ['first', null],
             ['second', null],
         ]);
@@ -136,7 +136,7 @@ describe('KEPUB', () => {
         addTocEntry(book, `${FILE_ID}#part-2-2`, 'Section');
         book.addBookmark('text', { columns: { ContentID } });
 
-        expect(locate(book)).toEqual([['text', expectedChapter]]);
+        expect(locateFixtureBookmarks(book)).toEqual([['text', expectedChapter]]);
     });
 
     it('gives a file without an entry the last entry of the preceding file', () => {
@@ -149,7 +149,7 @@ describe('KEPUB', () => {
         addTocEntry(book, `${FILE_ID}#last-2`, 'Last section');
         book.addBookmark('text', { fileIndex: 1 });
 
-        expect(locate(book)).toEqual([['text', 'Last section']]);
+        expect(locateFixtureBookmarks(book)).toEqual([['text', 'Last section']]);
     });
 
     it('prefers the nested entry among entries with one target', () => {
@@ -157,7 +157,7 @@ describe('KEPUB', () => {
         addTocEntry(book, `${FILE_ID}-2`, 'Chapter 1');
         book.addBookmark('text');
 
-        expect(locate(book)).toEqual([['text', 'Chapter 1']]);
+        expect(locateFixtureBookmarks(book)).toEqual([['text', 'Chapter 1']]);
     });
 
     it.each([
@@ -179,7 +179,7 @@ describe('KEPUB', () => {
         const book = addBook({ files });
         book.addBookmark('text');
 
-        expect(locate(book)).toEqual([['text', null]]);
+        expect(locateFixtureBookmarks(book)).toEqual([['text', null]]);
     });
 
     it('orders by paragraph, sentence and offset before ChapterProgress', () => {
@@ -204,7 +204,7 @@ describe('KEPUB', () => {
         book.contentRows[0]!.Title = 'item-1';
         book.addBookmark('text');
 
-        expect(locate(book)).toEqual([['text', null]]);
+        expect(locateFixtureBookmarks(book)).toEqual([['text', null]]);
     });
 
     it('reads a spine whose rows have UUIDs', () => {
@@ -220,7 +220,7 @@ describe('KEPUB', () => {
             },
         ] as FixtureBook['contentRows'];
 
-        expect(locate({ ...book, contentRows })).toEqual([['text', 'One']]);
+        expect(locateFixtureBookmarks({ ...book, contentRows })).toEqual([['text', 'One']]);
     });
 });
 
@@ -262,7 +262,7 @@ describe('EPUB', () => {
         const book = addBook({ layout: 'firmware5Epub', files });
         book.addBookmark('text', { columns: { ContentID: `${book.volumeId}!!OEBPS/ch1.xhtml` } });
 
-        expect(locate(book)).toEqual([['text', 'First']]);
+        expect(locateFixtureBookmarks(book)).toEqual([['text', 'First']]);
     });
 
     it('resolves a firmware 4 bookmark after an update to firmware 5', () => {
@@ -270,6 +270,6 @@ describe('EPUB', () => {
         book.addBookmark('text');
         const { contentRows } = addBook({ layout: 'firmware5Epub' });
 
-        expect(locate({ ...book, contentRows })).toEqual([['text', 'One']]);
+        expect(locateFixtureBookmarks({ ...book, contentRows })).toEqual([['text', 'One']]);
     });
 });

@@ -10,7 +10,11 @@ import type { ReminderSettings } from './reminderSettings';
 
 beforeEach(() => setTimeZone('America/New_York'));
 
-function plan(settings: ReminderSettings, now: number, preset: EntitlementPreset = 'subscriber') {
+function planForSettings(
+    settings: ReminderSettings,
+    now: number,
+    preset: EntitlementPreset = 'subscriber',
+) {
     return planOccurrences(settings, buildEntitlementCache(preset, now), now);
 }
 
@@ -19,7 +23,9 @@ function planTimes(
     now = '2027-01-10 00:00',
     preset?: EntitlementPreset,
 ) {
-    return plan(settings, parseLocalTime(now), preset).map(({ fireAt }) => formatLocalTime(fireAt));
+    return planForSettings(settings, parseLocalTime(now), preset).map(({ fireAt }) =>
+        formatLocalTime(fireAt),
+    );
 }
 
 const getTimeOfDay = (localTime: string) => localTime.slice(11);
@@ -46,7 +52,7 @@ test('a disabled slot is not planned', () => {
 describe('a window', () => {
     function planYearOfTimes(settings: ReminderSettings) {
         return Array.from({ length: 52 }, (_, weekIndex) =>
-            plan(settings, new Date(2027, 0, 1 + 7 * weekIndex, 9).getTime()),
+            planForSettings(settings, new Date(2027, 0, 1 + 7 * weekIndex, 9).getTime()),
         ).flatMap((week) => week.map(({ fireAt }) => getTimeOfDay(formatLocalTime(fireAt))));
     }
 
@@ -156,7 +162,7 @@ describe('without the subscription', () => {
     );
 
     test('only slot 1 fires, at the start of its window and from all notes', () => {
-        const occurrences = plan(settings, parseLocalTime('2027-01-10 00:00'), 'lapsed');
+        const occurrences = planForSettings(settings, parseLocalTime('2027-01-10 00:00'), 'lapsed');
 
         expect(
             occurrences.map(({ fireAt, source }) => [
@@ -210,7 +216,7 @@ describe.each(['America/New_York', 'Europe/London', 'Australia/Lord_Howe', 'Amer
         test('never fire in quiet hours', () => {
             assertForAll((settings, now) => {
                 const { quietStart, quietEnd } = settings;
-                const quietTimes = plan(settings, now)
+                const quietTimes = planForSettings(settings, now)
                     .map(({ fireAt }) => getTimeOfDay(formatLocalTime(fireAt)))
                     .filter((time) =>
                         quietStart <= quietEnd
@@ -234,14 +240,20 @@ describe.each(['America/New_York', 'Europe/London', 'Australia/Lord_Howe', 'Amer
         });
 
         test("stay within iOS's limit of 64 pending notifications", () => {
-            assertForAll((settings, now) => expect(plan(settings, now).length).toBeLessThan(64));
+            assertForAll((settings, now) =>
+                expect(planForSettings(settings, now).length).toBeLessThan(64),
+            );
         });
 
         test('keep every time when the app reopens on the same day', () => {
             assertForAll((settings, now) => {
                 const startOfToday = new Date(now).setHours(0, 0, 0, 0);
-                const remaining = plan(settings, startOfToday).filter(({ fireAt }) => fireAt > now);
-                expect(plan(settings, now).slice(0, remaining.length)).toEqual(remaining);
+                const remaining = planForSettings(settings, startOfToday).filter(
+                    ({ fireAt }) => fireAt > now,
+                );
+                expect(planForSettings(settings, now).slice(0, remaining.length)).toEqual(
+                    remaining,
+                );
             });
         });
     },

@@ -16,7 +16,7 @@ const UPGRADE_MESSAGE = 'This size is part of Linekept Plus. Open the app.';
 beforeEach(() => setTimeZone('America/New_York'));
 
 // Daylight saving starts on March 14.
-async function publish(
+async function publishTimeline(
     { book = buildBook(), notes = buildNotes(40) } = {},
     overrides: Partial<ScheduleContext> = {},
 ) {
@@ -30,7 +30,7 @@ async function publish(
 }
 
 test('each planned pick starts at its local midnight', async () => {
-    const { widgets, picks } = await publish();
+    const { widgets, picks } = await publishTimeline();
 
     const entries = widgets
         .getTimeline()
@@ -45,13 +45,13 @@ test('each planned pick starts at its local midnight', async () => {
 });
 
 test('the last pick stays after the planned days', async () => {
-    const { getContentsAt, picks } = await publish();
+    const { getContentsAt, picks } = await publishTimeline();
 
     expect(getContentsAt('2027-06-01 12:00').small.url).toBe(`linekept://note/${picks[7]!.noteId}`);
 });
 
 test('a subscriber sees the pick in every size', async () => {
-    const { getContentsAt, picks } = await publish();
+    const { getContentsAt, picks } = await publishTimeline();
 
     expect(WIDGET_SIZES.map((size) => getContentsAt()[size].url)).toEqual(
         Array(6).fill(`linekept://note/${picks[0]!.noteId}`),
@@ -59,7 +59,10 @@ test('a subscriber sees the pick in every size', async () => {
 });
 
 test.each(['free', 'lapsed'] as const)('a %s user sees the pick only in small', async (preset) => {
-    const { getContentsAt } = await publish({}, { entitlement: buildEntitlementCache(preset, 0) });
+    const { getContentsAt } = await publishTimeline(
+        {},
+        { entitlement: buildEntitlementCache(preset, 0) },
+    );
 
     expect(getContentsAt()).toMatchObject({
         small: { kind: 'note' },
@@ -80,7 +83,7 @@ test.each(['2027-03-18', '2027-05-01'])(
             checkedAt: 0,
         };
 
-        const { getContentsAt } = await publish({}, { entitlement });
+        const { getContentsAt } = await publishTimeline({}, { entitlement });
 
         expect(getContentsAt(`${date} 09:59`).large.kind).toBe('note');
         expect(getContentsAt(`${date} 10:00`).large.text).toBe(UPGRADE_MESSAGE);
@@ -88,7 +91,7 @@ test.each(['2027-03-18', '2027-05-01'])(
 );
 
 test('an empty library asks for an import', async () => {
-    const { getContentsAt } = await publish({ notes: [] });
+    const { getContentsAt } = await publishTimeline({ notes: [] });
 
     expect(getContentsAt().small).toMatchObject({
         text: 'Import your highlights and one appears here each day.',
@@ -100,7 +103,7 @@ test('large adds the annotation, the chapter and the cover', async () => {
     const coverHash = createTestId('cover');
     const notes = [buildNote({ annotation: 'So should I.' })];
 
-    const { getContentsAt } = await publish({ book: buildBook({ coverHash }), notes });
+    const { getContentsAt } = await publishTimeline({ book: buildBook({ coverHash }), notes });
 
     expect(getContentsAt()).toMatchObject({
         small: { annotation: '' },
@@ -113,7 +116,7 @@ test('large adds the annotation, the chapter and the cover', async () => {
 });
 
 test('a long passage is cut at a word', async () => {
-    const { getContentsAt } = await publish({
+    const { getContentsAt } = await publishTimeline({
         notes: [buildNote({ highlight: 'tide '.repeat(400) })],
     });
 
@@ -123,7 +126,10 @@ test('a long passage is cut at a word', async () => {
 test('a note without highlight, author or chapter yields no null, which iOS cannot store', async () => {
     const notes = [buildNote({ highlight: '', annotation: 'Only mine.', chapter: null })];
 
-    const { widgets, getContentsAt } = await publish({ book: buildBook({ author: '' }), notes });
+    const { widgets, getContentsAt } = await publishTimeline({
+        book: buildBook({ author: '' }),
+        notes,
+    });
 
     expect(getContentsAt().large).toMatchObject({ text: 'Only mine.', annotation: '' });
     expect(JSON.stringify(widgets.getTimeline(), (_key, value) => value ?? null)).not.toContain(
@@ -137,5 +143,5 @@ test.each([
 ])('large sets a passage of %i words at %i points', async (wordCount, fontSize) => {
     const notes = [buildNote({ highlight: 'tide '.repeat(wordCount) })];
 
-    expect((await publish({ notes })).getContentsAt().large).toMatchObject({ fontSize });
+    expect((await publishTimeline({ notes })).getContentsAt().large).toMatchObject({ fontSize });
 });

@@ -57,7 +57,7 @@ const sizes = Object.keys(platform.sizes) as WidgetSize[];
 
 const note = buildNote({ highlight: 'The sea keeps time.', annotation: 'So should I.' });
 
-async function publish({
+async function publishTimeline({
     preset = 'subscriber' as EntitlementPreset,
     notes = [note],
     coverHash = null as string | null,
@@ -92,7 +92,7 @@ const getRootUrl = ([root]: WidgetNode[]) => root!.props.modifiers!.find(({ url 
 
 describe.each(sizes)('the %s widget', (size) => {
     test('shows the passage and opens its note', async () => {
-        await publish();
+        await publishTimeline();
 
         const nodes = renderSize(size);
 
@@ -101,13 +101,13 @@ describe.each(sizes)('the %s widget', (size) => {
     });
 
     test('uses only nodes that the native renderer knows', async () => {
-        await publish();
+        await publishTimeline();
 
         expect(renderSize(size).filter(({ type }) => !platform.nodeType.test(type))).toEqual([]);
     });
 
     test('has an empty state', async () => {
-        await publish({ notes: [] });
+        await publishTimeline({ notes: [] });
 
         expect(listTexts(renderSize(size)).at(-1)).toMatch(/^Import your|^No highlights yet/);
     });
@@ -120,13 +120,13 @@ describe.each(sizes)('the %s widget', (size) => {
 });
 
 test('the small widget is free', async () => {
-    await publish({ preset: 'free' });
+    await publishTimeline({ preset: 'free' });
 
     expect(listTexts(renderSize('small'))).toEqual(['The sea keeps time.', 'The Salt Road']);
 });
 
 test.each(sizes.slice(1))('the %s widget shows a free user the upgrade message', async (size) => {
-    await publish({ preset: 'free' });
+    await publishTimeline({ preset: 'free' });
 
     const nodes = renderSize(size);
 
@@ -135,7 +135,7 @@ test.each(sizes.slice(1))('the %s widget shows a free user the upgrade message',
 });
 
 test('the large widget adds the annotation and the chapter', async () => {
-    await publish();
+    await publishTimeline();
 
     expect(listTexts(renderSize('large')).slice(1)).toEqual([
         'The sea keeps time.',
@@ -147,7 +147,7 @@ test('the large widget adds the annotation and the chapter', async () => {
 
 test.each(['medium', 'large'] as const)("the %s widget shows the book's cover", async (size) => {
     const coverHash = createTestId('cover');
-    await publish({ coverHash });
+    await publishTimeline({ coverHash });
 
     const image = renderSize(size).find(({ type }) => type === 'ImageView');
 
@@ -158,7 +158,7 @@ test.each([
     ['light', lightColors],
     ['dark', darkColors],
 ])('the %s scheme colors the background and the passage', async (colorScheme, colors) => {
-    await publish();
+    await publishTimeline();
 
     const nodes = renderSize('small', { environment: { colorScheme } });
 
@@ -168,7 +168,7 @@ test.each([
 });
 
 test('the background needs no container, which iOS 16 lacks', async () => {
-    await publish();
+    await publishTimeline();
 
     const [root] = renderSize('small', { environment: { widgetContentMargins: undefined } });
 
