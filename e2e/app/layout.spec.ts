@@ -25,3 +25,22 @@ test('the Undo button of a hidden toast is disabled', async ({ page }) => {
 
     await expect(page.getByRole('button', { name: 'Undo', includeHidden: true })).toBeDisabled();
 });
+
+test('a toast never covers a tab while it slides in', async ({ page }) => {
+    const tab = page.getByRole('tab', { name: 'Home' });
+    const hitTest = await tab.evaluateHandle((element) => {
+        const { x, y, width, height } = element.getBoundingClientRect();
+        const result = { coveredFrameCount: 0 };
+        requestAnimationFrame(function checkFrame() {
+            const topElement = document.elementFromPoint(x + width / 2, y + height / 2);
+            if (!element.contains(topElement)) result.coveredFrameCount += 1;
+            requestAnimationFrame(checkFrame);
+        });
+        return result;
+    });
+
+    await page.getByRole('button', { name: 'Remove from favorites' }).first().click();
+    await press(page, 'Undo');
+
+    expect(await hitTest.jsonValue()).toEqual({ coveredFrameCount: 0 });
+});

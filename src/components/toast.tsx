@@ -1,17 +1,17 @@
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 
 import { sizes } from '@/theme/theme';
-import { shadows } from '@/theme/tokens';
+import { spacing } from '@/theme/tokens';
 
 import { Box } from './Box';
 import { Column } from './Column';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-/** Clears the tab bar and the action row of Note Detail. */
-const BOTTOM_OFFSET = 72;
+/** The height of the tab bar, and of the action row of Note Detail. */
+const BOTTOM_CONTROLS_HEIGHT = 62;
 const MAX_WIDTH = 420;
 const VISIBLE_MS = 3000;
 const VISIBLE_WITH_ACTION_MS = 6000;
@@ -51,7 +51,6 @@ function renderNotice({
                 borderWidth={sizes.border}
                 borderColor="surfaceBase"
                 backgroundColor="action"
-                style={{ boxShadow: shadows.cover }}
             >
                 <Text variant="captionStrong" color="onAction" flex={1} paddingVertical="sm">
                     {text1}
@@ -78,9 +77,16 @@ function renderNotice({
     );
 }
 
+const styles = StyleSheet.create({ clip: { overflow: 'hidden', pointerEvents: 'box-none' } });
+
 const toastConfig: ToastConfig = { notice: renderNotice };
 
+/** Clips the toast above the bottom controls, so that it takes none of their taps as it slides. */
 export function ToastHost() {
-    const { bottom } = useSafeAreaInsets();
-    return <Toast config={toastConfig} position="bottom" bottomOffset={bottom + BOTTOM_OFFSET} />;
+    const bottom = useSafeAreaInsets().bottom + BOTTOM_CONTROLS_HEIGHT;
+    return (
+        <View style={[StyleSheet.absoluteFill, styles.clip, { bottom }]}>
+            <Toast config={toastConfig} position="bottom" bottomOffset={spacing.sm} />
+        </View>
+    );
 }
