@@ -23,12 +23,19 @@ export async function openKoboTable<Column extends string>(
 ): Promise<KoboTable<Partial<Record<Column, SqlValue>>>> {
     type Row = Partial<Record<Column, SqlValue>>;
 
-    const tableInfo = await database.selectAll<{ name: string }>(`PRAGMA table_info(${tableName})`);
-    const columnNames = new Set(tableInfo.map(({ name }) => name.toLowerCase()));
-    const hasColumn = (name: string) => columnNames.has(name.toLowerCase());
+    const tableInfo = await database.selectAll<{ name: string; type: string }>(
+        `PRAGMA table_info(${tableName})`,
+    );
+    const typeByName = new Map(tableInfo.map(({ name, type }) => [name.toLowerCase(), type]));
+    const hasColumn = (name: string) => typeByName.has(name.toLowerCase());
+    // Any column can hold a blob, which is read as text. A TEXT column holds no number to preserve.
     const selectList = allowedColumns
         .filter(hasColumn)
-        .map((name) => `iif(typeof(${name}) = 'blob', CAST(${name} AS TEXT), ${name}) AS ${name}`);
+        .map((name) =>
+            typeByName.get(name.toLowerCase()) === 'TEXT'
+                ? `CAST(${name} AS TEXT) AS ${name}`
+                : `iif(typeof(${name}) = 'blob', CAST(${name} AS TEXT), ${name}) AS ${name}`,
+        );
 
     async function trySelectAll<Result>(sql: string, parameters: SqlValue[]) {
         try {

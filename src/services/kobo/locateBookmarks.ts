@@ -74,7 +74,7 @@ export function locateBookmarks(
 
     return placements.map(({ section, file, position }) => ({
         chapter: section.chapter,
-        locationKey: [section.index, file.rank, ...position].map(formatKeyInteger).join('.'),
+        locationKey: formatLocationKey(section.index, file.rank, position),
     }));
 }
 
@@ -100,8 +100,8 @@ function rankFiles(files: SectionFile[]): void {
 /** Reads `href#point(/1/4/56/3:388)` (EPUB) or `span#kobo\.N\.M` with an offset (KEPUB). */
 function parsePosition(row: BookmarkRow): { href: string; position: number[] } {
     const containerPath = toText(row.StartContainerPath);
-    const pointIndex = containerPath.lastIndexOf(POINT_MARKER);
-    if (pointIndex >= 0) {
+    if (containerPath.includes(POINT_MARKER)) {
+        const pointIndex = containerPath.lastIndexOf(POINT_MARKER);
         const steps = containerPath.slice(pointIndex).match(/\d+/g) ?? [];
         return {
             href: containerPath.slice(0, pointIndex),
@@ -117,6 +117,12 @@ function parsePosition(row: BookmarkRow): { href: string; position: number[] } {
             ? [Number(span[1]), Number(span[2]), toNumber(row.StartOffset), progress]
             : [0, 0, 0, progress],
     };
+}
+
+function formatLocationKey(sectionIndex: number, fileRank: number, position: number[]): string {
+    let key = `${formatKeyInteger(sectionIndex)}.${formatKeyInteger(fileRank)}`;
+    for (const value of position) key += `.${formatKeyInteger(value)}`;
+    return key;
 }
 
 function formatKeyInteger(value: number): string {

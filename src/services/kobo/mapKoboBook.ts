@@ -17,6 +17,14 @@ export interface MappingOptions {
     coverHash: string | null;
 }
 
+/** A row with the columns that both the skip rules and the note need. */
+interface Bookmark {
+    row: BookmarkRow;
+    id: string;
+    text: string;
+    annotation: string;
+}
+
 /** The result has no book when every bookmark is skipped. It depends on nothing but the arguments. */
 export async function mapKoboBook(
     rows: KoboBookRows,
@@ -25,18 +33,20 @@ export async function mapKoboBook(
     const volumeId = toText(rows.bookmarkRows[0]?.VolumeID);
     const format = detectFormat(volumeId, rows);
     const skippedByType: SkippedByType = {};
-    const noteRows = rows.bookmarkRows.filter((row) => {
-        const skippedType = findSkippedType(row, format);
+    const bookmarks: Bookmark[] = [];
+    for (const row of rows.bookmarkRows) {
+        const bookmark = readBookmark(row);
+        const skippedType = findSkippedType(bookmark, volumeId, format);
         if (skippedType) skippedByType[skippedType] = (skippedByType[skippedType] ?? 0) + 1;
-        return !skippedType;
-    });
-    if (noteRows.length === 0 || format === 'pdf' || format === 'unsupported') {
+        else bookmarks.push(bookmark);
+    }
+    if (bookmarks.length === 0 || format === 'pdf' || format === 'unsupported') {
         return { books: [], notes: [], covers: [], skippedByType, warnings: [] };
     }
 
     const [bookId = '', ...noteIds] = await hasher.hashTexts([
         volumeId,
-        ...noteRows.map((row) => volumeId + toText(row.BookmarkID)),
+        ...bookmarks.map((bookmark) => volumeId + bookmark.id),
     ]);
     const title = toMetadataText(rows.bookRow?.Title);
     const book: Book = {
@@ -52,16 +62,17 @@ export async function mapKoboBook(
         deletedChangedAt: 0,
     };
 
+    const noteRows = bookmarks.map((bookmark) => bookmark.row);
     const locations = locateBookmarks(volumeId, rows.contentRows, noteRows);
-    const notes = noteRows.map((row, index): Note => {
+    const notes = bookmarks.map(({ row, id, text, annotation }, index): Note => {
         const createdAt = parseKoboDate(toText(row.DateCreated));
         const modifiedAt = parseKoboDate(toText(row.DateModified));
         return {
             id: noteIds[index] ?? '',
             bookId,
-            sourceNoteId: toText(row.BookmarkID),
-            highlight: toText(row.Text).trim(),
-            annotation: toText(row.Annotation).trim() || null,
+            sourceNoteId: id,
+            highlight: text,
+            annotation: annotation || null,
             chapter: toMetadataText(locations[index]?.chapter) || null,
             locationKey: locations[index]?.locationKey ?? '',
             // HIGHLIGHT_COLORS is in the order of the eReader's color codes.
@@ -86,27 +97,38 @@ function toMetadataText(value: SqlValue | undefined): string {
     return text.length > MAX_METADATA_LENGTH ? '' : text;
 }
 
-function isValidId(value: SqlValue | undefined): boolean {
-    return Boolean(value) && toText(value).length <= MAX_METADATA_LENGTH;
+function readBookmark(row: BookmarkRow): Bookmark {
+    const text = toText(row.Text).trim();
+    return { row, id: toText(row.BookmarkID), text, annotation: toText(row.Annotation).trim() };
 }
 
-function findSkippedType(row: BookmarkRow, format: ContentFormat): SkippedType | null {
-    // Depending on the firmware, Hidden is 'true' and 'false', 1 and 0, or a mix of both.
-    const hidden = toText(row.Hidden).toLowerCase();
-    if (hidden === 'true' || hidden === '1') return 'deletedOnSource';
+function isValidId(id: string): boolean {
+    return id !== '' && id.length <= MAX_METADATA_LENGTH;
+}
+
+/** Depending on the firmware, Hidden is 'true' and 'false', 1 and 0, or a mix of both. */
+function isHidden({ Hidden }: BookmarkRow): boolean {
+    if (!Hidden || Hidden === 'false') return false;
+    return ['true', '1'].includes(toText(Hidden).toLowerCase());
+}
+
+function findSkippedType(
+    { row, id, text, annotation }: Bookmark,
+    volumeId: string,
+    format: ContentFormat,
+): SkippedType | null {
+    if (isHidden(row)) return 'deletedOnSource';
 
     const type = toText(row.Type);
     if (type === 'markup') return 'handwritten';
     if (type === 'dogear') return 'pageBookmark';
 
-    const text = toText(row.Text).trim();
-    const annotation = toText(row.Annotation).trim();
     const hasText = text !== '' || annotation !== '';
     // Old firmware has no Type column.
     if (type === '' && !hasText) return 'pageBookmark';
     if (format === 'pdf' || format === 'unsupported') return format;
     if (type !== '' && type !== 'highlight' && type !== 'note') return 'unsupported';
     if (!hasText) return 'empty';
-    if (!isValidId(row.BookmarkID) || !isValidId(row.VolumeID)) return 'invalid';
+    if (!isValidId(id) || !isValidId(volumeId)) return 'invalid';
     return exceedsPassageLimit(text) || exceedsPassageLimit(annotation) ? 'invalid' : null;
 }
