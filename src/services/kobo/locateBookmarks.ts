@@ -100,8 +100,8 @@ function rankFiles(files: SectionFile[]): void {
 /** Reads `href#point(/1/4/56/3:388)` (EPUB) or `span#kobo\.N\.M` with an offset (KEPUB). */
 function parsePosition(row: BookmarkRow): { href: string; position: number[] } {
     const containerPath = toText(row.StartContainerPath);
-    if (containerPath.includes(POINT_MARKER)) {
-        const pointIndex = containerPath.lastIndexOf(POINT_MARKER);
+    const pointIndex = containerPath.lastIndexOf(POINT_MARKER);
+    if (pointIndex >= 0) {
         const steps = containerPath.slice(pointIndex).match(/\d+/g) ?? [];
         return {
             href: containerPath.slice(0, pointIndex),

@@ -108,8 +108,8 @@ function isValidId(id: string): boolean {
 
 /** Depending on the firmware, Hidden is 'true' and 'false', 1 and 0, or a mix of both. */
 function isHidden({ Hidden }: BookmarkRow): boolean {
-    if (!Hidden || Hidden === 'false') return false;
-    return ['true', '1'].includes(toText(Hidden).toLowerCase());
+    const value = toText(Hidden).toLowerCase();
+    return value === 'true' || value === '1';
 }
 
 function findSkippedType(
