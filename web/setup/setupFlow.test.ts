@@ -1,4 +1,4 @@
-import { strFromU8, unzipSync } from 'fflate';
+import { strFromU8, strToU8, unzipSync } from 'fflate';
 
 import {
     createFakeSetupApi,
@@ -52,8 +52,8 @@ function createFixture(files: Record<string, string | Uint8Array> = {}) {
         flow,
         acceptRisks,
         reachCodeStep,
-        install: async () => flow.submitCode(await reachCodeStep(), VALID_CODE),
-        reopen: async () => expectStep(await flow.openVolume(volume), 'manage').eReader,
+        installUploader: async () => flow.submitCode(await reachCodeStep(), VALID_CODE),
+        reopenVolume: async () => expectStep(await flow.openVolume(volume), 'manage').eReader,
         readConfiguration: () => JSON.parse(volume.readText('.adds/linekept/config.json')),
     };
 }
@@ -113,13 +113,13 @@ describe('installing', () => {
     });
 
     test('keeps an existing NickelMenu and its other entries', async () => {
-        const { volume, install } = createFixture({
+        const { volume, installUploader } = createFixture({
             ...NICKEL_MENU_FILES,
             '.adds/nm/koreader': 'menu_item',
         });
         const originalPaths = volume.listPaths();
 
-        await install();
+        await installUploader();
 
         expect(volume.listPaths()).toEqual([...originalPaths, ...UPLOADER_PATHS].sort());
     });
@@ -133,7 +133,7 @@ describe('installing', () => {
         },
     );
 
-    test('does not spend an attempt on an incomplete code', async () => {
+    test('refuses an incomplete code without asking the server', async () => {
         const { flow, reachCodeStep } = createFixture();
 
         await expect(flow.submitCode(await reachCodeStep(), 'ABCD')).rejects.toMatchObject({
@@ -166,9 +166,9 @@ describe('installing', () => {
     });
 
     test('cancels a pending removal of NickelMenu', async () => {
-        const { volume, install } = createFixture({ '.adds/nm/uninstall': '' });
+        const { volume, installUploader } = createFixture({ '.adds/nm/uninstall': '' });
 
-        await install();
+        await installUploader();
 
         expect(volume.listPaths()).not.toContain('.adds/nm/uninstall');
     });
@@ -184,16 +184,16 @@ describe('installing', () => {
             expect(volume.listPaths()).not.toContain('.kobo/KoboRoot.tgz');
             volume.damagedPath = null;
 
-            expectStep(await flow.continuePlan(failedPlan), 'installed');
+            expectStep(await flow.retryWrite(failedPlan), 'installed');
             expect([...api.tokens]).toEqual(['token1']);
         },
     );
 
     test('the ZIP file has no .kobo directory that could replace the real one', async () => {
-        const { volume, install } = createFixture();
+        const { volume, installUploader } = createFixture();
         volume.writer = null;
 
-        const { zip } = expectStep(await install(), 'zipReady');
+        const { zip } = expectStep(await installUploader(), 'zipReady');
 
         const files = unzipSync(new Uint8Array(await zip.arrayBuffer()));
         expect(Object.keys(files)).toEqual([...UPLOADER_PATHS, 'KoboRoot.tgz']);
@@ -201,54 +201,155 @@ describe('installing', () => {
     });
 });
 
+describe('when the volume changes after it was chosen', () => {
+    const FIRMWARE_UPDATE = Uint8Array.of(9, 9);
+    const OTHER_VERSION = strToU8('N0,4.9.77,5.18.0,0,0,00000000-0000-0000-0000-000000000390');
+
+    test('a firmware update that arrived is not replaced, and the code stays unused', async () => {
+        const { flow, volume, api, reachCodeStep } = createFixture();
+        const plan = await reachCodeStep();
+        volume.files.set('.kobo/KoboRoot.tgz', FIRMWARE_UPDATE);
+
+        await expect(flow.submitCode(plan, VALID_CODE)).rejects.toMatchObject({
+            kind: 'updatePending',
+        });
+
+        expect(volume.files.get('.kobo/KoboRoot.tgz')).toEqual(FIRMWARE_UPDATE);
+        expect([...api.tokens]).toEqual([]);
+    });
+
+    test('a repair does not replace a firmware update that arrived', async () => {
+        const { flow, volume, installUploader, reopenVolume } = createFixture(NICKEL_MENU_FILES);
+        await installUploader();
+        const plan = expectStep(
+            await flow.repairInstallation(await reopenVolume(), true),
+            'chooseArchive',
+        );
+        volume.files.set('.kobo/KoboRoot.tgz', FIRMWARE_UPDATE);
+
+        await expect(flow.submitArchive(plan, archiveFile)).rejects.toMatchObject({
+            kind: 'updatePending',
+        });
+    });
+
+    test('uninstalling keeps a firmware update that replaced the pending NickelMenu', async () => {
+        const { flow, volume, installUploader, reopenVolume } = createFixture();
+        await installUploader();
+        const eReader = await reopenVolume();
+        volume.files.set('.kobo/KoboRoot.tgz', FIRMWARE_UPDATE);
+
+        await flow.uninstallUploader(eReader, true);
+
+        expect(volume.listPaths()).toEqual(['.kobo/KoboRoot.tgz', '.kobo/version']);
+    });
+
+    test('a retry writes nothing to another eReader at the same mount point', async () => {
+        const { flow, volume, reachCodeStep } = createFixture();
+        const plan = await reachCodeStep();
+        volume.damagedPath = '.adds/linekept/uploader';
+        const failedPlan = expectStep(await flow.submitCode(plan, VALID_CODE), 'writeFailed');
+        volume.damagedPath = null;
+        volume.files.clear();
+        volume.files.set('.kobo/version', OTHER_VERSION);
+
+        await expect(flow.retryWrite(failedPlan)).rejects.toMatchObject({ kind: 'readFailed' });
+
+        expect(volume.listPaths()).toEqual(['.kobo/version']);
+    });
+
+    test('nothing is written to the empty mount point of an ejected eReader', async () => {
+        const { flow, volume } = createFixture();
+        const { eReader } = expectStep(await flow.openVolume(volume), 'consent');
+        volume.files.clear();
+
+        await expect(flow.acceptRisks(eReader)).rejects.toMatchObject({ kind: 'readFailed' });
+
+        expect(volume.writtenPaths).toEqual([]);
+    });
+});
+
+describe('after a write of the menu entries was interrupted', () => {
+    const SWAP_PATH = '.adds/nm/linekept.crswap';
+    const interruptedFiles = {
+        ...NICKEL_MENU_FILES,
+        '.adds/nm/linekept': '',
+        [SWAP_PATH]: 'menu_',
+    };
+
+    test('a repair removes the swap file, which NickelMenu would parse', async () => {
+        const { flow, volume, reopenVolume } = createFixture(interruptedFiles);
+        const plan = expectStep(
+            await flow.repairInstallation(await reopenVolume(), false),
+            'enterCode',
+        );
+
+        await flow.submitCode(plan, VALID_CODE);
+
+        expect(volume.listPaths()).not.toContain(SWAP_PATH);
+    });
+
+    test('uninstalling removes the swap file', async () => {
+        const { flow, volume, reopenVolume } = createFixture(interruptedFiles);
+
+        await flow.uninstallUploader(await reopenVolume(), false);
+
+        expect(volume.listPaths()).toEqual(['.adds/nm/doc', '.kobo/version']);
+    });
+});
+
 describe('repairing', () => {
     test('restores the program and keeps the token', async () => {
-        const { flow, volume, api, install, reopen } = createFixture(NICKEL_MENU_FILES);
-        await install();
+        const { flow, volume, api, installUploader, reopenVolume } =
+            createFixture(NICKEL_MENU_FILES);
+        await installUploader();
         volume.files.delete('.adds/linekept/uploader');
 
-        expectStep(await flow.repair(await reopen(), false), 'installed');
+        expectStep(await flow.repairInstallation(await reopenVolume(), false), 'installed');
 
         expect(volume.files.get('.adds/linekept/uploader')).toEqual(assets.executable);
         expect([...api.tokens]).toEqual(['token1']);
     });
 
     test('asks for a code after the eReader was unpaired', async () => {
-        const { flow, api, install, reopen } = createFixture(NICKEL_MENU_FILES);
-        await install();
+        const { flow, api, installUploader, reopenVolume } = createFixture(NICKEL_MENU_FILES);
+        await installUploader();
         api.tokens.clear();
 
-        expectStep(await flow.repair(await reopen(), false), 'enterCode');
+        expectStep(await flow.repairInstallation(await reopenVolume(), false), 'enterCode');
     });
 
     test.each(['', '{"deviceToken":', 'null'])(
         'asks for a code when config.json is %j',
         async (text) => {
-            const { flow, reopen } = createFixture({
+            const { flow, reopenVolume } = createFixture({
                 ...NICKEL_MENU_FILES,
                 '.adds/linekept/config.json': text,
             });
 
-            expectStep(await flow.repair(await reopen(), false), 'enterCode');
+            expectStep(await flow.repairInstallation(await reopenVolume(), false), 'enterCode');
         },
     );
 
     test('reinstalling the NickelMenu that the user had does not make it ours to remove', async () => {
-        const { flow, install, reopen, readConfiguration } = createFixture(NICKEL_MENU_FILES);
-        await install();
+        const { flow, installUploader, reopenVolume, readConfiguration } =
+            createFixture(NICKEL_MENU_FILES);
+        await installUploader();
 
-        const plan = expectStep(await flow.repair(await reopen(), true), 'chooseArchive');
+        const plan = expectStep(
+            await flow.repairInstallation(await reopenVolume(), true),
+            'chooseArchive',
+        );
         expectStep(await flow.submitArchive(plan, archiveFile), 'installed');
 
         expect(readConfiguration().isNickelMenuInstalledBySetup).toBe(false);
     });
 
     test('pairing again revokes the earlier token', async () => {
-        const { flow, api, install, reopen, readConfiguration } = createFixture();
-        await install();
+        const { flow, api, installUploader, reopenVolume, readConfiguration } = createFixture();
+        await installUploader();
 
         await flow.submitCode(
-            expectStep(await flow.acceptRisks(await reopen()), 'enterCode'),
+            expectStep(await flow.acceptRisks(await reopenVolume()), 'enterCode'),
             VALID_CODE,
         );
 
@@ -263,33 +364,34 @@ describe('repairing', () => {
 
 describe('uninstalling', () => {
     test('before the first restart leaves the volume as it was', async () => {
-        const { flow, volume, api, install, reopen } = createFixture();
-        await install();
+        const { flow, volume, api, installUploader, reopenVolume } = createFixture();
+        await installUploader();
 
-        await flow.uninstall(await reopen(), true);
+        await flow.uninstallUploader(await reopenVolume(), true);
 
         expect(volume.listPaths()).toEqual(['.kobo/version']);
         expect(api.tokens.size).toBe(0);
     });
 
     test('after the restart asks NickelMenu to remove itself', async () => {
-        const { flow, volume, install, reopen } = createFixture();
-        await install();
+        const { flow, volume, installUploader, reopenVolume } = createFixture();
+        await installUploader();
         volume.files.delete('.kobo/KoboRoot.tgz');
         volume.files.set('.adds/nm/doc', new Uint8Array());
 
-        await flow.uninstall(await reopen(), true);
+        await flow.uninstallUploader(await reopenVolume(), true);
 
         expect(volume.listPaths()).toEqual(['.adds/nm/uninstall', '.kobo/version']);
     });
 
     test('works offline, and reports that the token is still valid', async () => {
-        const { flow, volume, api, install, reopen } = createFixture(NICKEL_MENU_FILES);
-        await install();
+        const { flow, volume, api, installUploader, reopenVolume } =
+            createFixture(NICKEL_MENU_FILES);
+        await installUploader();
         jest.spyOn(api, 'fetchIneligibilityReason').mockRejectedValue(new SetupError('offline'));
         jest.spyOn(api, 'revokeToken').mockRejectedValue(new SetupError('offline'));
 
-        const step = await flow.uninstall(await reopen(), false);
+        const step = await flow.uninstallUploader(await reopenVolume(), false);
 
         expect(step).toMatchObject({ kind: 'uninstalled', isTokenRevoked: false });
         expect(volume.listPaths()).toEqual(['.adds/nm/doc', '.kobo/version']);

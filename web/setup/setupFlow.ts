@@ -10,7 +10,7 @@ import {
 } from './install/installation';
 import { readNickelMenuArchive } from './install/nickelMenu';
 import type { SetupVolume } from './install/setupVolume';
-import type { IneligibilityReason, SetupApi } from './setupApi';
+import type { DeviceInfo, IneligibilityReason, SetupApi } from './setupApi';
 import { rethrowAs, SetupError } from './setupError';
 import type { UploaderAssets } from './uploaderAssets';
 
@@ -46,6 +46,10 @@ export type SetupFlow = ReturnType<typeof createSetupFlow>;
 
 const PAIRING_CODE_LENGTH = 8;
 
+function isSameDevice(first: DeviceInfo, second: DeviceInfo): boolean {
+    return first.hardwareId === second.hardwareId && first.firmware === second.firmware;
+}
+
 /** Each action resolves to the next step, or rejects with a `SetupError` and can be repeated. */
 export function createSetupFlow({ api, hasher, fetchUploaderAssets }: SetupDependencies) {
     async function openVolume(volume: SetupVolume): Promise<SetupStep> {
@@ -60,16 +64,35 @@ export function createSetupFlow({ api, hasher, fetchUploaderAssets }: SetupDepen
         return reason ? { kind: 'ineligible', eReader, reason } : { kind: 'consent', eReader };
     }
 
-    /** Checks everything that can fail before the single-use pairing code is spent. */
+    /**
+     * Precedes each write. A directory handle is only a path: between two steps the eReader can be
+     * ejected, download a firmware update, or be replaced by another at the same mount point.
+     */
+    async function reinspectEReader(eReader: EReader): Promise<EReader> {
+        if (!eReader.volume.writer) return eReader;
+        const current = await inspectVolume(eReader.volume, hasher).catch(rethrowAs('readFailed'));
+        if (!current || !isSameDevice(current.device, eReader.device)) {
+            throw new SetupError('readFailed');
+        }
+        return current;
+    }
+
+    async function checkPlan({ eReader, needsArchive }: InstallationPlan): Promise<void> {
+        const { pendingArchive } = await reinspectEReader(eReader);
+        if (needsArchive && pendingArchive === 'other') throw new SetupError('updatePending');
+    }
+
+    /** Checks everything that can fail before the single-use pairing code is used. */
     async function createPlan(
-        eReader: EReader,
+        chosenEReader: EReader,
         reinstallsNickelMenu: boolean,
     ): Promise<InstallationPlan> {
+        const assets = await fetchUploaderAssets();
+        const eReader = await reinspectEReader(chosenEReader);
         const { hasNickelMenu, pendingArchive, volume } = eReader;
         const needsArchive =
             (reinstallsNickelMenu || !hasNickelMenu) && pendingArchive !== 'nickelMenu';
         if (needsArchive && pendingArchive) throw new SetupError('updatePending');
-        const assets = await fetchUploaderAssets();
         if (volume.writer) await checkWriteAccess(volume.writer).catch(rethrowAs('notWritable'));
         return { eReader, assets, needsArchive, archive: null, deviceToken: null };
     }
@@ -79,11 +102,14 @@ export function createSetupFlow({ api, hasher, fetchUploaderAssets }: SetupDepen
     }
 
     /** Rewrites the files. It keeps the device token while the server still accepts it. */
-    async function repair(eReader: EReader, reinstallsNickelMenu: boolean): Promise<SetupStep> {
+    async function repairInstallation(
+        eReader: EReader,
+        reinstallsNickelMenu: boolean,
+    ): Promise<SetupStep> {
         const reason = await api.fetchIneligibilityReason(eReader.device);
         if (reason) return { kind: 'ineligible', eReader, reason };
         const plan = await createPlan(eReader, reinstallsNickelMenu);
-        const deviceToken = eReader.configuration?.deviceToken;
+        const deviceToken = plan.eReader.configuration?.deviceToken;
         const isPaired = deviceToken !== undefined && (await api.checkIsPaired(deviceToken));
         return continuePlan(isPaired ? { ...plan, deviceToken } : plan);
     }
@@ -91,6 +117,7 @@ export function createSetupFlow({ api, hasher, fetchUploaderAssets }: SetupDepen
     async function submitArchive(plan: InstallationPlan, file: Blob): Promise<SetupStep> {
         const archive = await readNickelMenuArchive(file, hasher).catch(rethrowAs('wrongArchive'));
         if (!archive) throw new SetupError('wrongArchive');
+        await checkPlan(plan);
         return continuePlan({ ...plan, archive });
     }
 
@@ -98,8 +125,14 @@ export function createSetupFlow({ api, hasher, fetchUploaderAssets }: SetupDepen
         // NFKC turns the full-width characters of a Chinese input method into ASCII.
         const code = typedCode.normalize('NFKC').replace(/[^0-9a-z]/gi, '');
         if (code.length !== PAIRING_CODE_LENGTH) throw new SetupError('incompletePairingCode');
+        await checkPlan(plan);
         const deviceToken = await api.pairDevice(code, plan.eReader.device);
         return continuePlan({ ...plan, deviceToken });
+    }
+
+    async function retryWrite(plan: InstallationPlan): Promise<SetupStep> {
+        await checkPlan(plan);
+        return continuePlan(plan);
     }
 
     async function continuePlan(plan: InstallationPlan): Promise<SetupStep> {
@@ -134,10 +167,14 @@ export function createSetupFlow({ api, hasher, fetchUploaderAssets }: SetupDepen
         );
     }
 
-    async function uninstall(eReader: EReader, isNickelMenuRemoved: boolean): Promise<SetupStep> {
+    async function uninstallUploader(
+        eReader: EReader,
+        isNickelMenuRemoved: boolean,
+    ): Promise<SetupStep> {
         const { writer } = eReader.volume;
         try {
-            if (writer && isNickelMenuRemoved) await removeNickelMenu(writer, eReader);
+            const current = await reinspectEReader(eReader);
+            if (writer && isNickelMenuRemoved) await removeNickelMenu(writer, current);
             if (writer) await removeInstallation(writer);
         } catch (cause) {
             throw new SetupError('removeFailed', { cause });
@@ -150,10 +187,10 @@ export function createSetupFlow({ api, hasher, fetchUploaderAssets }: SetupDepen
         openVolume,
         startSetup,
         acceptRisks,
-        repair,
+        repairInstallation,
         submitArchive,
         submitCode,
-        continuePlan,
-        uninstall,
+        retryWrite,
+        uninstallUploader,
     };
 }

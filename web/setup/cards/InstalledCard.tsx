@@ -54,7 +54,7 @@ export function WriteFailedCard({ setup, plan }: PlanCardProps) {
             <CardActions failure={setup.failure}>
                 <Button
                     icon={RotateCw}
-                    onClick={() => setup.runAction((flow) => flow.continuePlan(plan))}
+                    onClick={() => setup.runAction((flow) => flow.retryWrite(plan))}
                 >
                     {t('setupPage.writeFailed.retry')}
                 </Button>

@@ -28,7 +28,9 @@ export function ManageCard({ setup, eReader }: { setup: Setup; eReader: EReader 
                 <Button
                     icon={Wrench}
                     onClick={() =>
-                        setup.runAction((flow) => flow.repair(eReader, reinstallsNickelMenu))
+                        setup.runAction((flow) =>
+                            flow.repairInstallation(eReader, reinstallsNickelMenu),
+                        )
                     }
                 >
                     {t('setupPage.manage.repair')}

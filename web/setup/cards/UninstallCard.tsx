@@ -31,7 +31,9 @@ export function ConfirmUninstallCard({ setup, eReader }: { setup: Setup; eReader
                 )}
                 <Button
                     onClick={() =>
-                        setup.runAction((flow) => flow.uninstall(eReader, removesNickelMenu))
+                        setup.runAction((flow) =>
+                            flow.uninstallUploader(eReader, removesNickelMenu),
+                        )
                     }
                 >
                     {t('setupPage.manage.uninstall')}

@@ -24,6 +24,7 @@ export interface EReader {
 
 const KNOWN_MENU_PATHS = [
     layout.MENU_PATH,
+    layout.MENU_SWAP_PATH,
     layout.NICKEL_MENU_DOC_PATH,
     layout.NICKEL_MENU_UNINSTALL_PATH,
 ];

@@ -44,6 +44,7 @@ export async function writeInstallation(
     writer: VolumeWriter,
     installation: Installation,
 ): Promise<void> {
+    await writer.removeEntry(layout.MENU_SWAP_PATH);
     for (const [path, bytes] of listFiles(installation)) {
         await writeVerifiedFile(writer, path, bytes);
     }
@@ -80,6 +81,7 @@ export function canRemoveNickelMenu({
 
 export async function removeInstallation(writer: VolumeWriter): Promise<void> {
     await writer.removeEntry(layout.MENU_PATH);
+    await writer.removeEntry(layout.MENU_SWAP_PATH);
     await writer.removeEntry(layout.UPLOADER_DIRECTORY);
     await writer.removeEntry(TEMPORARY_PATH);
 }

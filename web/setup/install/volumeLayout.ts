@@ -9,6 +9,8 @@ export const CONFIGURATION_PATH = `${UPLOADER_DIRECTORY}/config.json`;
 
 export const NICKEL_MENU_DIRECTORY = '.adds/nm';
 export const MENU_PATH = `${NICKEL_MENU_DIRECTORY}/linekept`;
+/** Chromium leaves this file if the cable is pulled during a write, and NickelMenu would parse it. */
+export const MENU_SWAP_PATH = `${MENU_PATH}.crswap`;
 /** The only file of NickelMenu that is visible over USB. It can outlive the plugin. */
 export const NICKEL_MENU_DOC_PATH = `${NICKEL_MENU_DIRECTORY}/doc`;
 /** NickelMenu removes itself at the next start if this file exists. */
