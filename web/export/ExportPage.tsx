@@ -15,7 +15,7 @@ import type { ExportResult } from './workerMessages';
 export function ExportPage() {
     const { t } = useTranslation();
     const volumeExport = useVolumeExport();
-    const { state, exportDrop, reset } = volumeExport;
+    const { state, exportDrop, resetExport } = volumeExport;
     const isDragging = useWindowDrop((dataTransfer) => {
         if (isBrowserSupported()) void exportDrop(dataTransfer);
     });
@@ -41,7 +41,7 @@ export function ExportPage() {
     function renderCard() {
         if (!isBrowserSupported()) return <UnsupportedBrowser />;
         if (state.status === 'reading') {
-            return <ReadingProgress progress={state.progress} onCancel={reset} />;
+            return <ReadingProgress progress={state.progress} onCancel={resetExport} />;
         }
         if (!result) return <SourceChooser volumeExport={volumeExport} />;
         return (
@@ -49,7 +49,7 @@ export function ExportPage() {
                 result={result}
                 isSaved={isSaved}
                 onSaved={() => setSavedResult(result)}
-                onReset={reset}
+                onReset={resetExport}
             />
         );
     }

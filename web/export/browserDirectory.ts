@@ -31,6 +31,13 @@ export function createDirectoryFromHandle(rootHandle: FileSystemDirectoryHandle)
     };
 }
 
+/** Maps the files of a directory input by their paths below the chosen directory. */
+export function mapFilesByPath(files: Iterable<File>): Map<string, Blob> {
+    return new Map(
+        Array.from(files, (file) => [file.webkitRelativePath.replace(/^[^/]*\//, ''), file]),
+    );
+}
+
 /** For the files from a file input. */
 export function createDirectoryFromPaths(fileByPath: ReadonlyMap<string, Blob>): BrowserDirectory {
     const namesByDirectoryPath = new Map([['', new Set<string>()]]);

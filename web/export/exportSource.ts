@@ -1,5 +1,7 @@
 import { isSqliteHeader, SQLITE_HEADER_LENGTH } from '@/services/exportFile/sqliteHeader';
 
+import { mapFilesByPath } from './browserDirectory';
+
 const DATABASE_NAME = 'KoboReader.sqlite';
 const SIDECAR_SUFFIXES = ['-wal', '-journal'];
 
@@ -8,13 +10,9 @@ export type ExportSource =
     | { kind: 'handle'; handle: FileSystemDirectoryHandle }
     | { kind: 'paths'; fileByPath: Map<string, Blob>; isWalChecked: boolean };
 
-/** For the files of an `<input webkitdirectory>`, whose paths start with the directory's name. */
+/** For the files of an `<input webkitdirectory>`. */
 export function createSourceFromDirectoryFiles(files: readonly File[]): ExportSource {
-    const entries = files.map((file) => {
-        const path = file.webkitRelativePath;
-        return [path.slice(path.indexOf('/') + 1), file] as const;
-    });
-    return { kind: 'paths', fileByPath: new Map(entries), isWalChecked: true };
+    return { kind: 'paths', fileByPath: mapFilesByPath(files), isWalChecked: true };
 }
 
 async function findDatabaseFile(files: readonly File[]): Promise<File | undefined> {

@@ -49,7 +49,7 @@ export function useVolumeExport() {
 
     async function pickDirectory() {
         const handle = await window
-            .showDirectoryPicker({ id: 'ereader', mode: 'read' })
+            .showDirectoryPicker({ id: 'eReader', mode: 'read' })
             .catch(() => null);
         if (handle) exportSource({ kind: 'handle', handle });
         else endExport(REFUSED_STATE);
@@ -71,6 +71,6 @@ export function useVolumeExport() {
         exportLooseFiles,
         exportDrop,
         pickDirectory,
-        reset: () => endExport(INITIAL_STATE),
+        resetExport: () => endExport(INITIAL_STATE),
     };
 }

@@ -1,5 +1,6 @@
 import type { EReaderPicker, EReaderVolume } from '@/services/kobo/eReaderVolume';
 
+import { mapFilesByPath } from '../../../web/export/browserDirectory';
 import { createSampleVolume, createVolume, TEST_CASE_VOLUMES } from './sampleVolumes';
 
 type OpenVolume = () => Promise<EReaderVolume | null>;
@@ -13,12 +14,7 @@ function pickDirectory(): Promise<EReaderVolume | null> {
         input.type = 'file';
         input.webkitdirectory = true;
         input.oncancel = () => resolve(null);
-        input.onchange = () => {
-            // webkitRelativePath starts with the name of the picked directory.
-            const toEntry = (file: File) =>
-                [file.webkitRelativePath.replace(/^[^/]*\//, ''), file] as const;
-            resolve(createVolume(new Map([...(input.files ?? [])].map(toEntry))));
-        };
+        input.onchange = () => resolve(createVolume(mapFilesByPath(input.files ?? [])));
         input.click();
     });
 }

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/Button';
 import { CardHeading } from '../../components/CardHeading';
+import { downloadBlob } from '../../frame/browser';
 import { NICKEL_MENU_UNINSTALL_PATH } from '../install/volumeLayout';
 import type { InstallationPlan } from '../setupFlow';
 import type { Setup } from '../useSetup';
@@ -29,20 +30,12 @@ export function ZipCard({ setup, plan, zip }: ZipCardProps) {
         </>
     );
 
-    function saveZip() {
-        const link = document.createElement('a');
-        link.href = URL.createObjectURL(zip);
-        link.download = ZIP_FILE_NAME;
-        link.click();
-        URL.revokeObjectURL(link.href);
-    }
-
     return (
         <>
             <CardHeading icon={FileArchive} tone="positive" title={t('setupPage.zipReady.title')}>
                 {t('setupPage.zipReady.message')}
             </CardHeading>
-            <Button icon={Download} onClick={saveZip}>
+            <Button icon={Download} onClick={() => downloadBlob(zip, ZIP_FILE_NAME)}>
                 {t('setupPage.zipReady.save')}
             </Button>
             <DetailList

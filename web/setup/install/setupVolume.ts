@@ -1,6 +1,7 @@
 import {
     createDirectoryFromHandle,
     createDirectoryFromPaths,
+    mapFilesByPath,
     type BrowserDirectory,
 } from '../../export/browserDirectory';
 
@@ -55,10 +56,7 @@ export function createVolumeFromHandle(rootHandle: FileSystemDirectoryHandle): S
     return { directory: createDirectoryFromHandle(rootHandle), writer };
 }
 
-/** `files` come from a directory input, so each path starts with the chosen directory's name. */
+/** For the files of an `<input webkitdirectory>`. */
 export function createVolumeFromFiles(files: readonly File[]): SetupVolume {
-    const fileByPath = new Map(
-        files.map((file) => [file.webkitRelativePath.replace(/^[^/]*\//, ''), file]),
-    );
-    return { directory: createDirectoryFromPaths(fileByPath), writer: null };
+    return { directory: createDirectoryFromPaths(mapFilesByPath(files)), writer: null };
 }
