@@ -12,8 +12,7 @@ const createPath = (name: string) => join(createTemporaryDirectory(), name);
 
 async function readOutput(...commandArguments: string[]): Promise<string> {
     const output = new PassThrough();
-    const outputText = text(output);
-    await runCommand(commandArguments, output).finally(() => output.end());
+    const [, outputText] = await Promise.all([runCommand(commandArguments, output), text(output)]);
     return outputText;
 }
 
@@ -64,6 +63,8 @@ it.each([
     [[], /^Usage/],
     [['export', 'library.sqlite', 'csv'], /^Usage/],
     [['search', 'missing.sqlite', 'all', 'word'], /^No such file or directory: missing.sqlite/],
+    [['search', __filename, 'all', 'word'], /^Cannot use DATABASE_PATH: file is not a database$/],
+    [['search', __dirname, 'all', 'word'], /^Cannot use DATABASE_PATH: unable to open/],
 ])('rejects the arguments %j', async (commandArguments, expectedMessage) => {
     expect(await readOutput(...commandArguments).catch(formatError)).toMatch(expectedMessage);
 });

@@ -1,5 +1,4 @@
 import { existsSync, statSync } from 'node:fs';
-import { Readable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
 
 import { createI18n } from '@/i18n';
@@ -16,7 +15,8 @@ import { createNodeCoverStore } from '@dev/node/nodeCoverStore';
 import { openNodeDatabase } from '@dev/node/nodeDatabase';
 import { nodeHasher } from '@dev/node/nodeHasher';
 import { openNodePickedFile } from '@dev/node/nodePickedFile';
-import { createNodeVolume } from '@dev/node/nodeVolume';
+
+import { withVolume } from './withVolume';
 
 const EXPORT_FORMATS = ['json', 'markdown'] as const;
 
@@ -27,11 +27,15 @@ const USAGE = `Usage: npm run -s cli -- COMMAND
   search DATABASE_PATH ${SEARCH_SCOPES.join('|')} QUERY
   convert VOLUME_DIRECTORY`;
 
+const WRITE_FAILURE_PATTERN = /EFBIG|EDQUOT|disk I\/O error/;
+const DATABASE_PATH_FAILURE_PATTERN =
+    /unable to open database file|file is not a database|database is locked|readonly database/;
+
 class UsageError extends Error {}
 
 const { t } = createI18n('en');
 
-/** Writes the command's result to `output`. */
+/** Writes the command's result to `output`, and ends it. */
 export async function runCommand(
     commandArguments: readonly string[],
     output: NodeJS.WritableStream,
@@ -40,9 +44,9 @@ export async function runCommand(
     const argumentCount = commandArguments.length - 1;
     const format = EXPORT_FORMATS.find((name) => name === option);
     const scope = SEARCH_SCOPES.find((name) => name === option);
-    const write = (chunks: Iterable<string> | AsyncIterable<string>) =>
-        pipeline(Readable.from(chunks), output, { end: false });
-    const writeJson = (value: unknown) => write([`${JSON.stringify(value, null, 2)}\n`]);
+    const writeChunks = (chunks: Iterable<string> | AsyncIterable<string>) =>
+        pipeline(chunks, output);
+    const writeJson = (value: unknown) => writeChunks([`${JSON.stringify(value, null, 2)}\n`]);
 
     if (command === 'import' && argumentCount === 2) {
         const sourcePath = requirePath(option);
@@ -51,7 +55,7 @@ export async function runCommand(
         );
     } else if (command === 'export' && argumentCount === 2 && format) {
         await withServices(requirePath(path), (services) =>
-            write(writeLibraryExport(services, { format, scope: { kind: 'all' }, t })),
+            writeChunks(writeLibraryExport(services, { format, scope: { kind: 'all' }, t })),
         );
     } else if (command === 'search' && argumentCount === 3 && scope) {
         await withServices(requirePath(path), async ({ library }) => {
@@ -60,19 +64,29 @@ export async function runCommand(
         });
     } else if (command === 'convert' && argumentCount === 1) {
         if (!statSync(requirePath(path)).isDirectory()) throw new ImportError('wrongDirectory');
-        const volume = createNodeVolume(path);
-        await write(convertVolume(volume, { hasher: nodeHasher, clock: systemClock }));
+        await withVolume(path, (volume) =>
+            writeChunks(convertVolume(volume, { hasher: nodeHasher, clock: systemClock })),
+        );
     } else {
         throw new UsageError(USAGE);
     }
 }
 
-/** Returns the app's message for a refusal, and the error's own text otherwise. */
+/** Returns the app's message for a refusal, and a stack trace only for an unexpected error. */
 export function formatError(error: unknown): string {
     if (error instanceof UsageError) return error.message;
+    // The importer reports every failure to copy the database as a disconnection.
+    const cause = error instanceof ImportError ? error.cause : error;
+    const { message = '', stack } = (cause ?? {}) as Partial<Error>;
+    if (WRITE_FAILURE_PATTERN.test(message)) {
+        return `A file could not be written: ${message}\nCheck the file size limit (ulimit -f), the disk quota and the disk.`;
+    }
     const { kind } = toImportFailure(error);
-    if (kind === 'unexpected') return (error instanceof Error && error.stack) || String(error);
-    return `${t(`import.failure.${kind}.title`)}\n${t(`import.failure.${kind}.message`)}`;
+    if (kind !== 'unexpected') {
+        return `${t(`import.failure.${kind}.title`)}\n${t(`import.failure.${kind}.message`)}`;
+    }
+    if (DATABASE_PATH_FAILURE_PATTERN.test(message)) return `Cannot use DATABASE_PATH: ${message}`;
+    return stack ?? String(error);
 }
 
 function requirePath(path: string): string {
@@ -82,7 +96,7 @@ function requirePath(path: string): string {
 
 async function importPath(services: ImportServices, sourcePath: string) {
     return statSync(sourcePath).isDirectory()
-        ? importFromEReader(services, createNodeVolume(sourcePath))
+        ? withVolume(sourcePath, (volume) => importFromEReader(services, volume))
         : importExportFile(services, await openNodePickedFile(sourcePath));
 }
 
