@@ -1,4 +1,7 @@
 import type { SqlValue } from '@/services/database/sqlDatabase';
+import { HIGHLIGHT_COLORS } from '@/types/library';
+
+import { parseKoboDate } from './parseKoboDate';
 
 /**
  * The only columns that are read. The database also holds account tokens, DRM keys and, in
@@ -54,4 +57,27 @@ export function toText(value: SqlValue | undefined): string {
 
 export function toNumber(value: SqlValue | undefined): number {
     return Number(value) || 0;
+}
+
+/** A bookmark row with every column converted to its expected type. */
+export type Bookmark = ReturnType<typeof toBookmark>;
+
+export function toBookmark(row: BookmarkRow) {
+    // Depending on the firmware, Hidden is 'true' and 'false', 1 and 0, or a mix of both.
+    const hidden = toText(row.Hidden).toLowerCase();
+    return {
+        id: toText(row.BookmarkID),
+        type: toText(row.Type),
+        isHidden: hidden === 'true' || hidden === '1',
+        text: toText(row.Text).trim(),
+        annotation: toText(row.Annotation).trim(),
+        contentId: toText(row.ContentID),
+        containerPath: toText(row.StartContainerPath),
+        startOffset: toNumber(row.StartOffset),
+        chapterProgress: toNumber(row.ChapterProgress),
+        createdAt: parseKoboDate(toText(row.DateCreated)),
+        modifiedAt: parseKoboDate(toText(row.DateModified)),
+        // HIGHLIGHT_COLORS is in the order of the eReader's color codes.
+        color: HIGHLIGHT_COLORS[Number.parseInt(toText(row.Color), 10)] ?? null,
+    };
 }

@@ -1,4 +1,4 @@
-import type { SqlExecutor, SqlValue } from '@/services/database/sqlDatabase';
+import { selectFirst, type SqlExecutor, type SqlValue } from '@/services/database/sqlDatabase';
 
 type RowIdsByKey = Map<string, number[]>;
 
@@ -29,12 +29,12 @@ export async function openKoboTable<Column extends string>(
     const typeByName = new Map(tableInfo.map(({ name, type }) => [name.toLowerCase(), type]));
     const hasColumn = (name: string) => typeByName.has(name.toLowerCase());
     // Any column can hold a blob, which is read as text. A TEXT column holds no number to preserve.
-    const selectList = allowedColumns
+    const jsonEntries = allowedColumns
         .filter(hasColumn)
         .map((name) =>
             typeByName.get(name.toLowerCase()) === 'TEXT'
-                ? `CAST(${name} AS TEXT) AS ${name}`
-                : `iif(typeof(${name}) = 'blob', CAST(${name} AS TEXT), ${name}) AS ${name}`,
+                ? `'${name}', CAST(${name} AS TEXT)`
+                : `'${name}', iif(typeof(${name}) = 'blob', CAST(${name} AS TEXT), ${name})`,
         );
 
     async function trySelectAll<Result>(sql: string, parameters: SqlValue[]) {
@@ -66,16 +66,30 @@ export async function openKoboTable<Column extends string>(
         return rowIdsByKey;
     }
 
+    /** Omits a row that is missing, and resolves to no rows when one is corrupt. */
+    async function readRows(rowIds: readonly number[]): Promise<Row[]> {
+        try {
+            // One JSON text crosses from SQLite to JavaScript faster than one value for each cell.
+            // CROSS JOIN fixes the loop order, so the rows arrive in the order of `rowIds`.
+            const result = await selectFirst<{ rowsJson: string }>(
+                database,
+                `SELECT json_group_array(json_object(${jsonEntries.join(', ')})) AS rowsJson
+                FROM (SELECT value FROM json_each(?)) AS ids
+                CROSS JOIN ${tableName} ON ${tableName}.rowid = ids.value`,
+                [JSON.stringify(rowIds)],
+            );
+            return JSON.parse(result?.rowsJson ?? '[]') as Row[];
+        } catch {
+            // Corrupt text can also fail the parse: Android decodes UTF-8 without validating it.
+            return [];
+        }
+    }
+
     async function readGroups(groups: readonly (readonly number[])[]): Promise<(Row[] | null)[]> {
         const rowIds = groups.flat();
         if (rowIds.length === 0) return groups.map(() => []);
-        // CROSS JOIN fixes the loop order, so the rows arrive in the order of `rowIds`.
-        const rows = await trySelectAll<Row>(
-            `SELECT ${selectList.join(', ')} FROM (SELECT value FROM json_each(?)) AS ids
-            CROSS JOIN ${tableName} ON ${tableName}.rowid = ids.value`,
-            [JSON.stringify(rowIds)],
-        );
-        if (rows?.length === rowIds.length) {
+        const rows = await readRows(rowIds);
+        if (rows.length === rowIds.length) {
             let endIndex = 0;
             return groups.map(({ length }) => {
                 endIndex += length;

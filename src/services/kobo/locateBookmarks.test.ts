@@ -8,14 +8,18 @@ import {
 } from '@dev/kobo/koboFixture';
 
 import { compareTexts } from './contentId';
+import { toBookmark } from './koboRows';
 import { locateBookmarks } from './locateBookmarks';
 
 const addBook = (options?: BookOptions) => createKoboFixture().addBook(options);
 
+const listLocations = ({ volumeId, contentRows, bookmarkRows }: FixtureBook) =>
+    locateBookmarks(volumeId, contentRows, bookmarkRows.map(toBookmark));
+
 /** Returns [text, chapter] in locationKey order. */
-function locateFixtureBookmarks({ volumeId, contentRows, bookmarkRows }: FixtureBook) {
-    return locateBookmarks(volumeId, contentRows, bookmarkRows)
-        .map((location, index) => ({ ...location, text: bookmarkRows[index]?.Text }))
+function locateFixtureBookmarks(book: FixtureBook) {
+    return listLocations(book)
+        .map((location, index) => ({ ...location, text: book.bookmarkRows[index]?.Text }))
         .sort((first, second) => compareTexts(first.locationKey, second.locationKey))
         .map(({ text, chapter }) => [text, chapter]);
 }
@@ -106,12 +110,12 @@ describe.each(BOOK_LAYOUTS)('%s', (layout) => {
             ],
         });
         book.addBookmark('existing', { paragraph: 5 });
-        const [before] = locateBookmarks(book.volumeId, book.contentRows, book.bookmarkRows);
+        const [before] = listLocations(book);
 
         book.addBookmark('earlier');
         book.addBookmark('later', { fileIndex: 1 });
 
-        const [after] = locateBookmarks(book.volumeId, book.contentRows, book.bookmarkRows);
+        const [after] = listLocations(book);
         expect(after).toEqual(before);
     });
 });

@@ -6,7 +6,7 @@ import {
     toNaturalSortKey,
     type ContentTarget,
 } from './contentId';
-import { toNumber, toText, type BookmarkRow, type ContentRow } from './koboRows';
+import type { Bookmark, ContentRow } from './koboRows';
 
 export interface BookmarkLocation {
     chapter: string | null;
@@ -32,11 +32,11 @@ const PROGRESS_SCALE = 100_000;
 const POINT_MARKER = '#point(';
 const KEPUB_SPAN = /#kobo\\?\.(\d+)\\?\.(\d+)/;
 
-/** Returns the location of each of `bookmarkRows`, in the same order. */
+/** Returns the location of each of `bookmarks`, in the same order. */
 export function locateBookmarks(
     volumeId: string,
     contentRows: readonly ContentRow[],
-    bookmarkRows: readonly BookmarkRow[],
+    bookmarks: readonly Bookmark[],
 ): BookmarkLocation[] {
     const outline = createBookOutline(volumeId, contentRows);
     const filesBySectionIndex = new Map<number, Map<string, SectionFile>>();
@@ -63,11 +63,11 @@ export function locateBookmarks(
         return file;
     }
 
-    const placements = bookmarkRows.map((row) => {
-        const { target, section } = resolveContentId(toText(row.ContentID));
-        const { href, position } = parsePosition(row);
+    const placements = bookmarks.map((bookmark) => {
+        const { target, section } = resolveContentId(bookmark.contentId);
+        const { href, position } = parsePosition(bookmark);
         const filePath = href === '' ? target.filePath : parseTarget(href).filePath;
-        const bookProgress = target.tocIndex === null ? 0 : toNumber(row.ChapterProgress);
+        const bookProgress = target.tocIndex === null ? 0 : bookmark.chapterProgress;
         return { section, file: getFile(section, filePath, bookProgress), position };
     });
     for (const files of filesBySectionIndex.values()) rankFiles([...files.values()]);
@@ -98,8 +98,7 @@ function rankFiles(files: SectionFile[]): void {
 }
 
 /** Reads `href#point(/1/4/56/3:388)` (EPUB) or `span#kobo\.N\.M` with an offset (KEPUB). */
-function parsePosition(row: BookmarkRow): { href: string; position: number[] } {
-    const containerPath = toText(row.StartContainerPath);
+function parsePosition({ containerPath, startOffset, chapterProgress }: Bookmark) {
     const pointIndex = containerPath.lastIndexOf(POINT_MARKER);
     if (pointIndex >= 0) {
         const steps = containerPath.slice(pointIndex).match(/\d+/g) ?? [];
@@ -110,11 +109,11 @@ function parsePosition(row: BookmarkRow): { href: string; position: number[] } {
     }
     const span = KEPUB_SPAN.exec(containerPath);
     // ChapterProgress is per page and not always monotonic, so it only breaks ties.
-    const progress = toNumber(row.ChapterProgress) * PROGRESS_SCALE;
+    const progress = chapterProgress * PROGRESS_SCALE;
     return {
         href: '',
         position: span
-            ? [Number(span[1]), Number(span[2]), toNumber(row.StartOffset), progress]
+            ? [Number(span[1]), Number(span[2]), startOffset, progress]
             : [0, 0, 0, progress],
     };
 }

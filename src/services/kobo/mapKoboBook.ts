@@ -2,12 +2,11 @@ import type { SqlValue } from '@/services/database/sqlDatabase';
 import { exceedsPassageLimit, MAX_METADATA_LENGTH } from '@/services/import/limits';
 import type { Hasher } from '@/services/system';
 import type { ImportChunk, SkippedByType, SkippedType } from '@/types/import';
-import { HIGHLIGHT_COLORS, type Book, type ImportSource, type Note } from '@/types/library';
+import type { Book, ImportSource, Note } from '@/types/library';
 
 import { createFallbackTitle, detectFormat, type ContentFormat } from './bookMetadata';
-import { toText, type BookmarkRow, type KoboBookRows } from './koboRows';
+import { toBookmark, toText, type Bookmark, type KoboBookRows } from './koboRows';
 import { locateBookmarks } from './locateBookmarks';
-import { parseKoboDate } from './parseKoboDate';
 
 export interface MappingOptions {
     hasher: Hasher;
@@ -15,14 +14,6 @@ export interface MappingOptions {
     /** When the rows were read from the eReader. */
     readAt: number;
     coverHash: string | null;
-}
-
-/** A row with the columns that both the skip rules and the note need. */
-interface Bookmark {
-    row: BookmarkRow;
-    id: string;
-    text: string;
-    annotation: string;
 }
 
 /** The result has no book when every bookmark is skipped. It depends on nothing but the arguments. */
@@ -34,8 +25,7 @@ export async function mapKoboBook(
     const format = detectFormat(volumeId, rows);
     const skippedByType: SkippedByType = {};
     const bookmarks: Bookmark[] = [];
-    for (const row of rows.bookmarkRows) {
-        const bookmark = readBookmark(row);
+    for (const bookmark of rows.bookmarkRows.map(toBookmark)) {
         const skippedType = findSkippedType(bookmark, volumeId, format);
         if (skippedType) skippedByType[skippedType] = (skippedByType[skippedType] ?? 0) + 1;
         else bookmarks.push(bookmark);
@@ -62,21 +52,18 @@ export async function mapKoboBook(
         deletedChangedAt: 0,
     };
 
-    const noteRows = bookmarks.map((bookmark) => bookmark.row);
-    const locations = locateBookmarks(volumeId, rows.contentRows, noteRows);
-    const notes = bookmarks.map(({ row, id, text, annotation }, index): Note => {
-        const createdAt = parseKoboDate(toText(row.DateCreated));
-        const modifiedAt = parseKoboDate(toText(row.DateModified));
+    const locations = locateBookmarks(volumeId, rows.contentRows, bookmarks);
+    const notes = bookmarks.map((bookmark, index): Note => {
+        const { createdAt, modifiedAt } = bookmark;
         return {
             id: noteIds[index] ?? '',
             bookId,
-            sourceNoteId: id,
-            highlight: text,
-            annotation: annotation || null,
+            sourceNoteId: bookmark.id,
+            highlight: bookmark.text,
+            annotation: bookmark.annotation || null,
             chapter: toMetadataText(locations[index]?.chapter) || null,
             locationKey: locations[index]?.locationKey ?? '',
-            // HIGHLIGHT_COLORS is in the order of the eReader's color codes.
-            color: HIGHLIGHT_COLORS[Number.parseInt(toText(row.Color), 10)] ?? null,
+            color: bookmark.color,
             createdAt: createdAt || modifiedAt,
             // DateModified has no milliseconds, so it is often earlier than DateCreated.
             modifiedAt: Math.max(createdAt, modifiedAt),
@@ -97,29 +84,16 @@ function toMetadataText(value: SqlValue | undefined): string {
     return text.length > MAX_METADATA_LENGTH ? '' : text;
 }
 
-function readBookmark(row: BookmarkRow): Bookmark {
-    const text = toText(row.Text).trim();
-    return { row, id: toText(row.BookmarkID), text, annotation: toText(row.Annotation).trim() };
-}
-
 function isValidId(id: string): boolean {
     return id !== '' && id.length <= MAX_METADATA_LENGTH;
 }
 
-/** Depending on the firmware, Hidden is 'true' and 'false', 1 and 0, or a mix of both. */
-function isHidden({ Hidden }: BookmarkRow): boolean {
-    const value = toText(Hidden).toLowerCase();
-    return value === 'true' || value === '1';
-}
-
 function findSkippedType(
-    { row, id, text, annotation }: Bookmark,
+    { id, type, isHidden, text, annotation }: Bookmark,
     volumeId: string,
     format: ContentFormat,
 ): SkippedType | null {
-    if (isHidden(row)) return 'deletedOnSource';
-
-    const type = toText(row.Type);
+    if (isHidden) return 'deletedOnSource';
     if (type === 'markup') return 'handwritten';
     if (type === 'dogear') return 'pageBookmark';
 
