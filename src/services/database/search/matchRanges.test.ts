@@ -1,4 +1,4 @@
-import { createExcerpt, findMatchRanges } from './matchRanges';
+import { createExcerpt, findMatchRanges, MAX_EXCERPT_LENGTH } from './matchRanges';
 
 describe('findMatchRanges', () => {
     it.each([
@@ -33,6 +33,19 @@ describe('createExcerpt', () => {
             '…wandering wandering wandering by compass alone',
         );
     });
+
+    it.each([
+        ['early', 'compass'],
+        ['late', 'harbor'],
+        ['missing', 'lantern'],
+    ])(
+        'returns MAX_EXCERPT_LENGTH characters of a 1 MB text whose match is %s',
+        (_label, queryText) => {
+            const text = `compass ${'word '.repeat(100)}harbor ${'word '.repeat(200_000)}`;
+
+            expect(createExcerpt(text, queryText)).toHaveLength(MAX_EXCERPT_LENGTH);
+        },
+    );
 
     it('does not split a surrogate pair in text without spaces', () => {
         expect(createExcerpt(`${'𠀀'.repeat(100)}書`, '書')).toBe(`…${'𠀀'.repeat(40)}書`);

@@ -8,6 +8,13 @@ const CHARACTER_CLUSTERS = /[^][\p{M}\u1160-\u11ff\uff9e\uff9f]*/gu;
 /** Characters shown before the first match, and the offset up to which a text is shown whole. */
 const EXCERPT_CONTEXT_LENGTH = 40;
 const MAX_VISIBLE_MATCH_OFFSET = 80;
+/** A passage can hold 1 MB, which takes seconds to map. An excerpt looks no further than this. */
+const MAX_MATCH_OFFSET = 10_000;
+/** More than a list row shows. */
+export const MAX_EXCERPT_LENGTH = 1_000;
+
+/** Grows with the distinct characters that were shown, which are a few thousand at most. */
+const outputByCluster = new Map<string, string>();
 
 interface MappedText {
     /** The normalized text, with a space before each token. */
@@ -17,28 +24,32 @@ interface MappedText {
 }
 
 function mapNormalizedText(text: string): MappedText {
-    const outputByCluster = new Map<string, string>();
-    const codeUnits = [' '];
+    let normalizedText = ' ';
+    let endsWithSpace = true;
+    let start = 0;
     const sourceRanges: TextRange[] = [{ start: 0, end: 0 }];
 
-    for (const { 0: cluster, index: start } of text.matchAll(CHARACTER_CLUSTERS)) {
+    for (const cluster of text.match(CHARACTER_CLUSTERS) ?? []) {
+        const range = { start, end: start + cluster.length };
         const output = outputByCluster.get(cluster) ?? normalizeCluster(cluster);
-        outputByCluster.set(cluster, output);
-        for (const codeUnit of output.split('')) {
-            if (codeUnit !== ' ' || codeUnits.at(-1) !== ' ') {
-                codeUnits.push(codeUnit);
-                sourceRanges.push({ start, end: start + cluster.length });
-            }
+        for (let index = 0; index < output.length; index += 1) {
+            if (endsWithSpace && output[index] === ' ') continue;
+            endsWithSpace = output[index] === ' ';
+            normalizedText += output[index];
+            sourceRanges.push(range);
         }
+        start = range.end;
     }
-    return { normalizedText: codeUnits.join(''), sourceRanges };
+    return { normalizedText, sourceRanges };
 }
 
-/** Unlike `normalizeText`, keeps a separator at either end as a space. */
+/** Unlike `normalizeText`, keeps a separator at either end as a space. Caches its result. */
 function normalizeCluster(cluster: string): string {
-    return splitTokens(`x${foldText(cluster)}x`)
+    const output = splitTokens(`x${foldText(cluster)}x`)
         .join(' ')
         .slice(1, -1);
+    outputByCluster.set(cluster, output);
+    return output;
 }
 
 /** Returns the parts of `text` that match a word of `queryText`, sorted and without overlaps. */
@@ -76,16 +87,16 @@ function mergeRanges(ranges: TextRange[]): TextRange[] {
     return mergedRanges;
 }
 
-/** Shortens the start of `text` so that its first match is visible in a few lines. */
+/** Returns a part of `text` in whose first lines the first match is visible. */
 export function createExcerpt(text: string, queryText: string): string {
-    const [firstMatch] = findMatchRanges(text, queryText);
+    const [firstMatch] = findMatchRanges(text.slice(0, MAX_MATCH_OFFSET), queryText);
     if (!firstMatch || firstMatch.start <= MAX_VISIBLE_MATCH_OFFSET) {
-        return text;
+        return text.slice(0, MAX_EXCERPT_LENGTH);
     }
     const context = Array.from(text.slice(0, firstMatch.start))
         .slice(-EXCERPT_CONTEXT_LENGTH)
         .join('');
     // Text without spaces, such as Chinese, can start at any character.
     const wholeWords = context.replace(/^\S*\s+/, '');
-    return `…${wholeWords}${text.slice(firstMatch.start)}`;
+    return `…${wholeWords}${text.slice(firstMatch.start)}`.slice(0, MAX_EXCERPT_LENGTH);
 }
