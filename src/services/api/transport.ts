@@ -28,6 +28,8 @@ export function createHttpTransport(apiUrl: string): Transport {
             socket.onmessage = () => onChange();
             socket.onclose = ({ code }) => onClose(code);
             return () => {
+                // Android ignores `close` during the handshake, and opens the connection anyway.
+                socket.onopen = () => socket.close();
                 socket.onmessage = null;
                 socket.onclose = null;
                 socket.close();
