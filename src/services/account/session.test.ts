@@ -84,6 +84,60 @@ it('does not store a refresh that completes after sign-out', async () => {
     expect(await tokenStore.read()).toBeNull();
 });
 
+describe('a refresh that times out', () => {
+    async function timeOutRefresh() {
+        const context = await setUpStoredSession();
+        const response = Promise.withResolvers<Tokens | null>();
+        jest.spyOn(context.identityProvider, 'refreshTokens').mockReturnValueOnce(response.promise);
+        const error = context.tokens.getAccessToken().catch((cause: unknown) => cause);
+        await jest.runAllTimersAsync();
+        async function respondWith(tokens: Tokens | null) {
+            response.resolve(tokens);
+            await jest.runAllTimersAsync();
+        }
+        return { ...context, error: await error, respondWith };
+    }
+
+    beforeEach(() => jest.useFakeTimers());
+    afterEach(() => jest.useRealTimers());
+
+    it('is reported as offline', async () => {
+        expect((await timeOutRefresh()).error).toMatchObject({ kind: 'offline' });
+    });
+
+    it('stores the rotated token of its late response', async () => {
+        const { respondWith, tokenStore } = await timeOutRefresh();
+
+        await respondWith({ accessToken: 'access', refreshToken: 'rotated' });
+
+        expect(await tokenStore.read()).toEqual({ account, refreshToken: 'rotated' });
+    });
+
+    it('does not end a session that a later refresh has renewed', async () => {
+        const { respondWith, session, tokens } = await timeOutRefresh();
+        await tokens.getAccessToken();
+
+        await respondWith(null);
+
+        expect(session.store.getState().isExpired).toBe(false);
+    });
+});
+
+it('keeps a sign-in that replaced unreadable credentials', async () => {
+    const session = createSession({
+        identityProvider: createFakeIdentityProvider(),
+        tokenStore: {
+            ...createMemoryTokenStore(),
+            read: () => Promise.reject(new Error('damaged')),
+        },
+        identifyAccount: async () => account,
+    });
+
+    await session.signIn();
+
+    expect(await session.loadAccount()).toEqual(account);
+});
+
 it('revokes the refresh token at sign-out', async () => {
     const { session, identityProvider, tokenStore } = await setUpStoredSession();
     const refreshToken = (await tokenStore.read())?.refreshToken ?? '';

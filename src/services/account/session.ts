@@ -47,12 +47,11 @@ interface SessionOptions {
 
 export type Session = ReturnType<typeof createSession>;
 
-/** Rejects with `offline` when `response` rejects or exceeds `REFRESH_TIMEOUT_MS`. */
-function waitForProvider<Result>(response: Promise<Result>): Promise<Result> {
+/** Rejects with `offline` after `REFRESH_TIMEOUT_MS`. `refresh` continues, and stores its tokens. */
+function waitForRefresh(refresh: Promise<string>): Promise<string> {
     return new Promise((resolve, reject) => {
-        const rejectAsOffline = (cause?: unknown) => reject(new ApiError('offline', { cause }));
-        const timer = setTimeout(rejectAsOffline, REFRESH_TIMEOUT_MS);
-        void response.then(resolve, rejectAsOffline).finally(() => clearTimeout(timer));
+        const timer = setTimeout(() => reject(new ApiError('offline')), REFRESH_TIMEOUT_MS);
+        void refresh.then(resolve, reject).finally(() => clearTimeout(timer));
     });
 }
 
@@ -89,11 +88,16 @@ export function createSession({ identityProvider, tokenStore, identifyAccount }:
     }
 
     async function refreshAccessToken(current: ActiveSignIn): Promise<string> {
-        const tokens = current.refreshToken
-            ? await waitForProvider(identityProvider.refreshTokens(current.refreshToken))
+        const { refreshToken } = current;
+        const tokens = refreshToken
+            ? await identityProvider.refreshTokens(refreshToken).catch((cause: unknown) => {
+                  throw new ApiError('offline', { cause });
+              })
             : null;
         if (current !== active) throw new ApiError('aborted');
-        current.refreshToken = tokens && (tokens.refreshToken ?? current.refreshToken);
+        // After a timeout two refreshes overlap, and the first response wins.
+        if (current.refreshToken !== refreshToken) throw new ApiError('offline');
+        current.refreshToken = tokens && (tokens.refreshToken ?? refreshToken);
         await tokenStore.write({ account: current.account, refreshToken: current.refreshToken });
         if (current !== active) throw new ApiError('aborted');
         if (!tokens) {
@@ -104,9 +108,9 @@ export function createSession({ identityProvider, tokenStore, identifyAccount }:
         return tokens.accessToken;
     }
 
-    /** Reads the stored credentials on the first call. */
+    /** Reads the stored credentials, unless an earlier read or a sign-in has succeeded. */
     async function loadAccount(): Promise<Account | null> {
-        await loadCredentials().finally(() => store.setState({ isLoaded: true }));
+        if (!active) await loadCredentials().finally(() => store.setState({ isLoaded: true }));
         return store.getState().account;
     }
 
@@ -139,9 +143,11 @@ export function createSession({ identityProvider, tokenStore, identifyAccount }:
                 if (current?.account.id !== accountId) throw new ApiError('aborted');
                 if (current.accessToken) return current.accessToken;
                 // Refresh tokens rotate, and a second use of one revokes its successor.
-                current.pendingRefresh ??= refreshAccessToken(current).finally(() => {
-                    current.pendingRefresh = null;
-                });
+                current.pendingRefresh ??= waitForRefresh(refreshAccessToken(current)).finally(
+                    () => {
+                        current.pendingRefresh = null;
+                    },
+                );
                 return current.pendingRefresh;
             },
             discardAccessToken(accessToken) {

@@ -1,5 +1,6 @@
 import {
     AuthRequest,
+    type DiscoveryDocument,
     exchangeCodeAsync,
     fetchDiscoveryAsync,
     makeRedirectUri,
@@ -13,10 +14,21 @@ import {
 
 import type { CloudSettings, IdentityProvider, Tokens } from '@/services/account/identityProvider';
 import { ApiError } from '@/services/api/apiError';
-import { memoizeAsync } from '@/services/memoizeAsync';
 
 function toTokens({ accessToken, refreshToken }: TokenResponse): Tokens {
     return { accessToken, refreshToken: refreshToken ?? null };
+}
+
+async function fetchDiscovery(issuer: string): Promise<DiscoveryDocument> {
+    // The library appends a path that starts with a slash.
+    const discovery = await fetchDiscoveryAsync(issuer.replace(/\/$/, '')).catch(
+        (cause: unknown) => {
+            throw new ApiError('offline', { cause });
+        },
+    );
+    // The library does not check the status, so a JSON error page parses as a document.
+    if (!discovery.tokenEndpoint) throw new ApiError('offline');
+    return discovery;
 }
 
 /** The authorization code flow with PKCE, in the system's authentication browser. */
@@ -26,18 +38,13 @@ export function createExpoIdentityProvider({
     scopes,
     audience,
 }: CloudSettings): IdentityProvider {
-    const fetchDiscovery = memoizeAsync(async () => {
-        const discovery = await fetchDiscoveryAsync(issuer).catch((cause: unknown) => {
-            throw new ApiError('offline', { cause });
-        });
-        // The library does not check the status, so a JSON error page parses as a document.
-        if (!discovery.tokenEndpoint) throw new ApiError('offline');
-        return discovery;
-    });
+    let cachedDiscovery: DiscoveryDocument | undefined;
+    // The result is cached instead of the promise, because the request has no timeout.
+    const loadDiscovery = async () => (cachedDiscovery ??= await fetchDiscovery(issuer));
 
     return {
         async authorize() {
-            const discovery = await fetchDiscovery();
+            const discovery = await loadDiscovery();
             const redirectUri = makeRedirectUri({ scheme: 'linekept', path: 'sign-in' });
             const request = new AuthRequest({
                 clientId,
@@ -63,7 +70,7 @@ export function createExpoIdentityProvider({
         async refreshTokens(refreshToken) {
             try {
                 return toTokens(
-                    await refreshAsync({ clientId, refreshToken }, await fetchDiscovery()),
+                    await refreshAsync({ clientId, refreshToken }, await loadDiscovery()),
                 );
             } catch (error) {
                 if (error instanceof TokenError && error.code === 'invalid_grant') return null;
@@ -73,7 +80,7 @@ export function createExpoIdentityProvider({
 
         async revokeToken(token) {
             const tokenTypeHint = TokenTypeHint.RefreshToken;
-            await revokeAsync({ clientId, token, tokenTypeHint }, await fetchDiscovery());
+            await revokeAsync({ clientId, token, tokenTypeHint }, await loadDiscovery());
         },
     };
 }
