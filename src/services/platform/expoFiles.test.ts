@@ -60,6 +60,19 @@ it('writes every chunk, and keeps only the latest export', async () => {
     expect(existsSync(firstUri)).toBe(false);
 });
 
+it('deletes an export that fails partway', async () => {
+    async function* failAfterFirstChunk() {
+        yield 'text';
+        throw new Error('ENOSPC');
+    }
+
+    await expect(expoFiles.writeCacheFile('notes.md', failAfterFirstChunk())).rejects.toThrow(
+        'ENOSPC',
+    );
+
+    expect(existsSync(join(Paths.cache, 'exports', 'notes.md'))).toBe(false);
+});
+
 it('deletes the latest export on request', async () => {
     const uri = await expoFiles.writeCacheFile('notes.md', toChunks('text'));
 

@@ -49,7 +49,13 @@ export const expoFiles: Files = {
 
         const file = new File(directory, name);
         file.create();
-        for await (const chunk of chunks) await file.write(chunk, { append: true });
+        try {
+            for await (const chunk of chunks) await file.write(chunk, { append: true });
+        } catch (error) {
+            // The partial file may be what filled the storage.
+            if (file.exists) file.delete();
+            throw error;
+        }
         return file.uri;
     },
 
