@@ -26,7 +26,13 @@ export function LibraryProvider({ children }: { children: ReactNode }) {
     useEffect(
         () =>
             library?.subscribe(() => {
-                void queryClient.invalidateQueries({ queryKey: [library.id] });
+                const queryKey = [library.id];
+                // Invalidation does not restart a first load, which may have read the old rows.
+                void queryClient.cancelQueries({
+                    queryKey,
+                    predicate: ({ state }) => state.data === undefined,
+                });
+                void queryClient.invalidateQueries({ queryKey });
             }),
         [library, queryClient],
     );
