@@ -1,8 +1,8 @@
-/** Shares one result of `load` among all callers. After a rejection, the next call loads again. */
-export function memoizeAsync<Result>(load: () => Promise<Result>): () => Promise<Result> {
+/** Shares one result of `loadResult` among all callers. After a rejection, the next call loads again. */
+export function memoizeAsync<Result>(loadResult: () => Promise<Result>): () => Promise<Result> {
     let result: Promise<Result> | undefined;
     return () =>
-        (result ??= load().catch((error: unknown) => {
+        (result ??= loadResult().catch((error: unknown) => {
             result = undefined;
             throw error;
         }));

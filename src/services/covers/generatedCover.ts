@@ -3,7 +3,7 @@ import { coverPalettes } from '@/theme/tokens';
 /** The coordinate system of each shape's `path`. */
 export const COVER_VIEW_BOX = '0 0 100 150';
 
-export interface GeneratedCover {
+interface GeneratedCover {
     background: string;
     shapes: { path: string; fill: string; opacity: number }[];
 }

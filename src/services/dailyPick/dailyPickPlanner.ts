@@ -14,8 +14,8 @@ const NO_REPEAT_PICK_COUNT = 30;
 
 /** Holds past and planned picks in date order. */
 interface PickHistory {
-    getPicks(): readonly DailyPick[] | Promise<readonly DailyPick[]>;
-    setPicks(picks: DailyPick[]): void | Promise<void>;
+    getPicks(): readonly DailyPick[];
+    setPicks(picks: DailyPick[]): void;
 }
 
 interface DailyPickPlannerOptions {
@@ -48,7 +48,7 @@ export function createDailyPickPlanner({
 
         const now = clock.getTime();
         const today = formatLocalDate(now);
-        const storedPicks = await history.getPicks();
+        const storedPicks = history.getPicks();
         const pastPicks = storedPicks.filter((pick) => pick.date < today);
         const reusablePicks = await filterPickable(
             library,
@@ -74,7 +74,7 @@ export function createDailyPickPlanner({
         }
 
         if (JSON.stringify(picks) !== JSON.stringify(storedPicks)) {
-            await history.setPicks(picks);
+            history.setPicks(picks);
         }
         return picks.slice(pastPickCount);
     }

@@ -33,7 +33,7 @@ export async function selectNoteId(
 
 /**
  * Rejection sampling, whose cost is independent of the library's size: draws random rows and takes
- * the first candidate that is a favorite or wins a coin toss.
+ * the first accepted candidate. A favorite is always accepted, any other with probability 0.5.
  */
 function sampleCandidate(
     executor: SqlExecutor,

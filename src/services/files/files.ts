@@ -10,7 +10,7 @@ export interface PickedFile {
     deleteCopy(): void;
 }
 
-export type SharedFileFormat = 'json' | 'markdown' | 'png';
+type SharedFileFormat = 'json' | 'markdown' | 'png';
 
 export const MIME_TYPES: Record<SharedFileFormat, string> = {
     json: 'application/json',

@@ -6,7 +6,7 @@ export interface IncomingLinks {
 }
 
 /** `review` opens a note like `note`, and also counts it as shown in the review list. */
-export type AppLink = { kind: 'note' | 'review'; noteId: string } | { kind: 'home' | 'paywall' };
+type AppLink = { kind: 'note' | 'review'; noteId: string } | { kind: 'home' | 'paywall' };
 
 const SCHEME = 'linekept://';
 

@@ -85,7 +85,7 @@ describe('incoming links', () => {
     const url = 'linekept://note/abc';
     const response = { notification: { request: { content: { data: { url } } } } };
 
-    function subscribe(launchUrl?: string) {
+    function subscribeToLinks(launchUrl?: string) {
         const listener = jest.fn();
         withNotificationLinks(createFakeLinks(launchUrl)).subscribe(listener);
         return listener;
@@ -97,11 +97,14 @@ describe('incoming links', () => {
             library.getLastNotificationResponse.mockReturnValue(null),
         );
 
-        expect([subscribe().mock.calls, subscribe().mock.calls]).toEqual([[[url]], []]);
+        expect([subscribeToLinks().mock.calls, subscribeToLinks().mock.calls]).toEqual([
+            [[url]],
+            [],
+        ]);
     });
 
     test('include a notification tapped while the app runs', () => {
-        const listener = subscribe();
+        const listener = subscribeToLinks();
 
         library.addNotificationResponseReceivedListener.mock.calls[0][0](response);
 
@@ -109,6 +112,6 @@ describe('incoming links', () => {
     });
 
     test('keep the URL that launched the app', () => {
-        expect(subscribe(url).mock.calls).toEqual([[url]]);
+        expect(subscribeToLinks(url).mock.calls).toEqual([[url]]);
     });
 });

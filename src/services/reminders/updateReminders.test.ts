@@ -27,7 +27,7 @@ function filterByDate(notifications: LocalNotification[], date: string) {
     return notifications.filter(({ fireAt }) => formatLocalDate(fireAt) === date);
 }
 
-/** A device at 06:00 on January 10. `update` resolves to its pending notifications. */
+/** A device at 06:00 on January 10. `updateNotifications` resolves to the pending ones. */
 async function createDevice(notes: Note[] = buildNotes(40)) {
     const clock = createTestClock(parseLocalTime('2027-01-10 06:00'));
     const library = await createTestLibrary({ books: [buildBook()], notes, clock });
@@ -47,7 +47,10 @@ async function createDevice(notes: Note[] = buildNotes(40)) {
         library,
         review: createReviewRepository(library),
         setTime: (localTime: string) => clock.setTime(parseLocalTime(localTime)),
-        async update(settings: ReminderSettings, permission: NotificationPermission = 'granted') {
+        async updateNotifications(
+            settings: ReminderSettings,
+            permission: NotificationPermission = 'granted',
+        ) {
             const update = { notifier, permission, settings, history };
             await updateReminders({ ...context, now: clock.getTime() }, update);
             return pending;
@@ -61,7 +64,7 @@ test('a reminder carries the book and the passage, and links to the note', async
     const note = buildNote({ highlight: 'The sea\nkeeps time.' });
     const device = await createDevice([note]);
 
-    const [first] = await device.update(morningSettings);
+    const [first] = await device.updateNotifications(morningSettings);
 
     expect(first).toMatchObject({
         fireAt: parseLocalTime('2027-01-10 08:00'),
@@ -72,7 +75,7 @@ test('a reminder carries the book and the passage, and links to the note', async
 });
 
 test('only the last reminder asks to open the app', async () => {
-    const notifications = await (await createDevice()).update(morningSettings);
+    const notifications = await (await createDevice()).updateNotifications(morningSettings);
 
     expect(notifications.map(({ title }) => title)).toEqual([
         ...Array(6).fill('The Salt Road'),
@@ -83,9 +86,9 @@ test('only the last reminder asks to open the app', async () => {
 test('a second update leaves the same notifications', async () => {
     const device = await createDevice();
     const settings = buildSettings([buildSlot('08:00'), buildSlot('12:00-14:00')]);
-    const firstNotifications = await device.update(settings);
+    const firstNotifications = await device.updateNotifications(settings);
 
-    expect(await device.update(settings)).toEqual(firstNotifications);
+    expect(await device.updateNotifications(settings)).toEqual(firstNotifications);
 });
 
 test.each([
@@ -94,16 +97,18 @@ test.each([
     ['inexact', 7],
 ] as const)('a %s permission leaves %i notifications', async (permission, expectedCount) => {
     const device = await createDevice();
-    await device.update(morningSettings);
+    await device.updateNotifications(morningSettings);
 
-    expect(await device.update(morningSettings, permission)).toHaveLength(expectedCount);
+    expect(await device.updateNotifications(morningSettings, permission)).toHaveLength(
+        expectedCount,
+    );
 });
 
 describe('the note', () => {
     test("of each day's first all-notes slot is that day's pick", async () => {
         const device = await createDevice();
 
-        const notifications = await device.update(morningSettings);
+        const notifications = await device.updateNotifications(morningSettings);
 
         expect(notifications.map(getNoteId)).toEqual(
             device.context.picks.slice(0, 7).map((pick) => pick.noteId),
@@ -114,7 +119,9 @@ describe('the note', () => {
         const device = await createDevice();
         device.setTime('2027-01-10 12:00');
 
-        const [first] = await device.update(buildSettings([buildSlot('23:00')], '22:00-07:00'));
+        const [first] = await device.updateNotifications(
+            buildSettings([buildSlot('23:00')], '22:00-07:00'),
+        );
 
         expect(getNoteId(first!)).toBe(device.context.picks[1]!.noteId);
     });
@@ -123,7 +130,7 @@ describe('the note', () => {
         const device = await createDevice(buildNotes(5));
         const slots = ['08:00', '10:00', '12:00', '14:00', '16:00'].map((time) => buildSlot(time));
 
-        const notifications = await device.update(buildSettings(slots));
+        const notifications = await device.updateNotifications(buildSettings(slots));
 
         expect(new Set(filterByDate(notifications, '2027-01-12').map(getNoteId)).size).toBe(5);
     });
@@ -131,18 +138,20 @@ describe('the note', () => {
     test('of a later slot stays the same after the first has fired', async () => {
         const device = await createDevice();
         const settings = buildSettings([buildSlot('08:00'), buildSlot('18:00')]);
-        const [, evening] = await device.update(settings);
+        const [, evening] = await device.updateNotifications(settings);
 
         device.setTime('2027-01-10 09:00');
 
-        expect((await device.update(settings))[0]).toEqual(evening);
+        expect((await device.updateNotifications(settings))[0]).toEqual(evening);
     });
 
     test('of a favorites slot is a favorite', async () => {
         const notes = buildNotes(40, (index) => ({ favorite: index === 3, favoriteChangedAt: 1 }));
         const device = await createDevice(notes);
 
-        const notifications = await device.update(buildSettings([buildSlot('08:00', 'favorites')]));
+        const notifications = await device.updateNotifications(
+            buildSettings([buildSlot('08:00', 'favorites')]),
+        );
 
         expect(notifications.map(getNoteId)).toEqual(Array(7).fill(notes[3]!.id));
     });
@@ -151,7 +160,9 @@ describe('the note', () => {
         const device = await createDevice();
         device.context.entitlement = buildEntitlementCache('lapsed', device.context.now);
 
-        const [first] = await device.update(buildSettings([buildSlot('08:00', 'review')]));
+        const [first] = await device.updateNotifications(
+            buildSettings([buildSlot('08:00', 'review')]),
+        );
 
         expect(first!.url).toBe(`linekept://note/${device.context.picks[0]!.noteId}`);
     });
@@ -160,7 +171,9 @@ describe('the note', () => {
 test.each(['favorites', 'review'] as const)('an empty %s source is silent', async (source) => {
     const device = await createDevice();
 
-    expect(await device.update(buildSettings([buildSlot('08:00', source)]))).toEqual([]);
+    expect(await device.updateNotifications(buildSettings([buildSlot('08:00', source)]))).toEqual(
+        [],
+    );
 });
 
 describe('a review slot', () => {
@@ -182,7 +195,7 @@ describe('a review slot', () => {
     test('carries the most overdue notes, each once a day', async () => {
         const device = await createDeviceWithItems([noteIds[2], noteIds[0]]);
 
-        const today = filterByDate(await device.update(settings), '2027-01-10');
+        const today = filterByDate(await device.updateNotifications(settings), '2027-01-10');
 
         expect(today.map(({ url }) => url)).toEqual([
             `linekept://review/${noteIds[2]}`,
@@ -192,11 +205,13 @@ describe('a review slot', () => {
 
     test('does not repeat a note that has fired today', async () => {
         const device = await createDeviceWithItems([noteIds[0]]);
-        await device.update(settings);
+        await device.updateNotifications(settings);
 
         device.setTime('2027-01-10 09:00');
 
-        expect(getLocalTime((await device.update(settings))[0]!)).toBe('2027-01-11 08:00');
+        expect(getLocalTime((await device.updateNotifications(settings))[0]!)).toBe(
+            '2027-01-11 08:00',
+        );
     });
 
     test('waits until a note is due', async () => {
@@ -204,21 +219,23 @@ describe('a review slot', () => {
         device.setTime('2027-01-10 10:00');
         await device.review.markShown(noteIds[0]);
 
-        expect(getLocalTime((await device.update(settings))[0]!)).toBe('2027-01-11 12:00');
+        expect(getLocalTime((await device.updateNotifications(settings))[0]!)).toBe(
+            '2027-01-11 12:00',
+        );
     });
 
     test('never carries a paused note', async () => {
         const device = await createDeviceWithItems([noteIds[0]]);
         await device.review.setState(noteIds[0], 'paused');
 
-        expect(await device.update(settings)).toEqual([]);
+        expect(await device.updateNotifications(settings)).toEqual([]);
     });
 
     test('leaves the interval alone', async () => {
         const device = await createDeviceWithItems([noteIds[0]]);
         const item = await device.review.getItem(noteIds[0]);
 
-        await device.update(settings);
+        await device.updateNotifications(settings);
 
         expect(await device.review.getItem(noteIds[0])).toEqual(item);
     });
@@ -227,7 +244,7 @@ describe('a review slot', () => {
 describe('a slot that has fired today', () => {
     async function createDeviceAfterFiring(settings = morningSettings) {
         const device = await createDevice();
-        await device.update(settings);
+        await device.updateNotifications(settings);
         device.setTime('2027-01-10 08:01');
         return device;
     }
@@ -237,14 +254,16 @@ describe('a slot that has fired today', () => {
 
         setTimeZone('America/New_York');
 
-        const [next] = await device.update(morningSettings);
+        const [next] = await device.updateNotifications(morningSettings);
         expect(getLocalTime(next!)).toBe('2027-01-11 08:00');
     });
 
     test('does not fire again at the end of new quiet hours', async () => {
         const device = await createDeviceAfterFiring();
 
-        const [next] = await device.update(buildSettings(morningSettings.slots, '22:00-09:00'));
+        const [next] = await device.updateNotifications(
+            buildSettings(morningSettings.slots, '22:00-09:00'),
+        );
 
         expect(getLocalTime(next!)).toBe('2027-01-11 09:00');
     });
@@ -254,19 +273,19 @@ describe('a slot that has fired today', () => {
         const settings = buildSettings([buildSlot('08:00-20:00')]);
         const subscription = device.context.entitlement;
         device.context.entitlement = buildEntitlementCache('lapsed', device.context.now);
-        await device.update(settings);
+        await device.updateNotifications(settings);
         device.setTime('2027-01-10 08:00');
 
         device.context.entitlement = subscription;
 
-        expect(filterByDate(await device.update(settings), '2027-01-10')).toEqual([]);
+        expect(filterByDate(await device.updateNotifications(settings), '2027-01-10')).toEqual([]);
     });
 
     test('fires at the new time that the user gives it', async () => {
         const device = await createDeviceAfterFiring();
         const editedSlot = { ...buildSlot('20:00'), id: morningSettings.slots[0]!.id };
 
-        const [next] = await device.update(buildSettings([editedSlot]));
+        const [next] = await device.updateNotifications(buildSettings([editedSlot]));
 
         expect(getLocalTime(next!)).toBe('2027-01-10 20:00');
     });

@@ -99,7 +99,8 @@ export async function clearPendingFlags<Entity, Row>(
 
 /**
  * Converts the timestamps that the server would reject from this device's clock to the server's,
- * keeping each later than the synced change that it replaced. Resolves to the number of corrected timestamps.
+ * keeping each later than the synced change that it replaced. Resolves to the number of
+ * corrected timestamps.
  */
 export async function correctChangeTimes<Entity, Row>(
     transaction: SqlExecutor,

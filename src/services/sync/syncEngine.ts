@@ -16,7 +16,7 @@ import { resetSyncState } from './syncState';
 export interface SyncStatus {
     isSyncing: boolean;
     progress: SyncProgress | null;
-    /** Of the last sync since `start`. */
+    /** Of the last sync since the engine started. */
     outcome: SyncOutcome | null;
     finishedAt: number;
 }
@@ -76,7 +76,7 @@ export function createSyncEngine(options: SyncEngineOptions) {
     /** Aborts a running sync. Pending changes and the cursor stay. */
     function stop(): void {
         active?.controller.abort();
-        active?.scheduler.stop();
+        active?.scheduler.stopScheduler();
         active = null;
         store.setState(IDLE_SYNC_STATUS);
     }
@@ -107,7 +107,7 @@ export function createSyncEngine(options: SyncEngineOptions) {
         stop,
 
         /** Call when the app returns to the foreground. */
-        resume: () => active?.scheduler.resume(),
+        resume: () => active?.scheduler.reconnectAndSync(),
 
         /** Resolves to null when the engine is stopped. */
         async syncNow(): Promise<SyncOutcome | null> {

@@ -276,9 +276,8 @@ describe('covers', () => {
         await syncInOrder(first, second, first, second);
 
         expect(await second.coverStore.read(coverHash)).toEqual(jpegBytes);
-        expect([...first.routes, ...second.routes].filter((r) => r.endsWith(coverHash))).toEqual([
-            `PUT /covers/${coverHash}`,
-            `GET /covers/${coverHash}`,
-        ]);
+        expect(
+            [...first.routes, ...second.routes].filter((route) => route.endsWith(coverHash)),
+        ).toEqual([`PUT /covers/${coverHash}`, `GET /covers/${coverHash}`]);
     });
 });

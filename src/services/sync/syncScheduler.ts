@@ -24,7 +24,7 @@ interface SchedulerOptions {
 
 export type SyncScheduler = ReturnType<typeof startSyncScheduler>;
 
-/** Syncs at once, and then after each local change, server event and reconnect until `stop`. */
+/** Syncs at once, and then after each local change, server event and reconnect until stopped. */
 export function startSyncScheduler(options: SchedulerOptions) {
     const { runSync, openEvents, library, connectivity, random } = options;
     let isStopped = false;
@@ -109,21 +109,21 @@ export function startSyncScheduler(options: SchedulerOptions) {
     }
 
     /** The event connection may be dead without having closed, so it is replaced. */
-    function resume(): void {
+    function reconnectAndSync(): void {
         closeEvents();
         void syncNow();
     }
 
     const subscriptions = [
         library.subscribe(({ origin }) => origin !== 'sync' && scheduleSync(CHANGE_DELAY_MS)),
-        connectivity.subscribeToReconnect(resume),
+        connectivity.subscribeToReconnect(reconnectAndSync),
     ];
     void syncNow();
 
     return {
         syncNow,
-        resume,
-        stop(): void {
+        reconnectAndSync,
+        stopScheduler(): void {
             isStopped = true;
             subscriptions.forEach((unsubscribe) => unsubscribe());
             cancelTimers();
