@@ -4,7 +4,7 @@ export const DEFAULT_LOGIN_ID = 'reader';
 
 /** Signs in without a page. As at a real provider, a refresh token works only once. */
 export function createFakeIdentityProvider() {
-    const spentTokens = new Set<string>();
+    const invalidTokens = new Set<string>();
     let lastRefreshToken = '';
 
     function issueTokens(accountId: string): Tokens {
@@ -19,12 +19,12 @@ export function createFakeIdentityProvider() {
         authorize: async (): Promise<Tokens | null> =>
             provider.loginId === null ? null : issueTokens(provider.loginId),
         async refreshTokens(refreshToken: string) {
-            if (spentTokens.has(refreshToken)) return null;
-            spentTokens.add(refreshToken);
+            if (invalidTokens.has(refreshToken)) return null;
+            invalidTokens.add(refreshToken);
             return issueTokens(refreshToken.replace(/\..*/, ''));
         },
-        revokeToken: async (refreshToken: string) => void spentTokens.add(refreshToken),
-        expireSession: () => void spentTokens.add(lastRefreshToken),
+        revokeToken: async (refreshToken: string) => void invalidTokens.add(refreshToken),
+        expireSession: () => void invalidTokens.add(lastRefreshToken),
     };
     return provider satisfies IdentityProvider;
 }

@@ -64,7 +64,7 @@ export function createFakeCloudLibrary(generation: string, pageSize: number) {
         listNotes: () => [...notes.values()].map(({ record }) => record),
 
         /** Returns null for a cursor of another generation. */
-        pull(since: string | null): Omit<Schemas['PullResponse'], 'serverTime'> | null {
+        pullChanges(since: string | null): Omit<Schemas['PullResponse'], 'serverTime'> | null {
             const afterVersion = parseCursor(since);
             if (afterVersion === null) return null;
             const entries = [...books.values(), ...notes.values()];

@@ -57,7 +57,7 @@ export async function routeRequest(
             });
         case 'POST /sync/pull': {
             const { since }: Schemas['PullRequest'] = await request.json();
-            const page = library.pull(since);
+            const page = library.pullChanges(since);
             if (!page) return createMismatchResponse();
             return createJsonResponse<'PullResponse'>({ ...page, serverTime });
         }

@@ -2,6 +2,9 @@ import path from 'node:path';
 
 export const REPOSITORY_DIRECTORY = path.resolve(__dirname, '../..');
 
+/** An export file with five favorites, for the server's `import-wireless-favorites`. */
+export const WIRELESS_FAVORITES_PATH = path.join(__dirname, 'wirelessFavorites.json');
+
 /** The client that the development identity provider knows. */
 export const OIDC_CLIENT = {
     clientId: 'linekept',

@@ -2,14 +2,17 @@ import path from 'node:path';
 
 import { startBackendServices } from '../backend/backendServices';
 import { buildRustPrograms, runRustProgram } from '../backend/rustPrograms';
-import { getDatabaseUrl, LOOPBACK_ADDRESS, REPOSITORY_DIRECTORY } from '../backend/settings';
+import {
+    getDatabaseUrl,
+    LOOPBACK_ADDRESS,
+    REPOSITORY_DIRECTORY,
+    WIRELESS_FAVORITES_PATH,
+} from '../backend/settings';
 import { backendHost, ports, urls } from './addresses';
-
-const FAVORITES_FILE = path.join(REPOSITORY_DIRECTORY, 'dev/backend/wirelessFavorites.json');
 
 /** Gives the `subscriber` login five favorites for its first wireless refresh. */
 async function seedWirelessFavorites(): Promise<void> {
-    const command = ['import-wireless-favorites', 'subscriber', FAVORITES_FILE];
+    const command = ['import-wireless-favorites', 'subscriber', WIRELESS_FAVORITES_PATH];
     try {
         await runRustProgram('linekept-server', command, { DATABASE_URL: getDatabaseUrl() });
     } catch (error) {

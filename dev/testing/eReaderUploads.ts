@@ -5,7 +5,7 @@ import type { Api, Schemas } from '@/services/api/api';
 import type { FixtureBook } from '../kobo/koboFixture';
 import { createTestId } from './libraryFactories';
 
-const LIBRA_COLOUR: Schemas['DeviceInfo'] = {
+export const LIBRA_COLOUR: Schemas['DeviceInfo'] = {
     hardwareId: '00000000-0000-0000-0000-000000000390',
     firmware: '4.46.23836',
     kernel: '4.9.77',

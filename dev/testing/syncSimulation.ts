@@ -113,10 +113,10 @@ export async function runSyncSimulation(
     for (let stepIndex = 0; stepIndex < stepCount; stepIndex += 1) {
         await beforeStep(stepIndex);
         const participant = pickItem(participants);
-        const draw = random();
-        if (draw < 0.15) await importNotes(participant);
-        else if (draw < 0.55) await toggleFlag(participant);
-        else if (draw < 0.85) participant.runningSync ??= syncDevice(participant);
+        const randomValue = random();
+        if (randomValue < 0.15) await importNotes(participant);
+        else if (randomValue < 0.55) await toggleFlag(participant);
+        else if (randomValue < 0.85) participant.runningSync ??= syncDevice(participant);
         else await participant.runningSync;
     }
 
@@ -127,7 +127,9 @@ export async function runSyncSimulation(
         await device.sync();
     }
 
-    const [records, ...otherRecords] = await Promise.all(devices.map((d) => d.readRecords()));
+    const [records, ...otherRecords] = await Promise.all(
+        devices.map((device) => device.readRecords()),
+    );
     const context = `seed "${seed}"`;
     for (const other of otherRecords) assert.deepEqual(other, records, `${context}: diverged`);
     assert.equal(records?.notes.length, importedNotes.size, `${context}: a note was lost`);

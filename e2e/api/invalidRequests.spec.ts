@@ -3,17 +3,13 @@ import { gzipSync } from 'node:zlib';
 
 import type { Backend } from '@dev/backend/startBackend';
 import { createFakeJpeg } from '@dev/kobo/koboFixture';
+import { LIBRA_COLOUR } from '@dev/testing/eReaderUploads';
 import { buildBook, buildNote } from '@dev/testing/libraryFactories';
 import { connectToBackend } from '@dev/testing/syncDevice';
 
 import openApi from '../../server/openapi.json';
 import { expect, test } from '../support/cloud';
 
-const DEVICE = {
-    hardwareId: '00000000-0000-0000-0000-000000000390',
-    firmware: '4.46.23836',
-    kernel: '4.9.77',
-};
 const JPEG_BYTES = Uint8Array.from(createFakeJpeg('cover'));
 const JPEG_HASH = createHash('sha256').update(JPEG_BYTES).digest('hex');
 const ERROR_CODES = openApi.components.schemas.ErrorCode.enum;
@@ -94,10 +90,10 @@ async function setUpAccount(backend: Backend) {
     const api = phone.cloud.createApi(accountId);
     const response = await fetch(`${backend.apiUrl}/wireless/pair`, {
         method: 'POST',
-        body: JSON.stringify({ code: (await api.createPairingCode()).code, device: DEVICE }),
+        body: JSON.stringify({ code: (await api.createPairingCode()).code, device: LIBRA_COLOUR }),
     });
     const examples = {
-        DeviceInfo: DEVICE,
+        DeviceInfo: LIBRA_COLOUR,
         LibraryGeneration: (await api.fetchAccount()).libraryGeneration,
         Sha256Hash: JPEG_HASH,
         code: (await api.createPairingCode()).code,

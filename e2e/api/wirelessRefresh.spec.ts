@@ -1,6 +1,4 @@
-import path from 'node:path';
-
-import { REPOSITORY_DIRECTORY } from '@dev/backend/settings';
+import { WIRELESS_FAVORITES_PATH } from '@dev/backend/settings';
 import type { Backend } from '@dev/backend/startBackend';
 import { buildClaims } from '@dev/backend/testAccounts';
 import { createLargeFixture } from '@dev/kobo/largeFixture';
@@ -10,7 +8,6 @@ import { connectToBackend, type SyncDevice } from '@dev/testing/syncDevice';
 import { expect, test } from '../support/cloud';
 
 const NOTE_COUNT = 150;
-const FAVORITES_PATH = path.join(REPOSITORY_DIRECTORY, 'dev/backend/wirelessFavorites.json');
 const books = createLargeFixture(NOTE_COUNT).books;
 
 async function setUpPairedPhone(backend: Backend) {
@@ -27,7 +24,11 @@ async function expectEveryNote(phone: SyncDevice) {
 
 test('the first refresh moves five favorites, and the second adds none', async ({ backend }) => {
     const { accountId, phone } = await setUpPairedPhone(backend);
-    await backend.runServerCommand(['import-wireless-favorites', accountId, FAVORITES_PATH]);
+    await backend.runServerCommand([
+        'import-wireless-favorites',
+        accountId,
+        WIRELESS_FAVORITES_PATH,
+    ]);
     phone.setOutcome('responseLost');
     await expect(phone.refreshWireless()).rejects.toMatchObject({ kind: 'offline' });
     phone.setOutcome('normal');

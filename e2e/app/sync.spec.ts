@@ -1,5 +1,3 @@
-import { mkdir } from 'node:fs/promises';
-
 import type { Browser, Page } from '@playwright/test';
 
 import type { Backend } from '@dev/backend/startBackend';
@@ -54,7 +52,11 @@ async function restoreOnNewDevice(browser: Browser, backend: Backend, accountId:
     return page;
 }
 
-test('a cover and a favorite reach a second device', async ({ page, browser, backend }, info) => {
+test('a cover and a favorite reach a second device', async ({
+    page,
+    browser,
+    backend,
+}, testInfo) => {
     const { accountId } = await backend.createSubscriber();
     await openSignedInPreview(page, backend, accountId, { stores });
     await turnOnSync(page);
@@ -63,11 +65,10 @@ test('a cover and a favorite reach a second device', async ({ page, browser, bac
     const fixture = createKoboFixture();
     const coverJpeg = await page.screenshot({ type: 'jpeg', clip });
     fixture.addBook({ coverJpeg }).addBookmark(note.highlight);
-    await mkdir(info.outputPath(), { recursive: true });
-    await writeKoboVolume(info.outputPath('volume'), fixture);
+    await writeKoboVolume(testInfo.outputPath('volume'), fixture);
 
     await press(page, 'Import');
-    await importDirectory(page, info.outputPath('volume'));
+    await importDirectory(page, testInfo.outputPath('volume'));
     await press(page, 'See today’s pick');
     await favoritePick(page);
 
