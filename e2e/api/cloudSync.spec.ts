@@ -8,7 +8,7 @@ import { buildBook, buildNote, buildNotes } from '@dev/testing/libraryFactories'
 import { connectToBackend, type SyncDevice } from '@dev/testing/syncDevice';
 import { runSyncSimulation } from '@dev/testing/syncSimulation';
 
-import { expect, test } from '../support/cloud';
+import { BACKEND_START_TIMEOUT_MS, expect, test } from '../support/cloud';
 
 const note = buildNote();
 const records = { books: [buildBook()], notes: [note] };
@@ -160,6 +160,7 @@ test.describe('failures', () => {
     });
 
     test('notes above the storage limit stay on the device', async () => {
+        test.setTimeout(BACKEND_START_TIMEOUT_MS);
         const backend = await startBackend({ serverEnvironment: { MAX_NOTES_PER_ACCOUNT: '3' } });
         try {
             const { device } = await connectSubscriber(backend, {

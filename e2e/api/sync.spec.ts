@@ -1,8 +1,7 @@
 import { createHash } from 'node:crypto';
 import { once } from 'node:events';
-import path from 'node:path';
 
-import { REPOSITORY_DIRECTORY } from '@dev/backend/settings';
+import { WIRELESS_FAVORITES_PATH } from '@dev/backend/settings';
 import { startBackend, type Backend } from '@dev/backend/startBackend';
 import { buildBook, buildNotes } from '@dev/testing/libraryFactories';
 import { expect, test } from '@playwright/test';
@@ -10,12 +9,16 @@ import createClient from 'openapi-fetch';
 
 import type { paths } from '@/services/api/schema.generated';
 
+import { BACKEND_START_TIMEOUT_MS } from '../support/cloud';
+
 const COVER = Buffer.from([0xff, 0xd8, 0xff, 0xe0, 1, 2, 3]);
 const COVER_HASH = createHash('sha256').update(COVER).digest('hex');
 
+/** Not the worker's shared backend, because a test lists all of its objects and mail. */
 let backend: Backend;
 
 test.beforeAll(async () => {
+    test.setTimeout(BACKEND_START_TIMEOUT_MS);
     backend = await startBackend();
 });
 
@@ -106,8 +109,11 @@ test('pushed notes survive a kill of the server', async () => {
 
 test('the development data gives five wireless favorites', async () => {
     const { accountId } = await backend.createSubscriber();
-    const file = path.join(REPOSITORY_DIRECTORY, 'dev/backend/wirelessFavorites.json');
-    await backend.runServerCommand(['import-wireless-favorites', accountId, file]);
+    await backend.runServerCommand([
+        'import-wireless-favorites',
+        accountId,
+        WIRELESS_FAVORITES_PATH,
+    ]);
     const { api } = await connectDevice(accountId);
 
     const body = { lastBatchId: null, favoritesMigrated: false };

@@ -3,7 +3,7 @@ import { expect, type Page, test } from '@playwright/test';
 import { buildSlot } from '@dev/testing/reminders';
 
 import { buyPlus } from '../support/plus';
-import { chooseInMenu, openTab, press, reopenPreview } from '../support/preview';
+import { chooseInMenu, press, reopenPreview } from '../support/preview';
 import { listScheduled, openReminderOffer, openReminders, pickTime } from '../support/reminders';
 
 const listTimes = async (page: Page) => (await listScheduled(page)).map(({ time }) => time);
@@ -42,9 +42,13 @@ test('reopening the app keeps a random time', async ({ page }) => {
     await expect(page.getByText(/^Next:/)).toBeVisible();
     // The second, because the first can fire during the test.
     const { id, fireAt } = (await listScheduled(page))[1]!;
+    // The fake notifier is persisted, and would hold the reminder without a new plan.
+    await page.addInitScript(() => {
+        const state = { permission: 'granted', scheduled: [] };
+        localStorage['linekept.development.notifier'] = JSON.stringify({ state, version: 1 });
+    });
 
     await reopenPreview(page);
-    await openTab(page, 'Settings');
 
     await expect
         .poll(() => listScheduled(page))

@@ -8,6 +8,9 @@ type PreviewOptions = Parameters<typeof openPreview>[1];
 
 export { expect };
 
+/** A first run compiles the server. */
+export const BACKEND_START_TIMEOUT_MS = 900_000;
+
 /** `backend` is the real server, shared by the tests of one worker. */
 export const test = baseTest.extend<object, { backend: Backend }>({
     backend: [
@@ -17,11 +20,11 @@ export const test = baseTest.extend<object, { backend: Backend }>({
             await use(backend);
             await backend.stop();
         },
-        { scope: 'worker', timeout: 900_000 },
+        { scope: 'worker', timeout: BACKEND_START_TIMEOUT_MS },
     ],
 });
 
-/** Opens the preview with `backend` in the place of its build settings. */
+/** Opens the preview with `backend` instead of its build settings. */
 export function openConnectedPreview(page: Page, backend: Backend, options: PreviewOptions = {}) {
     const { apiUrl, issuer, clientId, scopes, audience } = backend;
     const settings = { apiUrl, issuer, clientId, scopes, audience };

@@ -2,8 +2,16 @@ import { expect, test } from '@playwright/test';
 import { readFile } from 'node:fs/promises';
 
 import { press } from '../support/preview';
-import { acceptRisks, openSetupPage, writeFiles, writePickerVolume } from '../support/setupPage';
+import {
+    acceptRisks,
+    expectCard,
+    openSetupPage,
+    writeFiles,
+    writePickerVolume,
+} from '../support/setupPage';
 import { runWithEnvironment, WEB_DIRECTORY } from '../support/setupSite';
+import { expectAccessible } from './accessibility';
+import { startSite } from './site';
 
 const ELF_MACHINE_ARM = 40;
 const ELF_MACHINE_X86_64 = 62;
@@ -42,6 +50,18 @@ test('the release build fails with an uploader for another processor', async () 
     const uploader = createElfHeader(ELF_MACHINE_X86_64);
 
     await expect(buildRelease({ uploader, LICENSES: 'MIT' })).rejects.toThrow('no ARM build');
+});
+
+test('a build without the API’s address says that setup is unavailable', async ({ page }) => {
+    const site = await runWithEnvironment({ EXPO_PUBLIC_API_URL: '' }, () => startSite(['setup']));
+    try {
+        await page.goto(`${site.url}setup/`);
+
+        await expectCard(page, 'Wireless setup isn’t available here');
+        await expectAccessible(page);
+    } finally {
+        await site.stop();
+    }
 });
 
 test('in development the page says how to build the uploader, then finds it', async ({ page }) => {
