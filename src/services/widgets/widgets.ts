@@ -46,6 +46,6 @@ export interface Widgets {
      * cover that a widget cannot show is omitted.
      */
     publishCovers(coverHashes: readonly string[]): Promise<Map<string, string>>;
-    /** `entries` is in time order and its first is current. Android shows only that one. */
+    /** `entries` is in time order and its first is current. */
     setTimeline(entries: readonly [WidgetEntry, ...WidgetEntry[]]): void;
 }

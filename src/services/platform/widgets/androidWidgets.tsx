@@ -21,14 +21,18 @@ interface LayoutProps {
     /** Android does not tell a layout its size, so each size is a separate widget. */
     widgetSize: 'small' | 'medium' | 'large';
     content: WidgetContent;
+    /** Each replaces `content` from its start time. In time order. */
+    laterEntries?: { startsAt: number; content: WidgetContent }[];
 }
 
 /** Serialized by Babel: it can use only its parameters and the components of @expo/ui. */
 function DailyPickLayout(
-    { palettes, widgetSize, content }: LayoutProps,
+    { palettes, widgetSize, content: firstContent, laterEntries }: LayoutProps,
     environment: WidgetEnvironment,
 ) {
     'widget';
+    const content =
+        laterEntries?.findLast(({ startsAt }) => startsAt <= Date.now())?.content ?? firstContent;
     const colors = palettes[environment.colorScheme === 'dark' ? 'dark' : 'light'];
 
     const renderRoot = (children: ReactNode) => (
@@ -130,9 +134,17 @@ const sizedWidgets = [
     createSizedWidget('LargePickWidget', 'large'),
 ];
 
-/** Android has no timeline: the background task shows each later entry by calling this again. */
-export const setTimeline: Widgets['setTimeline'] = ([{ contents }]) => {
+/** Android has no timeline, so the layout selects the current entry each time that it is drawn. */
+export const setTimeline: Widgets['setTimeline'] = ([firstEntry, ...laterEntries]) => {
     for (const { widget, widgetSize } of sizedWidgets) {
-        widget.updateSnapshot({ palettes: PALETTES, widgetSize, content: contents[widgetSize] });
+        widget.updateSnapshot({
+            palettes: PALETTES,
+            widgetSize,
+            content: firstEntry.contents[widgetSize],
+            laterEntries: laterEntries.map(({ startsAt, contents }) => ({
+                startsAt,
+                content: contents[widgetSize],
+            })),
+        });
     }
 };
