@@ -3,7 +3,7 @@ import type { Page } from '@/types/query';
 
 import { createPage, parseCursor } from './paging';
 import { BOOK_COLUMNS, NOTE_COLUMNS, toBook, toNote, type BookRow, type NoteRow } from './rows';
-import { countRows, type SqlValue } from './sqlDatabase';
+import { countRows, selectBatch, type SqlValue } from './sqlDatabase';
 import type { RepositoryContext } from './userEdits';
 
 /** `backup` is the only scope that includes removed records. */
@@ -55,9 +55,10 @@ export function createRecordRepository({ database }: RepositoryContext) {
         /** Lists the books in title order. */
         async listBooks(scope: RecordScope, cursor: string | null): Promise<Page<Book>> {
             const { books, parameters } = buildScopeSelection(scope);
-            const rows = await database.selectAll<BookRow & { normalized_title: string }>(
-                `SELECT ${BOOK_COLUMNS}, normalized_title FROM ${books}
-                    ${cursor === null ? '' : 'AND (normalized_title, id) > (?, ?)'}
+            const rows = await selectBatch<BookRow & { normalized_title: string }>(
+                database,
+                `${BOOK_COLUMNS}, normalized_title`,
+                `${books} ${cursor === null ? '' : 'AND (normalized_title, id) > (?, ?)'}
                 ORDER BY normalized_title, id LIMIT ${RECORD_PAGE_SIZE + 1}`,
                 [...parameters, ...parseCursor(cursor)],
             );
@@ -76,11 +77,10 @@ export function createRecordRepository({ database }: RepositoryContext) {
             // The first comparison is implied by the second; it lets SQLite seek to the book.
             const afterCursor = `AND (normalized_title, sort_book_id) >= (?, ?)
                 AND (${sortColumns}) > (?, ?, ?, ?, ?)`;
-            const rows = await database.selectAll<
-                NoteRow & { normalized_title: string; row_id: number }
-            >(
-                `SELECT ${NOTE_COLUMNS}, normalized_title, row_id FROM ${buildNoteSource(selection)}
-                    ${cursor === null ? '' : afterCursor}
+            const rows = await selectBatch<NoteRow & { normalized_title: string; row_id: number }>(
+                database,
+                `${NOTE_COLUMNS}, normalized_title, row_id`,
+                `${buildNoteSource(selection)} ${cursor === null ? '' : afterCursor}
                 ORDER BY ${sortColumns} LIMIT ${RECORD_PAGE_SIZE + 1}`,
                 [...selection.parameters, ...sortKey.slice(0, 2), ...sortKey],
             );

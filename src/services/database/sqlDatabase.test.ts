@@ -1,6 +1,6 @@
 import { openNodeDatabase } from '@dev/node/nodeDatabase';
 
-import { countRows, createSqlDatabase } from './sqlDatabase';
+import { countRows, createSqlDatabase, selectBatch } from './sqlDatabase';
 
 async function createDatabase() {
     const database = createSqlDatabase(openNodeDatabase());
@@ -59,5 +59,27 @@ describe('runTransaction', () => {
         );
 
         await expect(result).rejects.toThrow('UNIQUE constraint failed');
+    });
+});
+
+describe('selectBatch', () => {
+    it.each([
+        ['text', '“It\'s” \\ "quoted"\u0000\n你好 🥰'],
+        ['text that looks like JSON', '{"a":[1]}'],
+        ['the greatest safe integer', Number.MAX_SAFE_INTEGER],
+        ['null', null],
+    ])('returns %s unchanged', async (_label, value) => {
+        const rows = await selectBatch(openNodeDatabase(), 'value', '(SELECT ? AS value)', [value]);
+
+        expect(rows).toEqual([{ value }]);
+    });
+
+    it('keeps the order of its source', async () => {
+        const database = await createDatabase();
+        await database.execute("INSERT INTO items VALUES ('b'), ('c'), ('a')");
+
+        const rows = await selectBatch(database, 'value', 'items ORDER BY value DESC');
+
+        expect(rows).toEqual([{ value: 'c' }, { value: 'b' }, { value: 'a' }]);
     });
 });

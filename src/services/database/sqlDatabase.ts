@@ -61,6 +61,26 @@ export async function selectFirst<Row>(
     return row ?? null;
 }
 
+/**
+ * Runs `SELECT columnList FROM source`, for many wide rows. They cross from SQLite as one JSON text,
+ * which is faster than one value for each cell. `columnList` holds only names, and no blob column.
+ */
+export async function selectBatch<Row>(
+    executor: SqlExecutor,
+    columnList: string,
+    source: string,
+    parameters?: readonly SqlValue[],
+): Promise<Row[]> {
+    // SQLite keeps the ORDER BY of a subquery that feeds this aggregate function.
+    const result = await selectFirst<{ rowsJson: string }>(
+        executor,
+        `SELECT json_group_array(json_object(${columnList.replace(/\w+/g, "'$&', $&")})) AS rowsJson
+        FROM (SELECT ${columnList} FROM ${source})`,
+        parameters,
+    );
+    return JSON.parse(result?.rowsJson ?? '[]') as Row[];
+}
+
 /** Counts the rows of the SELECT statement `sql`. */
 export async function countRows(
     executor: SqlExecutor,

@@ -1,4 +1,9 @@
-import { selectFirst, type SqlExecutor, type SqlValue } from '@/services/database/sqlDatabase';
+import {
+    countRows,
+    selectBatch,
+    type SqlExecutor,
+    type SqlValue,
+} from '@/services/database/sqlDatabase';
 
 type RowIdsByKey = Map<string, number[]>;
 
@@ -15,6 +20,11 @@ export interface KoboTable<Row> {
     readGroups(rowIdGroups: readonly (readonly number[])[]): Promise<(Row[] | null)[]>;
 }
 
+/** The statements are fixed and the file is a local copy, so a failure means corruption. */
+function catchCorruption<Result>(query: Promise<Result>): Promise<Result | null> {
+    return query.catch(() => null);
+}
+
 /** Reads those of `allowedColumns` that this firmware has. Tolerates corrupt pages. */
 export async function openKoboTable<Column extends string>(
     database: SqlExecutor,
@@ -28,32 +38,24 @@ export async function openKoboTable<Column extends string>(
     );
     const typeByName = new Map(tableInfo.map(({ name, type }) => [name.toLowerCase(), type]));
     const hasColumn = (name: string) => typeByName.has(name.toLowerCase());
+    const columns = allowedColumns.filter(hasColumn);
     // Any column can hold a blob, which is read as text. A TEXT column holds no number to preserve.
-    const jsonEntries = allowedColumns
-        .filter(hasColumn)
-        .map((name) =>
-            typeByName.get(name.toLowerCase()) === 'TEXT'
-                ? `'${name}', CAST(${name} AS TEXT)`
-                : `'${name}', iif(typeof(${name}) = 'blob', CAST(${name} AS TEXT), ${name})`,
-        );
-
-    async function trySelectAll<Result>(sql: string, parameters: SqlValue[]) {
-        try {
-            return await database.selectAll<Result>(sql, parameters);
-        } catch {
-            // The statements are fixed and the file is a local copy, so the cause is corruption.
-            return null;
-        }
-    }
+    const selectList = columns.map((name) =>
+        typeByName.get(name.toLowerCase()) === 'TEXT'
+            ? `CAST(${name} AS TEXT) AS ${name}`
+            : `iif(typeof(${name}) = 'blob', CAST(${name} AS TEXT), ${name}) AS ${name}`,
+    );
 
     async function groupRowIds(keyColumn: string, keys?: readonly string[]) {
         const selectGroups = (indexClause: string) =>
-            trySelectAll<{ key: string | null; rowIds: string }>(
-                `SELECT CAST(${keyColumn} AS TEXT) AS key, json_group_array(rowid) AS rowIds
+            catchCorruption(
+                database.selectAll<{ key: string | null; rowIds: string }>(
+                    `SELECT CAST(${keyColumn} AS TEXT) AS key, json_group_array(rowid) AS rowIds
                 FROM ${tableName} ${indexClause}
                 ${keys ? `WHERE ${keyColumn} IN (SELECT value FROM json_each(?))` : ''}
                 GROUP BY ${keyColumn}`,
-                keys ? [JSON.stringify(keys)] : [],
+                    keys ? [JSON.stringify(keys)] : [],
+                ),
             );
         // The table comes first, since a corrupt index can omit rows without an error.
         const groups = (await selectGroups('NOT INDEXED')) ?? (await selectGroups(''));
@@ -66,30 +68,16 @@ export async function openKoboTable<Column extends string>(
         return rowIdsByKey;
     }
 
-    /** Omits a row that is missing, and resolves to no rows when one is corrupt. */
-    async function readRows(rowIds: readonly number[]): Promise<Row[]> {
-        try {
-            // One JSON text crosses from SQLite to JavaScript faster than one value for each cell.
-            // CROSS JOIN fixes the loop order, so the rows arrive in the order of `rowIds`.
-            const result = await selectFirst<{ rowsJson: string }>(
-                database,
-                `SELECT json_group_array(json_object(${jsonEntries.join(', ')})) AS rowsJson
-                FROM (SELECT value FROM json_each(?)) AS ids
-                CROSS JOIN ${tableName} ON ${tableName}.rowid = ids.value`,
-                [JSON.stringify(rowIds)],
-            );
-            return JSON.parse(result?.rowsJson ?? '[]') as Row[];
-        } catch {
-            // Corrupt text can also fail the parse: Android decodes UTF-8 without validating it.
-            return [];
-        }
-    }
-
     async function readGroups(groups: readonly (readonly number[])[]): Promise<(Row[] | null)[]> {
         const rowIds = groups.flat();
         if (rowIds.length === 0) return groups.map(() => []);
-        const rows = await readRows(rowIds);
-        if (rows.length === rowIds.length) {
+        // CROSS JOIN fixes the loop order, so the rows arrive in the order of `rowIds`.
+        const source = `(SELECT ${selectList.join(', ')} FROM (SELECT value FROM json_each(?)) AS ids
+            CROSS JOIN ${tableName} ON ${tableName}.rowid = ids.value)`;
+        const rows = await catchCorruption(
+            selectBatch<Row>(database, columns.join(', '), source, [JSON.stringify(rowIds)]),
+        );
+        if (rows?.length === rowIds.length) {
             let endIndex = 0;
             return groups.map(({ length }) => {
                 endIndex += length;
@@ -104,10 +92,8 @@ export async function openKoboTable<Column extends string>(
         ];
     }
 
-    async function countIndexedRows(): Promise<number | null> {
-        const sql = `SELECT count(*) AS rowCount FROM ${tableName}`;
-        return (await trySelectAll<{ rowCount: number }>(sql, []))?.[0]?.rowCount ?? null;
-    }
+    const countIndexedRows = () =>
+        catchCorruption(countRows(database, `SELECT * FROM ${tableName}`));
 
     return { hasColumn, groupRowIds, countIndexedRows, readGroups };
 }

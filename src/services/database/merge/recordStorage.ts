@@ -11,21 +11,25 @@ import {
     type NoteRow,
 } from '../rows';
 import { normalizeText } from '../search/normalizeText';
-import type { SqlExecutor } from '../sqlDatabase';
+import { selectBatch, type SqlExecutor } from '../sqlDatabase';
 
 // A batch crosses to SQLite as one JSON parameter, which is one native call on a phone.
 
 export async function readBooks(executor: SqlExecutor, ids: readonly string[]): Promise<Book[]> {
-    const rows = await executor.selectAll<BookRow>(
-        `SELECT ${BOOK_COLUMNS} FROM books WHERE id IN (SELECT value FROM json_each(?))`,
+    const rows = await selectBatch<BookRow>(
+        executor,
+        BOOK_COLUMNS,
+        'books WHERE id IN (SELECT value FROM json_each(?))',
         [JSON.stringify(ids)],
     );
     return rows.map(toBook);
 }
 
 export async function readNotes(executor: SqlExecutor, ids: readonly string[]): Promise<Note[]> {
-    const rows = await executor.selectAll<NoteRow>(
-        `SELECT ${NOTE_COLUMNS} FROM notes WHERE id IN (SELECT value FROM json_each(?))`,
+    const rows = await selectBatch<NoteRow>(
+        executor,
+        NOTE_COLUMNS,
+        'notes WHERE id IN (SELECT value FROM json_each(?))',
         [JSON.stringify(ids)],
     );
     return rows.map(toNote);
