@@ -4,7 +4,7 @@ import { BookCover, COVER_WIDTHS } from './BookCover';
 import { Box } from './Box';
 
 interface CoverFanProps {
-    /** The first is in front; the second and third lean out behind it. */
+    /** The first is in front; the second and third are rotated behind it. */
     books: readonly BookPreview[];
     size?: 'card' | 'shelf' | 'hero';
 }

@@ -1,5 +1,5 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useScrollToTop } from '@react-navigation/native';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { type ReactNode, useEffect, useRef } from 'react';
 import type { ScrollViewProps } from 'react-native';
 
@@ -34,10 +34,10 @@ export function PagedList<Item>({
 }: PagedListProps<Item>) {
     const bottomInset = useBottomInset();
     const items = query.data ?? [];
-    const list = useRef<FlashListRef<Item>>(null);
+    const listRef = useRef<FlashListRef<Item>>(null);
 
-    useScrollToTop(list);
-    useEffect(() => list.current?.scrollToTop(), [scrollResetKey]);
+    useScrollToTop(listRef);
+    useEffect(() => listRef.current?.scrollToTop(), [scrollResetKey]);
 
     function renderFooter() {
         if (query.isError) return <ErrorState onRetry={query.refetch} />;
@@ -52,7 +52,7 @@ export function PagedList<Item>({
 
     return (
         <FlashList
-            ref={list}
+            ref={listRef}
             data={items}
             keyExtractor={getKey}
             renderItem={({ item, index }) => <Column>{renderItem(item, items[index - 1])}</Column>}

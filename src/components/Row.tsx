@@ -46,7 +46,7 @@ export function Row({
 }: RowProps) {
     const isLargeText = useIsLargeText();
     const color = isDestructive ? 'danger' : 'contentPrimary';
-    const layout = {
+    const layoutProps = {
         flex: 1,
         flexDirection: 'row',
         alignItems: 'center',
@@ -84,11 +84,11 @@ export function Row({
             paddingHorizontal="m"
         >
             {onPress ? (
-                <Touchable onPress={onPress} {...layout}>
+                <Touchable onPress={onPress} {...layoutProps}>
                     {content}
                 </Touchable>
             ) : (
-                <Box {...layout}>{content}</Box>
+                <Box {...layoutProps}>{content}</Box>
             )}
             {trailing && (
                 <Box flexDirection="row" paddingVertical="s">

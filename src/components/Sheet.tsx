@@ -55,14 +55,14 @@ function PresentedSheet({
     const { width, height } = useWindowDimensions();
     const insets = useSafeAreaInsets();
     const { topInset } = useSheetHost(isOpen);
-    const modal = useRef<BottomSheetModal>(null);
+    const modalRef = useRef<BottomSheetModal>(null);
     // The modal calls the `onDismiss` of an earlier render, in which `isOpen` was still true.
     const isOpenRef = useRef(isOpen);
 
     useEffect(() => {
         isOpenRef.current = isOpen;
-        if (isOpen) modal.current?.present();
-        else modal.current?.dismiss();
+        if (isOpen) modalRef.current?.present();
+        else modalRef.current?.dismiss();
     }, [isOpen]);
 
     useEffect(() => {
@@ -76,7 +76,7 @@ function PresentedSheet({
 
     return (
         <BottomSheetModal
-            ref={modal}
+            ref={modalRef}
             onDismiss={() => {
                 onDismissed();
                 if (isOpenRef.current) onClose();

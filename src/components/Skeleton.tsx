@@ -4,7 +4,18 @@ import { Box } from './Box';
 import { Card } from './Card';
 
 const LINE_HEIGHT = 14;
-const LINE_WIDTHS = ['100%', '92%', '60%'] as const;
+
+/** A placeholder for one line of text. */
+export function SkeletonLine({ width }: { width: `${number}%` }) {
+    return (
+        <Box
+            width={width}
+            height={LINE_HEIGHT}
+            borderRadius="full"
+            backgroundColor="surfaceMuted"
+        />
+    );
+}
 
 /** Placeholder cards for content that is loading. */
 export function Skeleton({ cardCount = 4 }: { cardCount?: number }) {
@@ -13,15 +24,9 @@ export function Skeleton({ cardCount = 4 }: { cardCount?: number }) {
         <Box accessible role="progressbar" aria-label={t('common.loading')} gap="sm" marginTop="s">
             {Array.from({ length: cardCount }, (_, index) => (
                 <Card key={index} padding="l" gap="sm">
-                    {LINE_WIDTHS.map((width) => (
-                        <Box
-                            key={width}
-                            width={width}
-                            height={LINE_HEIGHT}
-                            borderRadius="full"
-                            backgroundColor="surfaceMuted"
-                        />
-                    ))}
+                    <SkeletonLine width="100%" />
+                    <SkeletonLine width="92%" />
+                    <SkeletonLine width="60%" />
                 </Card>
             ))}
         </Box>

@@ -20,10 +20,10 @@ interface ToggleProps {
 
 export function Toggle({ label, isOn, onChange, isDisabled }: ToggleProps) {
     const { colors } = useAppTheme();
-    const thumbPosition = useAnimatedStyle(() => ({
+    const thumbPositionStyle = useAnimatedStyle(() => ({
         transform: [{ translateX: withTiming(isOn ? THUMB_TRAVEL : 0, { duration: 150 }) }],
     }));
-    const thumbShape = {
+    const thumbStyle = {
         width: THUMB_SIZE,
         height: THUMB_SIZE,
         borderRadius: THUMB_SIZE / 2,
@@ -48,7 +48,7 @@ export function Toggle({ label, isOn, onChange, isDisabled }: ToggleProps) {
                 borderRadius="full"
                 backgroundColor={isOn ? 'action' : 'neutral'}
             >
-                <Animated.View style={[thumbShape, thumbPosition]} />
+                <Animated.View style={[thumbStyle, thumbPositionStyle]} />
             </Box>
         </Touchable>
     );

@@ -20,7 +20,7 @@ export function BookMenu({ book }: { book: BookPreview }) {
     const addToReview = useAddToReview();
     const { query, setBookExcluded } = usePickExclusions();
     // On a tablet the menu is also in a pane of Library, which stays open.
-    const leaveScreen = useRoute().name === 'Book' ? () => navigation.goBack() : undefined;
+    const closeScreen = useRoute().name === 'Book' ? () => navigation.goBack() : undefined;
     return (
         <MoreMenu
             title={book.title}
@@ -35,7 +35,7 @@ export function BookMenu({ book }: { book: BookPreview }) {
                     label: t('curation.book.remove'),
                     description: t('curation.removeHint'),
                     isDestructive: true,
-                    onPress: () => removeRecord(book.id, leaveScreen),
+                    onPress: () => removeRecord(book.id, closeScreen),
                 },
             ]}
         >

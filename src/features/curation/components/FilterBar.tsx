@@ -32,7 +32,7 @@ function ColorSwatch({ color, isSelected, onPress }: ColorSwatchProps) {
     // The highlight colors are light in both themes; only the gray follows the theme.
     const checkColor = useAppTheme().isDark && color !== 'gray' ? 'onAction' : 'contentPrimary';
     const size = isSelected ? SELECTION_SIZE : SWATCH_SIZE;
-    const centered = { alignItems: 'center', justifyContent: 'center' } as const;
+    const centerProps = { alignItems: 'center', justifyContent: 'center' } as const;
     return (
         <Touchable
             role="checkbox"
@@ -40,7 +40,7 @@ function ColorSwatch({ color, isSelected, onPress }: ColorSwatchProps) {
             aria-checked={isSelected}
             width={sizes.touchTarget}
             height={sizes.touchTarget}
-            {...centered}
+            {...centerProps}
             onPress={() => {
                 playSelectionHaptic();
                 onPress();
@@ -51,7 +51,7 @@ function ColorSwatch({ color, isSelected, onPress }: ColorSwatchProps) {
                 height={size}
                 borderRadius="full"
                 backgroundColor={color === 'gray' ? 'neutral' : color}
-                {...centered}
+                {...centerProps}
             >
                 {isSelected && <Icon icon={Check} size="small" color={checkColor} isBold />}
             </Box>

@@ -11,7 +11,7 @@ import { useDuplicateCounts } from '../hooks/useDuplicates';
 import { useRemovedBooks } from '../hooks/useRemoval';
 import { RemovedBookRow } from './RemovedBookRow';
 
-/** What the user may want to decide after `run`: duplicates, and removed books that gained notes. */
+/** Lists the duplicates, and the removed books to which `run` added notes. */
 export function ImportSuggestions({ run }: { run: ImportRun }) {
     const { t } = useTranslation();
     const navigation = useNavigation();
@@ -34,7 +34,7 @@ export function ImportSuggestions({ run }: { run: ImportRun }) {
                     <RemovedBookRow
                         key={book.id}
                         book={book}
-                        description={t('curation.removed.gainedNotes')}
+                        description={t('curation.removed.hasNewNotes')}
                     />
                 ))}
             </RowGroup>

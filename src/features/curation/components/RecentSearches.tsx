@@ -2,8 +2,8 @@ import Clock from 'lucide-react-native/icons/clock';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/Button';
 import { Box } from '@/components/Box';
+import { Button } from '@/components/Button';
 import { Icon } from '@/components/Icon';
 import { Row } from '@/components/Row';
 import { RowGroup } from '@/components/RowGroup';

@@ -12,16 +12,16 @@ import type { BookPreview } from '@/types/library';
 
 export function BookChooser({ onSelect }: { onSelect: (book: BookPreview) => void }) {
     const { t } = useTranslation();
-    const books = usePagedQuery(['exportBooks'], (library, cursor) =>
+    const booksQuery = usePagedQuery(['exportBooks'], (library, cursor) =>
         library.books.listBooks({ order: 'recent', cursor }),
     );
 
-    if (books.isError) return <ErrorState onRetry={books.refetch} />;
-    if (!books.data) return <Skeleton cardCount={2} />;
+    if (booksQuery.isError) return <ErrorState onRetry={booksQuery.refetch} />;
+    if (!booksQuery.data) return <Skeleton cardCount={2} />;
     return (
         <>
             <RowGroup>
-                {books.data.map((book) => (
+                {booksQuery.data.map((book) => (
                     <Row
                         key={book.id}
                         leading={<BookCover book={book} size="tiny" />}
@@ -35,12 +35,12 @@ export function BookChooser({ onSelect }: { onSelect: (book: BookPreview) => voi
                     />
                 ))}
             </RowGroup>
-            {books.hasNextPage && (
+            {booksQuery.hasNextPage && (
                 <Button
                     variant="plain"
                     label={t('export.showMoreBooks')}
-                    isLoading={books.isFetchingNextPage}
-                    onPress={() => void books.fetchNextPage()}
+                    isLoading={booksQuery.isFetchingNextPage}
+                    onPress={() => void booksQuery.fetchNextPage()}
                 />
             )}
         </>

@@ -11,9 +11,9 @@ import { IconTile } from '@/components/IconTile';
 import { NavigationBar } from '@/components/NavigationBar';
 import { ScrollScreen } from '@/components/ScrollScreen';
 import { Text } from '@/components/Text';
-import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { ImportSuggestions } from '@/features/curation/components/ImportSuggestions';
 import { useOpenMyLibrary } from '@/features/sample/hooks/useOpenMyLibrary';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { countSkipped } from '@/services/import/skippedCounts';
 import type { ImportRun } from '@/types/import';
 

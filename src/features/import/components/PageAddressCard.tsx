@@ -15,7 +15,7 @@ export function PageAddressCard({ url }: { url: string }) {
     const { t } = useTranslation();
     const { files } = useServices();
     const copyText = useCopyText();
-    const share = useMutation({ mutationFn: () => files.shareText(url) });
+    const shareMutation = useMutation({ mutationFn: () => files.shareText(url) });
     return (
         <Card alignItems="center" gap="s" padding="m" borderRadius="tile">
             <Text variant="label" textAlign="center">
@@ -42,8 +42,8 @@ export function PageAddressCard({ url }: { url: string }) {
                     variant="secondary"
                     shape="pill"
                     icon={Share}
-                    label={t('import.file.share')}
-                    onPress={() => share.mutate()}
+                    label={t('share.title')}
+                    onPress={() => shareMutation.mutate()}
                 />
             </Box>
         </Card>

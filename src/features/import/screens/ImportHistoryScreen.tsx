@@ -27,7 +27,7 @@ export function ImportHistoryScreen({ navigation }: ScreenProps<'ImportHistory'>
     const { t } = useTranslation();
     const { formatDate, formatTime } = useFormatters();
     const bottomInset = useBottomInset();
-    const runs = useImportRuns();
+    const runsQuery = useImportRuns();
     // The run outlives `isOpen`, so that the sheet keeps its content while it closes.
     const [sheet, setSheet] = useState<{ run: ImportRun; isOpen: boolean } | null>(null);
 
@@ -48,7 +48,7 @@ export function ImportHistoryScreen({ navigation }: ScreenProps<'ImportHistory'>
         <Screen>
             <NavigationBar />
             <FlashList
-                data={runs.data ?? []}
+                data={runsQuery.data ?? []}
                 keyExtractor={(run) => run.id}
                 renderItem={({ item: run }) => (
                     <Column paddingBottom="s">
@@ -72,7 +72,7 @@ export function ImportHistoryScreen({ navigation }: ScreenProps<'ImportHistory'>
                 }
                 ListEmptyComponent={
                     <Column>
-                        <QueryView query={runs}>{() => emptyState}</QueryView>
+                        <QueryView query={runsQuery}>{() => emptyState}</QueryView>
                     </Column>
                 }
                 contentContainerStyle={{ paddingBottom: bottomInset + spacing.l }}

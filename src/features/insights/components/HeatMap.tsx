@@ -26,7 +26,7 @@ export function HeatMap({ insights: { year, dayCounts } }: { insights: YearInsig
     const firstWeekday = new Date(year, 0, 1).getDay();
     const weekCount = Math.ceil((firstWeekday + dayCounts.length) / DAYS_PER_WEEK);
     const maxCount = Math.max(...dayCounts);
-    const hasBusiestDay = maxCount > 1 && dayCounts.some((count) => count > 0 && count < maxCount);
+    const hasPeakDay = maxCount > 1 && dayCounts.some((count) => count > 0 && count < maxCount);
 
     return (
         <Card padding="m" gap="sm">
@@ -50,7 +50,7 @@ export function HeatMap({ insights: { year, dayCounts } }: { insights: YearInsig
                 </Svg>
             </Box>
             <Text variant="small">
-                {t(hasBusiestDay ? 'insights.daySummaryWithBusiest' : 'insights.daySummary', {
+                {t(hasPeakDay ? 'insights.daySummaryWithPeak' : 'insights.daySummary', {
                     count: dayCounts.filter((count) => count > 0).length,
                     date: formatMonthAndDay(new Date(year, 0, 1 + dayCounts.indexOf(maxCount))),
                 })}

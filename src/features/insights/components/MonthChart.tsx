@@ -43,12 +43,12 @@ export function MonthChart({ insights: { year, monthCounts } }: { insights: Year
     const formatMonth = (monthIndex: number, month: 'long' | 'narrow') =>
         new Date(year, monthIndex).toLocaleString(locale, { month });
     const maxCount = Math.max(...monthCounts);
-    const fullestIndex = monthCounts.indexOf(maxCount);
+    const peakMonthIndex = monthCounts.indexOf(maxCount);
 
     return (
         <Card padding="m" gap="sm">
             <Text role="heading" variant="bodyStrong">
-                {t('insights.fullestMonth', { month: formatMonth(fullestIndex, 'long') })}
+                {t('insights.peakMonth', { month: formatMonth(peakMonthIndex, 'long') })}
             </Text>
             <Box flexDirection="row">
                 {monthCounts.map((count, monthIndex) => (
@@ -65,7 +65,7 @@ export function MonthChart({ insights: { year, monthCounts } }: { insights: Year
                         justifyContent="flex-end"
                         gap="xs"
                     >
-                        {monthIndex === fullestIndex && (
+                        {monthIndex === peakMonthIndex && (
                             <Box width={COUNT_LABEL_WIDTH} alignItems="center">
                                 <Text variant="smallStrong" color="accent" allowFontScaling={false}>
                                     {formatNumber(count)}
@@ -75,7 +75,7 @@ export function MonthChart({ insights: { year, monthCounts } }: { insights: Year
                         <Bar
                             count={count}
                             maxCount={maxCount}
-                            isEmphasized={monthIndex === fullestIndex}
+                            isEmphasized={monthIndex === peakMonthIndex}
                         />
                         <Text variant="small" allowFontScaling={false}>
                             {/* A narrow month name such as 12月 only fits as its number. */}

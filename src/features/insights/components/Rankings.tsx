@@ -29,7 +29,7 @@ function RankingRow({ label, count, maxCount = count, leading, onPress }: Rankin
     const { t } = useTranslation();
     const { colors } = useAppTheme();
     const { formatNumber } = useFormatters();
-    const bar = { height: BAR_HEIGHT, rx: BAR_HEIGHT / 2 };
+    const barProps = { height: BAR_HEIGHT, rx: BAR_HEIGHT / 2 };
     const rowProps = {
         'aria-label': t('insights.labeledCount', {
             label,
@@ -49,8 +49,12 @@ function RankingRow({ label, count, maxCount = count, leading, onPress }: Rankin
                     {label}
                 </Text>
                 <Svg width="100%" height={BAR_HEIGHT}>
-                    <Rect {...bar} width="100%" fill={colors.outline} />
-                    <Rect {...bar} width={`${(count / maxCount) * 100}%`} fill={colors.accent} />
+                    <Rect {...barProps} width="100%" fill={colors.outline} />
+                    <Rect
+                        {...barProps}
+                        width={`${(count / maxCount) * 100}%`}
+                        fill={colors.accent}
+                    />
                 </Svg>
             </Box>
             <Text variant="caption" minWidth={COUNT_WIDTH} textAlign="right">

@@ -19,8 +19,12 @@ export function RelatedNotes({ note }: { note: Note }) {
         <Box paddingHorizontal="s">
             <SectionLabel>{t('insights.related')}</SectionLabel>
             <Box gap="sm">
-                {relatedNotes.map((related) => (
-                    <PassageLink key={related.id} note={related} details={related.book.title} />
+                {relatedNotes.map((relatedNote) => (
+                    <PassageLink
+                        key={relatedNote.id}
+                        note={relatedNote}
+                        details={relatedNote.book.title}
+                    />
                 ))}
             </Box>
         </Box>

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
+import type { Note } from '@/types/library';
 import { buildBook, buildNote, buildNotes } from '@dev/testing/libraryFactories';
 import { openTab, press, renderApp } from '@dev/testing/renderApp';
-import type { Note } from '@/types/library';
 
 const DATES = ['2024-05-01', '2026-03-02', '2026-03-02', '2026-07-09'];
 const datedNotes = buildNotes(DATES.length, (index) => ({

@@ -34,10 +34,10 @@ async function renderMonitor() {
     );
 }
 
-const advanceTime = (ms: number) => act(() => jest.advanceTimersByTimeAsync(ms));
+const advanceTime = (durationMs: number) => act(() => jest.advanceTimersByTimeAsync(durationMs));
 const getStatus = () => getSubscriptionStatus(useEntitlementStore.getState(), Date.now());
 
-test('asks Billing when the app opens', async () => {
+test('refreshes the entitlement when the app opens', async () => {
     await setFakeEntitlement(buildEntitlement('lapsed', Date.now()));
 
     await renderMonitor();
@@ -45,7 +45,7 @@ test('asks Billing when the app opens', async () => {
     expect(getStatus()).toBe('lapsed');
 });
 
-test('asks Billing when the app returns to the foreground', async () => {
+test('refreshes the entitlement when the app returns to the foreground', async () => {
     await renderMonitor();
     await setFakeEntitlement(buildEntitlement('lapsed', Date.now()));
 
@@ -64,7 +64,7 @@ test('lapses at expiresAt while the app is open', async () => {
     expect(getStatus()).toBe('lapsed');
 });
 
-test('takes a renewal at expiresAt', async () => {
+test('stores a renewal at expiresAt', async () => {
     await renderMonitor();
     await advanceTime(PERIOD_MS - 1);
     const renewedEntitlement = buildEntitlement('subscriber', Date.now());
@@ -75,7 +75,7 @@ test('takes a renewal at expiresAt', async () => {
     expect(useEntitlementStore.getState().entitlement).toEqual(renewedEntitlement);
 });
 
-test('offline at expiresAt, stays active until Billing answers', async () => {
+test('offline at expiresAt, stays active until Billing responds', async () => {
     await renderMonitor();
     useFakeBillingStore.setState({ outcome: 'offline' });
 

@@ -10,7 +10,7 @@ const RETRY_INTERVAL_MS = millisecondsInMinute;
 /** A month does not fit the 32-bit delay of `setTimeout`. */
 const MAX_DELAY_MS = millisecondsInDay;
 
-/** Asks `Billing` when the app opens, at `expiresAt`, and after that until the period changes. */
+/** Refreshes the entitlement when the app opens, at `expiresAt`, and after that until the period changes. */
 export function EntitlementMonitor() {
     const services = useServices();
     const expiresAt = useEntitlementStore(({ entitlement }) =>

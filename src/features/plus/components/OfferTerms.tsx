@@ -1,12 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
 import { Box } from '@/components/Box';
+import { SkeletonLine } from '@/components/Skeleton';
 import { Text } from '@/components/Text';
 
 import type { OfferState } from '../hooks/useOffer';
-
-const PLACEHOLDER_HEIGHT = 14;
-const PLACEHOLDER_WIDTHS = ['60%', '80%'] as const;
 
 /** The price and renewal terms, or the reason that there are none. */
 export function OfferTerms({ offerState }: { offerState: OfferState }) {
@@ -15,15 +13,8 @@ export function OfferTerms({ offerState }: { offerState: OfferState }) {
     if (offerState.kind === 'loading') {
         return (
             <Box aria-hidden alignItems="center" gap="s" paddingVertical="xxs">
-                {PLACEHOLDER_WIDTHS.map((width) => (
-                    <Box
-                        key={width}
-                        width={width}
-                        height={PLACEHOLDER_HEIGHT}
-                        borderRadius="full"
-                        backgroundColor="surfaceMuted"
-                    />
-                ))}
+                <SkeletonLine width="60%" />
+                <SkeletonLine width="80%" />
             </Box>
         );
     }

@@ -8,7 +8,7 @@ import type { NoteWithBook } from '@/types/library';
 
 const PREVIEW_COLUMN_COUNT = 56;
 
-/** A picture of the reminder that would carry `note`. */
+/** A preview of the notification for `note`. */
 export function NotificationPreview({ note }: { note: NoteWithBook }) {
     return (
         <Wallpaper>

@@ -11,13 +11,17 @@ import { useEffectiveSettings } from '../hooks/useEffectiveSettings';
 export function RemindersRow() {
     const { t } = useTranslation();
     const navigation = useNavigation();
-    const count = useEffectiveSettings().slots.filter((slot) => slot.enabled).length;
+    const enabledCount = useEffectiveSettings().slots.filter((slot) => slot.enabled).length;
     const isBlocked = useScheduleStore(({ permission }) => permission && !canNotify(permission));
     return (
         <Row
             icon={Bell}
             label={t('reminders.title')}
-            value={count === 0 || isBlocked ? t('reminders.off') : t('reminders.perDay', { count })}
+            value={
+                enabledCount === 0 || isBlocked
+                    ? t('reminders.off')
+                    : t('reminders.perDay', { count: enabledCount })
+            }
             onPress={() => navigation.navigate('Reminders')}
         />
     );

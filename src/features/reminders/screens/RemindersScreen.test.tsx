@@ -50,7 +50,7 @@ describe('a free user', () => {
         expect(getScheduledTimes()).toEqual(Array(7).fill('19:30'));
     });
 
-    test.each([/^Add a reminder/, /^Quiet hours/])('meets the paywall at %s', async (name) => {
+    test.each([/^Add a reminder/, /^Quiet hours/])('is shown the paywall at %s', async (name) => {
         await openReminders('free', [buildSlot('08:00')]);
 
         await press(name);

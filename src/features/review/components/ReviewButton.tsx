@@ -20,9 +20,9 @@ const SHORT_LABEL_WIDTH = 124;
 
 interface ReviewButtonProps {
     note: Note;
-    /** The button's edge of the row's free space, which it takes. */
+    /** The button fills the row's free space, and is aligned to this edge of it. */
     alignment: 'flex-start' | 'flex-end';
-    /** Inside a review, "In review" would say nothing, so the button reads "Pause". */
+    /** During a review round the label is "Pause", because every note there is in review. */
     isInSession?: boolean;
 }
 
@@ -39,16 +39,25 @@ export function ReviewButton({ note, alignment, isInSession = false }: ReviewBut
         if (!item) {
             const isWide = availableWidth >= FULL_LABEL_WIDTH * fontScale;
             const label = isWide ? t('review.add') : t('review.addShort');
-            return { icon: Repeat, label, name: t('review.add') };
+            return { icon: Repeat, label, accessibilityLabel: t('review.add') };
         }
         if (item.state === 'paused') {
-            return { icon: Play, label: t('review.resume'), name: t('review.resumeInReview') };
+            return {
+                icon: Play,
+                label: t('review.resume'),
+                accessibilityLabel: t('review.resumeInReview'),
+            };
         }
-        if (isInSession) return { icon: Pause, label: t('review.pause'), name: t('review.pause') };
-        return { icon: Pause, label: t('review.inReview'), name: t('review.pauseInReview') };
+        if (isInSession)
+            return { icon: Pause, label: t('review.pause'), accessibilityLabel: t('review.pause') };
+        return {
+            icon: Pause,
+            label: t('review.inReview'),
+            accessibilityLabel: t('review.pauseInReview'),
+        };
     }
 
-    const { icon, label, name } = getAppearance();
+    const { icon, label, accessibilityLabel } = getAppearance();
     const onPress = () =>
         item ? toggleState(item) : addToReview({ kind: 'note', noteId: note.id });
     const button =
@@ -58,11 +67,11 @@ export function ReviewButton({ note, alignment, isInSession = false }: ReviewBut
                 variant="secondary"
                 icon={icon}
                 label={label}
-                accessibilityLabel={name}
+                accessibilityLabel={accessibilityLabel}
                 onPress={onPress}
             />
         ) : (
-            <IconButton icon={icon} label={name} onPress={onPress} />
+            <IconButton icon={icon} label={accessibilityLabel} onPress={onPress} />
         );
     return (
         <Box

@@ -21,7 +21,7 @@ import { ReviewButton } from './ReviewButton';
 const FADE_IN = FadeIn.duration(200);
 
 interface SessionCardProps {
-    /** As it was before this showing. */
+    /** Read before `markShown` advanced its schedule. */
     entry: ReviewEntry;
     hasNextCard: boolean;
 }
@@ -37,14 +37,14 @@ export function SessionCard({ entry: { item, note: initialNote }, hasNextCard }:
     });
     useEffect(() => markShown(item.noteId), [markShown, item.noteId]);
 
-    function describeLastShowing(): string {
+    function describeLastReview(): string {
         const lastShownAt = getLastShownTime(item);
         if (lastShownAt === null) return t('review.session.firstTime');
         const dayCount = differenceInCalendarDays(clock.getTime(), lastShownAt);
         return t('review.session.lastSeen', { count: dayCount });
     }
 
-    function describeNextShowing(): string {
+    function describeNextReview(): string {
         if (isPaused) return t('review.session.paused');
         if (item.intervalDays === 1) return t('review.session.returnsTomorrow');
         return t('review.session.returns', { days: item.intervalDays });
@@ -65,12 +65,12 @@ export function SessionCard({ entry: { item, note: initialNote }, hasNextCard }:
                 )}
                 <FeaturedCard
                     note={note}
-                    label={describeLastShowing()}
+                    label={describeLastReview()}
                     action={<ReviewButton note={note} alignment="flex-end" isInSession />}
                 />
             </Box>
             <Text variant="caption" textAlign="center" marginTop="m">
-                {describeNextShowing()}
+                {describeNextReview()}
             </Text>
         </Animated.View>
     );

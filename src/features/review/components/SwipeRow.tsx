@@ -11,7 +11,7 @@ import { Touchable } from '@/components/Touchable';
 import { spacing } from '@/theme/tokens';
 
 const ACTION_MIN_WIDTH = 72;
-const MAX_PRESS_DISTANCE = 10;
+const MAX_PRESS_MOVEMENT = 10;
 
 export interface SwipeAction {
     label: string;
@@ -73,27 +73,27 @@ export function SwipeRow({
     onPress,
     children,
 }: SwipeRowProps) {
-    const swipeable = useRef<SwipeableMethods>(null);
+    const swipeableRef = useRef<SwipeableMethods>(null);
     const [isOpen, setIsOpen] = useState(false);
-    const pressStartX = useRef(0);
+    const pressStartXRef = useRef(0);
     const hasActions = actions.length > 0;
 
     function handlePress({ nativeEvent }: GestureResponderEvent) {
         // With a mouse, the release that ends a drag is also a click.
-        const isDrag = Math.abs(nativeEvent.pageX - pressStartX.current) > MAX_PRESS_DISTANCE;
+        const isDrag = Math.abs(nativeEvent.pageX - pressStartXRef.current) > MAX_PRESS_MOVEMENT;
         if (!isDrag) onPress();
     }
 
     function handleOpen() {
         playSelectionHaptic();
         setIsOpen(true);
-        if (openRowRef.current !== swipeable.current) openRowRef.current?.close();
-        openRowRef.current = swipeable.current;
+        if (openRowRef.current !== swipeableRef.current) openRowRef.current?.close();
+        openRowRef.current = swipeableRef.current;
     }
 
     return (
         <Swipeable
-            ref={swipeable}
+            ref={swipeableRef}
             enabled={hasActions}
             overshootRight={false}
             containerStyle={styles.container}
@@ -111,9 +111,9 @@ export function SwipeRow({
                 onAccessibilityAction={({ nativeEvent }) =>
                     actions.find(({ label }) => label === nativeEvent.actionName)?.onPress()
                 }
-                onPressIn={({ nativeEvent }) => (pressStartX.current = nativeEvent.pageX)}
+                onPressIn={({ nativeEvent }) => (pressStartXRef.current = nativeEvent.pageX)}
                 onPress={handlePress}
-                onLongPress={hasActions ? () => swipeable.current?.openRight() : undefined}
+                onLongPress={hasActions ? () => swipeableRef.current?.openRight() : undefined}
             >
                 {children}
             </Touchable>

@@ -19,7 +19,7 @@ import { useSyncEngine } from '../hooks/useSyncEngine';
 
 const dismissPrompt = () => useConflictPromptStore.setState({ isDismissed: true });
 
-/** Asks what to do with this device's library. Until the user chooses, nothing moves. */
+/** Asks what to do with this device's library. Nothing syncs until the user chooses. */
 export function ConflictSheet({ conflict }: { conflict: SyncConflict }) {
     const { t } = useTranslation();
     const engine = useSyncEngine();
@@ -33,7 +33,7 @@ export function ConflictSheet({ conflict }: { conflict: SyncConflict }) {
     const [isConfirming, setIsConfirming] = useState(false);
     useEffect(() => useConflictPromptStore.setState({ isDismissed: false }), []);
 
-    const key = `sync.conflict.${conflict}` as const;
+    const keyPrefix = `sync.conflict.${conflict}` as const;
     const confirmation = (
         <>
             <Text color="contentSecondary">{t('sync.delete.message')}</Text>
@@ -52,13 +52,13 @@ export function ConflictSheet({ conflict }: { conflict: SyncConflict }) {
     const choices = (
         <>
             <Text color="contentSecondary">
-                {t(`${key}.message`, { account: account?.email ?? t('account.thisAccount') })}
+                {t(`${keyPrefix}.message`, { account: account?.email ?? t('account.thisAccount') })}
             </Text>
             <RowGroup>
                 <Row
                     icon={CloudUpload}
-                    label={t(`${key}.merge`)}
-                    description={t(`${key}.mergeDetail`)}
+                    label={t(`${keyPrefix}.merge`)}
+                    description={t(`${keyPrefix}.mergeDetail`)}
                     hasChevron={false}
                     onPress={() => resolveConflict('merge')}
                 />
@@ -72,8 +72,8 @@ export function ConflictSheet({ conflict }: { conflict: SyncConflict }) {
                 <Row
                     icon={Trash}
                     isDestructive
-                    label={t(`${key}.replace`)}
-                    description={t(`${key}.replaceDetail`)}
+                    label={t(`${keyPrefix}.replace`)}
+                    description={t(`${keyPrefix}.replaceDetail`)}
                     hasChevron={false}
                     onPress={() => setIsConfirming(true)}
                 />
@@ -88,7 +88,7 @@ export function ConflictSheet({ conflict }: { conflict: SyncConflict }) {
 
     return (
         <Sheet
-            title={t(isConfirming ? 'sync.delete.title' : `${key}.title`)}
+            title={t(isConfirming ? 'sync.delete.title' : `${keyPrefix}.title`)}
             isOpen={!isDismissed}
             onClose={closeSheet}
         >

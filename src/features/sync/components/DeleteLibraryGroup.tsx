@@ -41,7 +41,7 @@ interface DeleteLibraryFormProps {
 function DeleteLibraryForm({ deletion, onClose }: DeleteLibraryFormProps) {
     const { t } = useTranslation();
     const { account } = useSession();
-    const { mutate, isPending, error, reset, variables: cloudAccountId } = deletion;
+    const { mutate: deleteLibrary, isPending, error, reset, variables: cloudAccountId } = deletion;
     const [includesCloud, setIncludesCloud] = useState(Boolean(cloudAccountId));
 
     return (
@@ -68,7 +68,7 @@ function DeleteLibraryForm({ deletion, onClose }: DeleteLibraryFormProps) {
                 variant="danger"
                 label={t(includesCloud ? 'sync.delete.confirmWithCloud' : 'sync.delete.confirm')}
                 isLoading={isPending}
-                onPress={() => mutate(includesCloud && account ? account.id : null)}
+                onPress={() => deleteLibrary(includesCloud && account ? account.id : null)}
             />
             <Button
                 variant="plain"

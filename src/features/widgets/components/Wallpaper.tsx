@@ -6,7 +6,7 @@ import { coverPalettes, radii } from '@/theme/tokens';
 
 const GRADIENT_COLORS = [coverPalettes[0].background, coverPalettes[2].dark] as const;
 
-/** Stands for the phone's wallpaper behind a picture of a widget or a notification. */
+/** The background of a widget preview or a notification preview. */
 export function Wallpaper({ minHeight, children }: { minHeight?: number; children: ReactNode }) {
     return (
         <LinearGradient

@@ -89,22 +89,22 @@ function NoteLayout(props: NoteLayoutProps) {
     );
 }
 
-/** A picture of the widget as a subscriber sees it, with the text that the real one receives. */
+/** A preview of the widget as a subscriber sees it, with the text that the real one receives. */
 export function WidgetPreview({ size, note }: { size: PreviewSize; note: NoteWithBook | null }) {
     const { t } = useTranslation();
     const content = buildWidgetContent(size, { note, allowsEverySize: true }, t);
-    const frame = { width: '100%', ...DIMENSIONS[size] } as const;
+    const sizeProps = { width: '100%', ...DIMENSIONS[size] } as const;
     return (
         <Wallpaper minHeight={WALLPAPER_MIN_HEIGHT}>
             {size === 'lockScreen' ? (
-                <Box {...frame} justifyContent="center">
+                <Box {...sizeProps} justifyContent="center">
                     <PreviewText variant="caption" fontFamily={SERIF_FONT} color="coverTitle">
                         {content.text}
                     </PreviewText>
                 </Box>
             ) : (
                 <Box
-                    {...frame}
+                    {...sizeProps}
                     gap="s"
                     padding="m"
                     borderRadius="sheet"

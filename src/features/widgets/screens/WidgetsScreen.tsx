@@ -38,7 +38,7 @@ function SizeCaption({ size }: { size: PreviewSize }) {
             </Text>
             {isLocked && (
                 <Button
-                    label={t('widgets.seePlus')}
+                    label={t('plus.see')}
                     onPress={() => navigation.navigate('Paywall', { feature: 'widgets' })}
                 />
             )}
@@ -50,8 +50,8 @@ export function WidgetsScreen() {
     const { t } = useTranslation();
     const pickQuery = useDailyPick(useCurrentTime());
     const [size, setSize] = useState<PreviewSize>('small');
-    const homeScreen = IS_ANDROID ? 'android' : 'ios';
-    const surface = size === 'lockScreen' ? size : homeScreen;
+    const platformKey = IS_ANDROID ? 'android' : 'ios';
+    const stepsKey = size === 'lockScreen' ? size : platformKey;
     return (
         <ScrollScreen bar={<NavigationBar />}>
             <PageHeader title={t('widgets.title')} subtitle={t('widgets.subtitle')} />
@@ -74,7 +74,9 @@ export function WidgetsScreen() {
             </Box>
             <StepList
                 label={t('widgets.howToAdd')}
-                steps={STEP_NAMES.map((name) => ({ title: t(`widgets.steps.${surface}.${name}`) }))}
+                steps={STEP_NAMES.map((name) => ({
+                    title: t(`widgets.steps.${stepsKey}.${name}`),
+                }))}
             />
         </ScrollScreen>
     );

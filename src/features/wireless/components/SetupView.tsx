@@ -25,7 +25,13 @@ export function SetupView({ api, subtitle, failure, onSignedIn, secondaryButton 
     const { t } = useTranslation();
     const { clock, webUrl } = useServices();
     const setupUrl = webUrl && `${webUrl.replace(/\/$/, '')}/setup/`;
-    const { mutate, reset, data, error, isPending } = useMutation({
+    const {
+        mutate: createCode,
+        reset,
+        data: pairingCode,
+        error,
+        isPending,
+    } = useMutation({
         meta: { showsOwnError: true },
         async mutationFn(): Promise<PairingCode> {
             const requestTime = clock.getTime();
@@ -43,20 +49,20 @@ export function SetupView({ api, subtitle, failure, onSignedIn, secondaryButton 
     const footer = (
         <>
             <Button
-                variant={data ? 'secondary' : 'primary'}
-                label={t(data ? 'wireless.code.renew' : 'wireless.code.create')}
+                variant={pairingCode ? 'secondary' : 'primary'}
+                label={t(pairingCode ? 'wireless.code.renew' : 'wireless.code.create')}
                 isLoading={isPending}
-                onPress={() => mutate()}
+                onPress={() => createCode()}
             />
             {secondaryButton}
         </>
     );
     return (
-        <WirelessLayout subtitle={subtitle} footer={footer} contentKey={data?.code}>
+        <WirelessLayout subtitle={subtitle} footer={footer} contentKey={pairingCode?.code}>
             {shownFailure && <FailureBanner failure={shownFailure} onSignedIn={handleSignedIn} />}
-            {data && <PairingCodeCard key={data.code} {...data} />}
-            {!data && setupUrl && <PageAddressCard url={setupUrl} />}
-            <SetupSteps doneCount={1} setupUrl={data && setupUrl} />
+            {pairingCode && <PairingCodeCard key={pairingCode.code} {...pairingCode} />}
+            {!pairingCode && setupUrl && <PageAddressCard url={setupUrl} />}
+            <SetupSteps doneCount={1} setupUrl={pairingCode && setupUrl} />
         </WirelessLayout>
     );
 }

@@ -57,15 +57,15 @@ export function SignedInView({ cloud, accountId }: { cloud: Cloud; accountId: st
     };
 
     if (isAllowed && pairings && pairings.length <= setupPairingCount) {
-        const isFirst = pairings.length === 0;
+        const isFirstPairing = pairings.length === 0;
         // An account without a pairing can still have batches and favorites to bring in.
-        const buttonProps = isFirst
+        const buttonProps = isFirstPairing
             ? refreshButtonProps
             : { label: t('common.cancel'), onPress: () => setSetupPairingCount(0) };
         return (
             <SetupView
                 api={api}
-                subtitle={t(isFirst ? 'wireless.notPaired' : 'wireless.pairingAnother')}
+                subtitle={t(isFirstPairing ? 'wireless.notPaired' : 'wireless.pairingAnother')}
                 failure={failure}
                 onSignedIn={handleSignedIn}
                 secondaryButton={<Button variant="plain" {...buttonProps} />}
@@ -85,7 +85,7 @@ export function SignedInView({ cloud, accountId }: { cloud: Cloud; accountId: st
             )}
         </>
     );
-    const isWaiting = pairings?.every(({ lastSyncAt }) => lastSyncAt === null);
+    const isFirstSyncPending = pairings?.every(({ lastSyncAt }) => lastSyncAt === null);
     return (
         <WirelessLayout
             subtitle={pairings && t('wireless.pairedCount', { count: pairings.length })}
@@ -101,7 +101,7 @@ export function SignedInView({ cloud, accountId }: { cloud: Cloud; accountId: st
                 </RowGroup>
             )}
             {(pairings || listFailure) &&
-                (isWaiting ? <SetupSteps doneCount={3} /> : <UpdateSteps />)}
+                (isFirstSyncPending ? <SetupSteps doneCount={3} /> : <UpdateSteps />)}
         </WirelessLayout>
     );
 }
