@@ -17,6 +17,10 @@ pub struct ServerConfig {
     /// The header to which the load balancer appends the client's address, such as X-Forwarded-For
     #[arg(long, env)]
     pub client_address_header: Option<HeaderName>,
+    /// The limit for one request, including the time to receive its body
+    #[arg(long = "request-timeout-seconds", env = "REQUEST_TIMEOUT_SECONDS")]
+    #[arg(default_value = "120", value_parser = parse_seconds)]
+    pub request_timeout: Duration,
     #[arg(long, env, default_value = "text")]
     pub log_format: LogFormat,
     #[arg(long, env, default_value = "info")]
@@ -48,6 +52,10 @@ pub struct DatabaseConfig {
     pub database_url: String,
     #[arg(long, env, default_value = "16")]
     pub database_max_connections: NonZeroU32,
+    /// The limit for acquiring or releasing a connection, and for a query outside a request or job
+    #[arg(long = "database-timeout-seconds", env = "DATABASE_TIMEOUT_SECONDS")]
+    #[arg(default_value = "20", value_parser = parse_seconds)]
+    pub database_timeout: Duration,
 }
 
 #[derive(Args)]

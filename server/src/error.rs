@@ -2,14 +2,16 @@
 
 use std::time::Duration;
 
+use anyhow::anyhow;
 use axum::{
     Json,
     http::{HeaderValue, StatusCode, header},
     response::{IntoResponse, Response},
 };
 use serde::Serialize;
-use sqlx::mysql::MySqlDatabaseError;
 use utoipa::ToSchema;
+
+use crate::database::{get_error_number, is_outage};
 
 pub type ApiResult<T> = Result<T, ApiError>;
 
@@ -112,28 +114,28 @@ impl ApiError {
                     "service unavailable"
                 );
             }
-            // MySQL's message can quote a column value, so only the number is logged.
-            Self::Database(sqlx::Error::Database(cause)) => {
-                let cause = cause.try_downcast_ref::<MySqlDatabaseError>();
-                tracing::error!(
-                    number = cause.map(MySqlDatabaseError::number),
-                    "MySQL error"
-                );
+            Self::Database(cause) => {
+                tracing::error!(cause = describe_query_error(cause), "database query failed");
             }
-            Self::Database(cause) => tracing::error!(%cause, "database query failed"),
             _ => {}
         }
     }
 }
 
+/// MySQL's message can quote a column value, so only its error number is reported.
+fn describe_query_error(error: &sqlx::Error) -> String {
+    match get_error_number(error) {
+        Some(number) => format!("MySQL error {number}"),
+        None => error.to_string(),
+    }
+}
+
 impl From<sqlx::Error> for ApiError {
     fn from(error: sqlx::Error) -> Self {
-        match error {
-            sqlx::Error::PoolTimedOut | sqlx::Error::PoolClosed | sqlx::Error::Io(_) => {
-                Self::unavailable("the database", error)
-            }
-            _ => Self::Database(error),
+        if is_outage(&error) {
+            return Self::unavailable("the database", anyhow!(describe_query_error(&error)));
         }
+        Self::Database(error)
     }
 }
 
@@ -155,4 +157,22 @@ impl IntoResponse for ApiError {
         }
         response
     }
+}
+
+/// Gives an `ErrorBody` to an error that axum or a tower-http layer produced, such as 405, 415 or
+/// the 500 after a panic. The status and the other headers are kept.
+pub async fn ensure_error_body(response: Response) -> Response {
+    let status = response.status();
+    let content_type = response.headers().get(header::CONTENT_TYPE);
+    let is_json = content_type.is_some_and(|value| value == "application/json");
+    let code = match status.as_u16() {
+        400..500 if !is_json => ErrorCode::InvalidRequest,
+        500.. if !is_json => ErrorCode::Internal,
+        _ => return response,
+    };
+    let (mut parts, _) = response.into_parts();
+    parts.headers.remove(header::CONTENT_TYPE);
+    parts.headers.remove(header::CONTENT_LENGTH);
+    let message = status.to_string();
+    (parts, Json(ErrorBody { code, message })).into_response()
 }

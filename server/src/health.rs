@@ -3,10 +3,7 @@ use std::time::Duration;
 use axum::{extract::State, http::StatusCode};
 use utoipa_axum::{router::OpenApiRouter, routes};
 
-use crate::{
-    error::{ApiError, ApiResult},
-    state::AppState,
-};
+use crate::{database::run_with_timeout, error::ApiResult, state::AppState};
 
 const READINESS_TIMEOUT: Duration = Duration::from_secs(3);
 
@@ -26,7 +23,6 @@ async fn check_liveness() -> StatusCode {
 #[utoipa::path(get, path = "/health/ready", tag = "health", security(()), responses((status = 204)))]
 async fn check_readiness(State(state): State<AppState>) -> ApiResult<StatusCode> {
     let query = sqlx::query("SELECT 1").execute(&state.pool);
-    let result = tokio::time::timeout(READINESS_TIMEOUT, query).await;
-    result.map_err(|elapsed| ApiError::unavailable("the database", elapsed))??;
+    run_with_timeout(READINESS_TIMEOUT, query).await?;
     Ok(StatusCode::NO_CONTENT)
 }

@@ -1,10 +1,6 @@
 //! Fixed request limits. The configurable per-account limits are in `config`.
 
-use std::time::Duration;
-
 const MIB: usize = 1024 * 1024;
-
-pub const REQUEST_TIMEOUT: Duration = Duration::from_secs(120);
 
 /// Applies to routes without their own body limit. All body limits count decompressed bytes.
 pub const MAX_DEFAULT_BODY_BYTES: usize = 16 * 1024;

@@ -60,7 +60,7 @@ async fn run_command(command: Command) -> anyhow::Result<()> {
     match command {
         Command::Serve(config) => server::serve(*config).await?,
         Command::RotateLibraryGenerations(config) => {
-            let pool = database::connect(&config).await?;
+            let pool = database::open_pool(&config).await?;
             let account_count = account::rotate_library_generations(&pool).await?;
             println!("Rotated the library generation of {account_count} accounts.");
         }
@@ -70,7 +70,7 @@ async fn run_command(command: Command) -> anyhow::Result<()> {
             database,
         } => {
             let favorites = wireless::read_favorites(&export_file)?;
-            let pool = database::connect(&database).await?;
+            let pool = database::open_pool(&database).await?;
             wireless::save_favorites(&pool, AccountKey::from_account_id(&account_id), &favorites)
                 .await?;
             println!(

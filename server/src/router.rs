@@ -4,13 +4,13 @@ use std::time::{Duration, Instant};
 
 use axum::{
     Router,
-    extract::{MatchedPath, Request},
+    extract::{MatchedPath, Request, State},
     http::{HeaderValue, Method, header},
     middleware::{self, Next},
     response::{IntoResponse, Response},
 };
 use tower_http::{
-    CompressionLevel, compression::CompressionLayer, cors::CorsLayer,
+    CompressionLevel, catch_panic::CatchPanicLayer, compression::CompressionLayer, cors::CorsLayer,
     decompression::RequestDecompressionLayer,
 };
 use tracing::Instrument;
@@ -25,10 +25,9 @@ use utoipa_axum::router::OpenApiRouter;
 
 use crate::{
     account, covers,
-    error::{ApiError, ErrorBody},
+    error::{ApiError, ErrorBody, ensure_error_body},
     events::{self, ClientMessage, ServerMessage},
     health,
-    limits::REQUEST_TIMEOUT,
     state::AppState,
     sync, wireless,
 };
@@ -53,7 +52,11 @@ fn collect_routes() -> OpenApiRouter<AppState> {
         .merge(wireless::build_routes())
 }
 
-pub fn build_router(state: AppState, allowed_origins: Vec<HeaderValue>) -> Router {
+pub fn build_router(
+    state: AppState,
+    allowed_origins: Vec<HeaderValue>,
+    request_timeout: Duration,
+) -> Router {
     let cors = CorsLayer::new()
         .allow_origin(allowed_origins)
         .allow_methods([Method::GET, Method::POST, Method::PUT, Method::DELETE])
@@ -62,9 +65,14 @@ pub fn build_router(state: AppState, allowed_origins: Vec<HeaderValue>) -> Route
         .max_age(CORS_MAX_AGE);
     Router::from(collect_routes())
         .fallback(async || ApiError::NotFound)
-        .layer(middleware::from_fn(enforce_timeout))
-        .layer(middleware::from_fn(log_request))
+        .layer(middleware::from_fn_with_state(
+            request_timeout,
+            enforce_timeout,
+        ))
         .layer(RequestDecompressionLayer::new())
+        .layer(CatchPanicLayer::new())
+        .layer(middleware::map_response(ensure_error_body))
+        .layer(middleware::from_fn(log_request))
         .layer(CompressionLayer::new().quality(CompressionLevel::Fastest))
         .layer(cors)
         .with_state(state)
@@ -102,8 +110,12 @@ pub fn build_openapi() -> openapi::OpenApi {
     document
 }
 
-async fn enforce_timeout(request: Request, next: Next) -> Response {
-    match tokio::time::timeout(REQUEST_TIMEOUT, next.run(request)).await {
+async fn enforce_timeout(
+    State(timeout): State<Duration>,
+    request: Request,
+    next: Next,
+) -> Response {
+    match tokio::time::timeout(timeout, next.run(request)).await {
         Ok(response) => response,
         Err(elapsed) => ApiError::unavailable("the server", elapsed).into_response(),
     }

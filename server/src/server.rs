@@ -29,7 +29,8 @@ pub async fn serve(config: ServerConfig) -> anyhow::Result<()> {
         token_verifier: TokenVerifier::new(config.oidc)?,
         object_store: ObjectStore::new(config.s3),
         mailer: Mailer::new(config.mail)?,
-        pool: database::connect(&config.database).await?,
+        pool: database::open_pool(&config.database).await?,
+        database_timeout: config.database.database_timeout,
         rate_limits: RateLimits::new(&config.rate_limit),
         storage_limits: config.storage_limits,
         client_address_header: config.client_address_header,
@@ -46,7 +47,11 @@ pub async fn serve(config: ServerConfig) -> anyhow::Result<()> {
             tracing::debug!(%error, "cannot set TCP_NODELAY");
         }
     });
-    let router = build_router(state.clone(), config.cors_allowed_origins);
+    let router = build_router(
+        state.clone(),
+        config.cors_allowed_origins,
+        config.request_timeout,
+    );
     let api = axum::serve(
         listener,
         router.into_make_service_with_connect_info::<SocketAddr>(),
@@ -54,7 +59,9 @@ pub async fn serve(config: ServerConfig) -> anyhow::Result<()> {
     .with_graceful_shutdown(state.shutdown.clone().cancelled_owned());
     let background_tasks = state.shutdown.run_until_cancelled(async {
         tokio::join!(
-            state.revision_watcher.poll_forever(&state.pool),
+            state
+                .revision_watcher
+                .poll_forever(&state.pool, state.database_timeout),
             state.token_verifier.refresh_keys_forever(),
             state.rate_limits.evict_forever(),
         )

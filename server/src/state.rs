@@ -1,4 +1,4 @@
-use std::sync::Arc;
+use std::{sync::Arc, time::Duration};
 
 use axum::http::HeaderName;
 use sqlx::MySqlPool;
@@ -17,6 +17,7 @@ pub type AppState = Arc<Services>;
 /// What handlers and jobs share. Nothing here outlives the process: state is in MySQL and S3.
 pub struct Services {
     pub pool: MySqlPool,
+    pub database_timeout: Duration,
     pub token_verifier: TokenVerifier,
     pub object_store: ObjectStore,
     pub mailer: Mailer,

@@ -140,11 +140,7 @@ pub async fn begin_snapshot(
 ) -> sqlx::Result<(MySqlTransaction<'static>, Account)> {
     loop {
         let mut transaction = pool.begin().await?;
-        let account = sqlx::query_as("SELECT * FROM accounts WHERE account_key = ?")
-            .bind(account_key)
-            .fetch_optional(&mut *transaction)
-            .await?;
-        if let Some(account) = account {
+        if let Some(account) = find_account(&mut *transaction, account_key).await? {
             return Ok((transaction, account));
         }
         transaction.rollback().await?;
@@ -164,10 +160,24 @@ pub async fn check_usage(
         .add_usage(change, limits)
 }
 
+/// Creates the account on first use.
 pub async fn load_account(pool: &MySqlPool, account_key: AccountKey) -> sqlx::Result<Account> {
-    let (snapshot, account) = begin_snapshot(pool, account_key).await?;
-    snapshot.commit().await?;
-    Ok(account)
+    loop {
+        if let Some(account) = find_account(pool, account_key).await? {
+            return Ok(account);
+        }
+        upsert_account(pool, account_key).await?;
+    }
+}
+
+async fn find_account(
+    executor: impl MySqlExecutor<'_>,
+    account_key: AccountKey,
+) -> sqlx::Result<Option<Account>> {
+    sqlx::query_as("SELECT * FROM accounts WHERE account_key = ?")
+        .bind(account_key)
+        .fetch_optional(executor)
+        .await
 }
 
 async fn upsert_account(

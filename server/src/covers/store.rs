@@ -14,7 +14,8 @@ use crate::{
     state::AppState,
 };
 
-const JPEG_SIGNATURE: [u8; 3] = [0xff, 0xd8, 0xff];
+/// The bytes that the app and the uploader check, so that no cover that they accept is refused.
+const JPEG_SIGNATURE: [u8; 2] = [0xff, 0xd8];
 /// A cover can be uploaded before the book or batch that refers to it.
 const UNUSED_COVER_GRACE_MS: i64 = 24 * 60 * 60 * 1000;
 

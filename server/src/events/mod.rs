@@ -23,6 +23,7 @@ pub use self::watcher::RevisionWatcher;
 use crate::{
     auth::{Subscriber, User},
     clock::duration_until,
+    database::run_with_timeout,
     error::{ApiError, ApiResult},
     state::AppState,
 };
@@ -98,10 +99,10 @@ async fn serve_socket(state: AppState, mut socket: WebSocket) {
 async fn run_session(state: &AppState, socket: &mut WebSocket) -> ApiResult<()> {
     let Subscriber(user) = authenticate_socket(state, socket).await?;
     let subscription_expires_at = user.entitlement.expires_at.unwrap_or_default();
-    let mut revisions = state
+    let subscribe_future = state
         .revision_watcher
-        .subscribe(&state.pool, user.account_key)
-        .await?;
+        .subscribe(&state.pool, user.account_key);
+    let mut revisions = run_with_timeout(state.database_timeout, subscribe_future).await?;
     let mut pings = interval_at(Instant::now() + PING_INTERVAL, PING_INTERVAL);
     let changed = Message::text(serde_json::to_string(&ServerMessage::Changed)?);
 

@@ -5,7 +5,11 @@ use std::{collections::HashMap, time::Duration};
 use sqlx::{MySqlPool, QueryBuilder};
 use tokio::sync::{Mutex, watch};
 
-use crate::{account::load_account, database::push_in_list, identifiers::AccountKey};
+use crate::{
+    account::load_account,
+    database::{push_in_list, run_with_timeout},
+    identifiers::AccountKey,
+};
 
 const POLL_INTERVAL: Duration = Duration::from_millis(500);
 const ACCOUNTS_PER_QUERY: usize = 500;
@@ -30,10 +34,10 @@ impl RevisionWatcher {
         Ok(sender.subscribe())
     }
 
-    pub async fn poll_forever(&self, pool: &MySqlPool) {
+    pub async fn poll_forever(&self, pool: &MySqlPool, timeout: Duration) {
         loop {
             tokio::time::sleep(POLL_INTERVAL).await;
-            if let Err(cause) = self.poll_revisions(pool).await {
+            if let Err(cause) = run_with_timeout(timeout, self.poll_revisions(pool)).await {
                 tracing::warn!(%cause, "revision poll failed");
             }
         }

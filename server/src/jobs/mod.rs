@@ -61,13 +61,13 @@ impl Job {
 /// Runs until shutdown, then waits for the jobs in progress.
 pub async fn run_worker(state: AppState) -> anyhow::Result<()> {
     let backend = BackendBuilder::new()
-        .database(state.pool.clone())
-        .fetcher(|pool, _, _| {
-            stream::unfold(pool.clone(), |pool| async move {
-                let claimed = queue::wait_for_job(&pool).await;
+        .database(state.clone())
+        .fetcher(|state, _, _| {
+            stream::unfold(state.clone(), |state| async move {
+                let claimed = queue::wait_for_job(&state.pool, state.database_timeout).await;
                 let task_id = TaskId::String(claimed.id.to_string());
                 let task = TaskBuilder::new(claimed).task_id(task_id).build();
-                Some((Ok::<_, Infallible>(Some(task)), pool))
+                Some((Ok::<_, Infallible>(Some(task)), state))
             })
             .boxed()
         })

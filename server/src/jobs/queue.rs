@@ -5,6 +5,7 @@ use std::time::Duration;
 use sqlx::{MySqlConnection, MySqlPool};
 
 use super::{JOB_TIMEOUT, Job};
+use crate::database::run_with_timeout;
 
 const POLL_INTERVAL: Duration = Duration::from_millis(500);
 /// Exceeds `JOB_TIMEOUT`, so that no other instance claims a running job.
@@ -69,9 +70,9 @@ pub async fn enqueue_job(connection: &mut MySqlConnection, job: &Job) -> sqlx::R
 }
 
 /// Never returns an error or an empty result: apalis stops the worker on either.
-pub async fn wait_for_job(pool: &MySqlPool) -> ClaimedJob {
+pub async fn wait_for_job(pool: &MySqlPool, query_timeout: Duration) -> ClaimedJob {
     loop {
-        match claim_job(pool).await {
+        match run_with_timeout(query_timeout, claim_job(pool)).await {
             Ok(Some(job)) => return job,
             Ok(None) => {}
             Err(cause) => tracing::warn!(%cause, "job claim failed"),

@@ -11,14 +11,8 @@ use super::{
     upload::Batch,
 };
 use crate::{
-    account::begin_snapshot,
-    auth::Subscriber,
-    error::{ApiError, ApiResult},
-    extract::JsonBody,
-    identifiers::AccountKey,
-    limits::count_page_items,
-    state::AppState,
-    sync::Cursor,
+    account::begin_snapshot, auth::Subscriber, error::ApiResult, extract::JsonBody,
+    identifiers::AccountKey, limits::count_page_items, state::AppState, sync::Cursor,
 };
 
 const MAX_PAGE_BATCHES: u32 = 100;
@@ -130,27 +124,27 @@ async fn list_page(
     Ok(locations)
 }
 
-/// A batch whose object is gone loses its hash, so that the eReader's next sync sends it again.
+/// A batch whose object is missing or corrupt loses its hash, so that the eReader's next sync
+/// sends it again.
 async fn download_batch(
     state: &AppState,
     account_key: AccountKey,
     location: BatchLocation,
 ) -> ApiResult<Option<UploadedBatch>> {
-    let Some(body) = state.object_store.download(&location.object_key).await? else {
-        sqlx::query(
-            "UPDATE wireless_batches SET batch_hash = ''
-             WHERE account_key = ? AND batch_number = ? AND object_key = ?",
-        )
-        .bind(account_key)
-        .bind(location.batch_number)
-        .bind(&location.object_key)
-        .execute(&state.pool)
-        .await?;
-        return Ok(None);
-    };
-    Ok(Some(UploadedBatch {
-        uploaded_at: location.uploaded_at,
-        batch: serde_json::from_slice(&body)
-            .map_err(|error| ApiError::unavailable("object storage", error))?,
-    }))
+    let body = state.object_store.download(&location.object_key).await?;
+    if let Some(batch) = body.and_then(|body| serde_json::from_slice(&body).ok()) {
+        let uploaded_at = location.uploaded_at;
+        return Ok(Some(UploadedBatch { uploaded_at, batch }));
+    }
+    tracing::warn!(key = location.object_key, "unreadable batch skipped");
+    sqlx::query(
+        "UPDATE wireless_batches SET batch_hash = ''
+         WHERE account_key = ? AND batch_number = ? AND object_key = ?",
+    )
+    .bind(account_key)
+    .bind(location.batch_number)
+    .bind(&location.object_key)
+    .execute(&state.pool)
+    .await?;
+    Ok(None)
 }

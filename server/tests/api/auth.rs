@@ -1,7 +1,10 @@
 use jsonwebtoken::{Algorithm, EncodingKey, Header};
 use serde_json::{Value, json};
 
-use crate::support::{AUDIENCE, Issuer, ProxyMode, TestApp, get_unix_seconds, records::build_jpeg};
+use crate::support::{
+    AUDIENCE, Issuer, ProxyMode, TestApp, get_unix_seconds, records::build_jpeg,
+    wireless::request_refresh,
+};
 
 #[tokio::test]
 async fn account_reports_identity_and_entitlement() {
@@ -168,20 +171,21 @@ async fn issuer_outage_keeps_known_keys_and_is_not_reported_as_401() {
     known_key_client.get("/account").await.expect_status(200);
     app.issuer.rotate_key();
 
-    app.issuer.proxy.set_mode(ProxyMode::Down);
+    for mode in [ProxyMode::Down, ProxyMode::Silent] {
+        app.issuer.proxy.set_mode(mode);
 
-    app.sign_in("ada")
-        .get("/account")
-        .await
-        .expect_error(503, "unavailable");
-    known_key_client.get("/account").await.expect_status(200);
+        app.sign_in("ada")
+            .get("/account")
+            .await
+            .expect_error(503, "unavailable");
+        known_key_client.get("/account").await.expect_status(200);
+    }
 }
 
 #[tokio::test]
 async fn lapsed_account_gets_402_from_subscriber_routes() {
     let app = TestApp::start().await;
     let client = app.sign_in_lapsed("ada");
-    let refresh = json!({ "lastBatchId": null, "favoritesMigrated": false });
 
     for response in [
         client.pull(&Value::Null).await,
@@ -190,7 +194,7 @@ async fn lapsed_account_gets_402_from_subscriber_routes() {
         client.upload_cover(&build_jpeg(1)).await,
         client.download_cover(&build_jpeg(1)).await,
         client.post("/wireless/pairing-codes", json!({})).await,
-        client.post("/wireless/refresh", refresh).await,
+        request_refresh(&client, &Value::Null).await,
     ] {
         response.expect_error(402, "subscriptionRequired");
     }

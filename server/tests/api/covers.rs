@@ -65,6 +65,15 @@ async fn invalid_upload_is_refused() {
 }
 
 #[tokio::test]
+async fn cover_needs_only_the_signature_that_the_importers_check() {
+    let app = TestApp::start().await;
+
+    let response = app.sign_in("ada").upload_cover(&[0xff, 0xd8, 0]).await;
+
+    response.expect_status(204);
+}
+
+#[tokio::test]
 async fn concurrent_uploads_of_one_cover_leave_one_object() {
     let app = TestApp::start().await;
     let (client, jpeg) = (app.sign_in("ada"), build_jpeg(1));
@@ -98,6 +107,22 @@ async fn notes_sync_while_s3_fails() {
         let missing = client.get("/covers/missing").await.expect_json();
         assert_eq!(missing["coverHashes"], json!([hash_bytes(&jpeg)]));
     }
+}
+
+#[tokio::test]
+async fn download_gets_503_while_s3_is_silent_and_the_cover_is_kept() {
+    let app = TestApp::start_with(&[("S3_TIMEOUT_SECONDS", "3")]).await;
+    let (client, jpeg) = (app.sign_in("ada"), build_jpeg(1));
+    client.upload_cover(&jpeg).await.expect_status(204);
+
+    app.s3_proxy.set_mode(ProxyMode::Silent);
+
+    client
+        .download_cover(&jpeg)
+        .await
+        .expect_error(503, "unavailable");
+    app.s3_proxy.set_mode(ProxyMode::Forward);
+    assert_eq!(client.download_cover(&jpeg).await.body, jpeg);
 }
 
 #[tokio::test]

@@ -65,17 +65,19 @@ async fn notice_is_retried_after_smtp_fails() {
 
 #[tokio::test]
 async fn object_deletion_is_retried_after_s3_fails() {
-    let app = TestApp::start().await;
-    let client = app.sign_in("ada");
-    client.upload_cover(&build_jpeg(1)).await.expect_status(204);
-    app.s3_proxy.set_mode(ProxyMode::Down);
-    client.delete_library().await;
-    wait_for_job_failure(&app).await;
-    assert_eq!(app.count_objects(), 1);
+    for mode in [ProxyMode::Down, ProxyMode::Silent] {
+        let app = TestApp::start_with(&[("S3_TIMEOUT_SECONDS", "3")]).await;
+        let client = app.sign_in("ada");
+        client.upload_cover(&build_jpeg(1)).await.expect_status(204);
+        app.s3_proxy.set_mode(mode);
+        client.delete_library().await;
+        wait_for_job_failure(&app).await;
+        assert_eq!(app.count_objects(), 1);
 
-    app.s3_proxy.set_mode(ProxyMode::Forward);
+        app.s3_proxy.set_mode(ProxyMode::Forward);
 
-    wait_until(async || app.count_objects() == 0).await;
+        wait_until(async || app.count_objects() == 0).await;
+    }
 }
 
 #[tokio::test]

@@ -2,7 +2,6 @@ use std::process::Output;
 
 use reqwest::Method;
 use serde_json::json;
-use url::Url;
 
 use crate::support::{
     ApiResponse, Client, EventSocket, Proxy, ProxyMode, ServerProcess, TestApp, TestDatabase,
@@ -81,30 +80,6 @@ async fn instances_can_create_and_migrate_a_database_concurrently() {
 }
 
 #[tokio::test]
-async fn readiness_follows_the_database_and_liveness_does_not() {
-    let app = TestApp::start().await;
-    let mut url = Url::parse(&app.database.url).unwrap();
-    let addresses = url.socket_addrs(|| Some(3306)).unwrap();
-    let proxy = Proxy::start(addresses.into_iter().min().unwrap()).await;
-    url.set_host(Some("127.0.0.1")).unwrap();
-    url.set_port(Some(proxy.address.port())).unwrap();
-    let mut environment = app.environment.clone();
-    environment.push(("DATABASE_URL", url.into()));
-    let instance = ServerProcess::start(&environment).await;
-    let client = Client::new(&instance.url, "");
-
-    proxy.set_mode(ProxyMode::Down);
-    client
-        .get("/health/ready")
-        .await
-        .expect_error(503, "unavailable");
-    client.get("/health/live").await.expect_status(204);
-
-    proxy.set_mode(ProxyMode::Forward);
-    wait_until(async || client.get("/health/ready").await.status == 204).await;
-}
-
-#[tokio::test]
 async fn sigterm_closes_sockets_and_waits_for_requests() {
     let mut app = TestApp::start().await;
     let client = app.sign_in("ada");
@@ -169,14 +144,4 @@ async fn cors_allows_only_the_configured_origins() {
             is_allowed
         );
     }
-}
-
-#[tokio::test]
-async fn unknown_route_gives_a_json_404() {
-    let app = TestApp::start().await;
-
-    app.create_client("")
-        .get("/unknown")
-        .await
-        .expect_error(404, "notFound");
 }

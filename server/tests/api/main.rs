@@ -2,7 +2,9 @@
 
 mod auth;
 mod covers;
+mod database_outages;
 mod deletion;
+mod errors;
 mod events;
 mod jobs;
 mod lifecycle;

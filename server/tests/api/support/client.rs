@@ -44,6 +44,8 @@ impl ApiResponse {
         self.expect_status(expected_status);
         let body: Value = serde_json::from_slice(&self.body).unwrap();
         assert_eq!(body["code"], expected_code, "{body}");
+        assert!(body["message"].is_string(), "{body}");
+        assert_eq!(self.headers["content-type"], "application/json");
     }
 }
 

@@ -10,13 +10,15 @@ pub mod records;
 mod s3;
 mod smtp;
 mod socket;
+pub mod wireless;
 
-use std::{net::SocketAddr, process::Output, time::Duration};
+use std::{fs, net::SocketAddr, path::PathBuf, process::Output, time::Duration};
 
 use axum::Router;
 use serde_json::{Value, json};
 use tempfile::TempDir;
 use tokio::net::TcpListener;
+use url::Url;
 
 use self::smtp::SmtpServer;
 pub use self::{
@@ -71,11 +73,7 @@ impl TestApp {
             ("SMTP_URL", format!("smtp://{}", smtp_proxy.address)),
             ("MAIL_FROM", "Linekept <notices@linekept.test>".to_owned()),
         ];
-        environment.extend(
-            overrides
-                .iter()
-                .map(|&(name, value)| (name, value.to_owned())),
-        );
+        add_variables(&mut environment, overrides);
         let server = ServerProcess::start(&environment).await;
         Self {
             server,
@@ -87,6 +85,24 @@ impl TestApp {
             s3_directory,
             database,
         }
+    }
+
+    /// Replaces the server with one that reaches MySQL through the returned proxy.
+    pub async fn restart_behind_database_proxy(
+        &mut self,
+        overrides: &[(&'static str, &str)],
+    ) -> Proxy {
+        let mut url = Url::parse(&self.database.url).unwrap();
+        let addresses = url.socket_addrs(|| Some(3306)).unwrap();
+        // The smallest address is an IPv4 one, if the host has any.
+        let proxy = Proxy::start(addresses.into_iter().min().unwrap()).await;
+        url.set_ip_host(proxy.address.ip()).unwrap();
+        url.set_port(Some(proxy.address.port())).unwrap();
+        self.environment.push(("DATABASE_URL", url.into()));
+        add_variables(&mut self.environment, overrides);
+        self.server.kill().await;
+        self.server = ServerProcess::start(&self.environment).await;
+        proxy
     }
 
     /// `claim_overrides` changes the claims of a subscriber; null removes a claim.
@@ -133,16 +149,33 @@ impl TestApp {
     }
 
     pub fn delete_all_objects(&self) {
-        for account in self.s3_directory.path().join(BUCKET).read_dir().unwrap() {
-            std::fs::remove_dir_all(account.unwrap().path()).unwrap();
+        for path in self.list_object_paths() {
+            fs::remove_file(path).unwrap();
+        }
+    }
+
+    pub fn truncate_all_objects(&self) {
+        for path in self.list_object_paths() {
+            fs::write(path, "").unwrap();
         }
     }
 
     pub fn count_objects(&self) -> usize {
-        let accounts = self.s3_directory.path().join(BUCKET).read_dir().unwrap();
-        accounts
-            .map(|account| account.unwrap().path().read_dir().unwrap().count())
-            .sum()
+        self.list_object_paths().len()
+    }
+
+    fn list_object_paths(&self) -> Vec<PathBuf> {
+        let account_directories = self.s3_directory.path().join(BUCKET).read_dir().unwrap();
+        account_directories
+            .flat_map(|directory| directory.unwrap().path().read_dir().unwrap())
+            .map(|file| file.unwrap().path())
+            .collect()
+    }
+}
+
+fn add_variables(environment: &mut Environment, variables: &[(&'static str, &str)]) {
+    for &(name, value) in variables {
+        environment.push((name, value.to_owned()));
     }
 }
 

@@ -1,4 +1,5 @@
 use std::{
+    future, io,
     net::SocketAddr,
     sync::{
         Arc,
@@ -6,7 +7,11 @@ use std::{
     },
 };
 
-use tokio::{net::TcpStream, sync::watch};
+use tokio::{
+    io::copy_bidirectional,
+    net::TcpStream,
+    sync::{Notify, watch},
+};
 
 use super::{bind_listener, wait_until};
 
@@ -23,7 +28,13 @@ pub enum ProxyMode {
 pub struct Proxy {
     pub address: SocketAddr,
     mode: watch::Sender<ProxyMode>,
-    silent_connection_count: Arc<AtomicUsize>,
+    state: Arc<ProxyState>,
+}
+
+#[derive(Default)]
+struct ProxyState {
+    silent_connection_count: AtomicUsize,
+    stall_signal: Notify,
 }
 
 impl Proxy {
@@ -32,24 +43,18 @@ impl Proxy {
         let proxy = Self {
             address,
             mode: watch::Sender::new(ProxyMode::Forward),
-            silent_connection_count: Arc::default(),
+            state: Arc::default(),
         };
-        let (mut modes, silent_count) = (
-            proxy.mode.subscribe(),
-            proxy.silent_connection_count.clone(),
-        );
+        let (mut modes, state) = (proxy.mode.subscribe(), proxy.state.clone());
         tokio::spawn(async move {
             while let Ok((client, _)) = listener.accept().await {
                 let mode = *modes.borrow_and_update();
-                if mode == ProxyMode::Silent {
-                    silent_count.fetch_add(1, Ordering::SeqCst);
-                }
-                let mut modes = modes.clone();
+                let (mut modes, state) = (modes.clone(), state.clone());
                 tokio::spawn(async move {
                     tokio::select! {
                         biased;
                         _ = modes.changed() => {}
-                        _ = serve_connection(client, target, mode) => {}
+                        _ = serve_connection(client, target, mode, &state) => {}
                     }
                 });
             }
@@ -61,8 +66,14 @@ impl Proxy {
         self.mode.send_replace(mode);
     }
 
+    /// Stops forwarding on the open connections without closing them, as after a failover. New
+    /// connections are not affected.
+    pub fn stall_open_connections(&self) {
+        self.state.stall_signal.notify_waiters();
+    }
+
     pub async fn wait_for_silent_connection(&self) {
-        wait_until(async || self.silent_connection_count.load(Ordering::SeqCst) > 0).await;
+        wait_until(async || self.state.silent_connection_count.load(Ordering::SeqCst) > 0).await;
     }
 }
 
@@ -70,17 +81,23 @@ async fn serve_connection(
     mut client: TcpStream,
     target: SocketAddr,
     mode: ProxyMode,
-) -> std::io::Result<()> {
+    state: &ProxyState,
+) -> io::Result<()> {
     match mode {
         ProxyMode::Down => Ok(()),
-        ProxyMode::Silent => std::future::pending().await,
+        ProxyMode::Silent => {
+            state.silent_connection_count.fetch_add(1, Ordering::SeqCst);
+            future::pending().await
+        }
         ProxyMode::Forward => {
             let mut upstream = TcpStream::connect(target).await?;
             client.set_nodelay(true)?;
             upstream.set_nodelay(true)?;
-            tokio::io::copy_bidirectional(&mut client, &mut upstream)
-                .await
-                .map(drop)
+            tokio::select! {
+                biased;
+                () = state.stall_signal.notified() => future::pending().await,
+                result = copy_bidirectional(&mut client, &mut upstream) => result.map(drop),
+            }
         }
     }
 }

@@ -1,31 +1,17 @@
-use reqwest::Method;
 use serde_json::{Value, json};
 
-use super::{
-    build_batch, build_device_info, build_eligible_device, get_batches, get_book_id, list_pairings,
-    pair_device, refresh_after, upload_batch,
-};
 use crate::support::{
     ApiResponse, Client, EventSocket, ProxyMode, TestApp,
     records::{build_jpeg, hash_bytes, merge_fields},
+    wireless::{
+        build_batch, build_device_info, build_hashes_body, fetch_refresh_page, get_batches,
+        get_book_id, list_pairings, pair_device, upload_batch, upload_device_cover,
+    },
 };
 
-/// `batches[index]` belongs to the book of that index.
 async fn compare_hashes(device: &Client, batches: &[Value], overrides: Value) -> ApiResponse {
-    let summaries: Vec<_> = (batches.iter().enumerate())
-        .map(|(index, batch)| {
-            json!({
-                "bookId": get_book_id(index),
-                "batchHash": hash_bytes(batch.to_string()),
-                "coverHash": batch["coverHash"],
-            })
-        })
-        .collect();
-    let body =
-        json!({ "schemaVersion": 1, "device": build_eligible_device(), "batches": summaries });
-    device
-        .post("/wireless/batch-hashes", merge_fields(body, overrides))
-        .await
+    let body = merge_fields(build_hashes_body(batches), overrides);
+    device.post("/wireless/batch-hashes", body).await
 }
 
 fn build_batch_with_cover(jpeg: &[u8]) -> Value {
@@ -33,14 +19,6 @@ fn build_batch_with_cover(jpeg: &[u8]) -> Value {
         build_batch("text"),
         json!({ "coverHash": hash_bytes(jpeg) }),
     )
-}
-
-async fn upload_cover(device: &Client, jpeg: &[u8]) {
-    let path = format!("/wireless/covers/{}", hash_bytes(jpeg));
-    device
-        .send_bytes(Method::PUT, &path, jpeg.to_vec())
-        .await
-        .expect_status(204);
 }
 
 #[tokio::test]
@@ -69,7 +47,9 @@ async fn each_missing_cover_is_reported_once() {
     let app = TestApp::start().await;
     let device = pair_device(&app, &app.sign_in("ada")).await;
     let (stored, missing) = (build_jpeg(1), build_jpeg(2));
-    upload_cover(&device, &stored).await;
+    upload_device_cover(&device, &stored)
+        .await
+        .expect_status(204);
 
     let batches = [&stored, &missing, &missing].map(|jpeg| build_batch_with_cover(jpeg));
     let response = compare_hashes(&device, &batches, json!({}))
@@ -153,13 +133,13 @@ async fn repeated_upload_is_not_delivered_again() {
     upload_batch(&device, 0, &build_batch("text"))
         .await
         .expect_status(204);
-    let first_page = refresh_after(&user, &Value::Null).await;
+    let first_page = fetch_refresh_page(&user, &Value::Null).await;
 
     upload_batch(&device, 0, &build_batch("text"))
         .await
         .expect_status(204);
 
-    let second_page = refresh_after(&user, &first_page["lastBatchId"]).await;
+    let second_page = fetch_refresh_page(&user, &first_page["lastBatchId"]).await;
     assert_eq!(second_page["batches"], json!([]));
     assert_eq!(second_page["lastBatchId"], first_page["lastBatchId"]);
 }
@@ -182,7 +162,7 @@ async fn changed_batch_replaces_its_object_and_its_storage_usage() {
         .expect_error(413, "storageLimitExceeded");
     app.run_jobs_until(async || app.count_objects() == 1).await;
     assert_eq!(
-        get_batches(&refresh_after(&user, &Value::Null).await),
+        get_batches(&fetch_refresh_page(&user, &Value::Null).await),
         [build_batch("new")]
     );
 }
@@ -227,8 +207,10 @@ async fn cover_of_a_batch_survives_garbage_collection() {
     upload_batch(&device, 0, &build_batch_with_cover(&used))
         .await
         .expect_status(204);
-    upload_cover(&device, &used).await;
-    upload_cover(&device, &unused).await;
+    upload_device_cover(&device, &used).await.expect_status(204);
+    upload_device_cover(&device, &unused)
+        .await
+        .expect_status(204);
     app.execute_sql("UPDATE covers SET uploaded_at = 0").await;
 
     app.run_jobs_until(async || user.download_cover(&unused).await.status == 404)

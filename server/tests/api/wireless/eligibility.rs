@@ -1,7 +1,6 @@
 use serde_json::json;
 
-use super::build_device_info;
-use crate::support::TestApp;
+use crate::support::{TestApp, wireless::build_device_info};
 
 #[tokio::test]
 async fn eligibility_depends_on_model_firmware_and_kernel() {

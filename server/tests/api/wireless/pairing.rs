@@ -2,13 +2,13 @@ use futures_util::future::join_all;
 use reqwest::Method;
 use serde_json::{Value, json};
 
-use super::{
-    build_batch, build_device_info, build_eligible_device, create_code, list_pairings, pair_device,
-    redeem_code, upload_batch,
-};
 use crate::support::{
     ApiResponse, TestApp,
     records::{build_jpeg, hash_bytes},
+    wireless::{
+        build_batch, build_device_info, build_eligible_device, create_code, list_pairings,
+        pair_device, redeem_code, request_refresh, upload_batch,
+    },
 };
 
 async fn redeem_code_from(app: &TestApp, code: &str, forwarded_for: &str) -> ApiResponse {
@@ -180,13 +180,12 @@ async fn device_and_account_tokens_are_not_interchangeable() {
     let app = TestApp::start().await;
     let user = app.sign_in("ada");
     let device = pair_device(&app, &user).await;
-    let refresh = json!({ "lastBatchId": null, "favoritesMigrated": false });
 
     for response in [
         device.get("/account").await,
         device.pull(&Value::Null).await,
         device.download_cover(&build_jpeg(1)).await,
-        device.post("/wireless/refresh", refresh).await,
+        request_refresh(&device, &Value::Null).await,
         device.post("/wireless/pairing-codes", Value::Null).await,
         user.get("/wireless/device").await,
         upload_batch(&user, 0, &build_batch("text")).await,

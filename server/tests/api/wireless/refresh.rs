@@ -1,7 +1,11 @@
 use serde_json::{Value, json};
 
-use super::{build_batch, get_batches, pair_device, refresh_after, upload_batch};
-use crate::support::{Client, ProxyMode, TestApp, wait_until};
+use crate::support::{
+    Client, ProxyMode, TestApp, wait_until,
+    wireless::{
+        build_batch, fetch_refresh_page, get_batches, pair_device, request_refresh, upload_batch,
+    },
+};
 
 async fn upload_batches(device: &Client, batches: &[Value]) {
     for (book_index, batch) in batches.iter().enumerate() {
@@ -13,10 +17,10 @@ async fn upload_batches(device: &Client, batches: &[Value]) {
 
 /// Returns the batches of each page.
 async fn refresh_all_pages(user: &Client) -> Vec<Vec<Value>> {
-    let mut page = refresh_after(user, &Value::Null).await;
+    let mut page = fetch_refresh_page(user, &Value::Null).await;
     let mut batch_pages = vec![get_batches(&page)];
     while page["hasMore"] == true {
-        page = refresh_after(user, &page["lastBatchId"]).await;
+        page = fetch_refresh_page(user, &page["lastBatchId"]).await;
         batch_pages.push(get_batches(&page));
     }
     batch_pages
@@ -28,7 +32,7 @@ async fn account_without_a_pairing_gets_nothing_of_another_account() {
     let device = pair_device(&app, &app.sign_in("ada")).await;
     upload_batches(&device, &[build_batch("text")]).await;
 
-    let page = refresh_after(&app.sign_in("bo"), &Value::Null).await;
+    let page = fetch_refresh_page(&app.sign_in("bo"), &Value::Null).await;
 
     let expected = json!({
         "batches": [], "lastBatchId": null, "hasMore": false, "pairings": [], "favorites": null,
@@ -69,11 +73,11 @@ async fn changed_batch_is_delivered_with_a_later_upload_time() {
     let user = app.sign_in("ada");
     let device = pair_device(&app, &user).await;
     upload_batches(&device, &["old", "other"].map(build_batch)).await;
-    let first_page = refresh_after(&user, &Value::Null).await;
+    let first_page = fetch_refresh_page(&user, &Value::Null).await;
 
     upload_batches(&device, &[build_batch("new")]).await;
 
-    let second_page = refresh_after(&user, &first_page["lastBatchId"]).await;
+    let second_page = fetch_refresh_page(&user, &first_page["lastBatchId"]).await;
     assert_eq!(get_batches(&second_page), [build_batch("new")]);
     let get_upload_time = |page: &Value| page["batches"][0]["uploadedAt"].as_i64();
     assert!(get_upload_time(&second_page) > get_upload_time(&first_page));
@@ -89,8 +93,8 @@ async fn new_phone_gets_the_batches_of_every_ereader_even_after_unpairing() {
         upload_batch(&device, 0, batch).await.expect_status(204);
         device.delete("/wireless/device").await.expect_status(204);
     }
-    let first_phone_page = refresh_after(&user, &Value::Null).await;
-    refresh_after(&user, &first_phone_page["lastBatchId"]).await;
+    let first_phone_page = fetch_refresh_page(&user, &Value::Null).await;
+    fetch_refresh_page(&user, &first_phone_page["lastBatchId"]).await;
 
     assert_eq!(refresh_all_pages(&user).await, [batches]);
 }
@@ -102,38 +106,40 @@ async fn deleting_the_library_removes_batches_and_restarts_old_cursors() {
     let device = pair_device(&app, &user).await;
     let batches = ["first", "second"].map(build_batch);
     upload_batches(&device, &batches).await;
-    let old_page = refresh_after(&user, &Value::Null).await;
+    let old_page = fetch_refresh_page(&user, &Value::Null).await;
 
     user.delete_library().await;
 
     wait_until(async || app.count_objects() == 0).await;
     assert_eq!(
-        refresh_after(&user, &Value::Null).await["batches"],
+        fetch_refresh_page(&user, &Value::Null).await["batches"],
         json!([])
     );
     upload_batches(&device, &batches).await;
     assert_eq!(
-        get_batches(&refresh_after(&user, &old_page["lastBatchId"]).await),
+        get_batches(&fetch_refresh_page(&user, &old_page["lastBatchId"]).await),
         batches
     );
 }
 
 #[tokio::test]
-async fn batch_whose_object_is_gone_is_skipped_and_can_be_uploaded_again() {
-    let app = TestApp::start().await;
-    let user = app.sign_in("ada");
-    let device = pair_device(&app, &user).await;
-    let batches = ["lost", "intact"].map(build_batch);
-    upload_batches(&device, &batches[..1]).await;
-    app.delete_all_objects();
-    upload_batches(&device, &batches).await;
+async fn missing_or_corrupt_batch_is_skipped_and_can_be_uploaded_again() {
+    for damage_objects in [TestApp::delete_all_objects, TestApp::truncate_all_objects] {
+        let app = TestApp::start().await;
+        let user = app.sign_in("ada");
+        let device = pair_device(&app, &user).await;
+        let batches = ["damaged", "intact"].map(build_batch);
+        upload_batches(&device, &batches[..1]).await;
+        damage_objects(&app);
+        upload_batches(&device, &batches).await;
 
-    let first_page = refresh_after(&user, &Value::Null).await;
-    upload_batches(&device, &batches).await;
-    let second_page = refresh_after(&user, &first_page["lastBatchId"]).await;
+        let first_page = fetch_refresh_page(&user, &Value::Null).await;
+        upload_batches(&device, &batches).await;
+        let second_page = fetch_refresh_page(&user, &first_page["lastBatchId"]).await;
 
-    assert_eq!(get_batches(&first_page), batches[1..]);
-    assert_eq!(get_batches(&second_page), batches[..1]);
+        assert_eq!(get_batches(&first_page), batches[1..]);
+        assert_eq!(get_batches(&second_page), batches[..1]);
+    }
 }
 
 #[tokio::test]
@@ -143,9 +149,7 @@ async fn refresh_fails_instead_of_skipping_batches_while_s3_is_down() {
     upload_batches(&pair_device(&app, &user).await, &[build_batch("text")]).await;
     app.s3_proxy.set_mode(ProxyMode::Down);
 
-    let body = json!({ "lastBatchId": null, "favoritesMigrated": false });
-
-    user.post("/wireless/refresh", body)
+    request_refresh(&user, &Value::Null)
         .await
         .expect_error(503, "unavailable");
 }
