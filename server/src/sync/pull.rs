@@ -1,5 +1,6 @@
 use axum::{Json, extract::State};
 use serde::{Deserialize, Serialize};
+use serde_json::value::RawValue;
 use sqlx::MySqlConnection;
 use utoipa::ToSchema;
 
@@ -25,9 +26,11 @@ pub struct PullRequest {
 #[derive(Serialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
 pub struct PullResponse {
-    books: Vec<Book>,
+    #[schema(value_type = Vec<Book>)]
+    books: Vec<Box<RawValue>>,
     /// A note can arrive on an earlier page than its book.
-    notes: Vec<Note>,
+    #[schema(value_type = Vec<Note>)]
+    notes: Vec<Box<RawValue>>,
     #[schema(value_type = String)]
     cursor: Cursor,
     has_more: bool,
@@ -53,17 +56,29 @@ pub async fn pull_changes(
         generation,
         position: account.version,
     };
-    let after = match request.since {
+    let after_version = match request.since {
         None => 0,
         Some(since) if since.is_at_or_before(latest) => since.position,
         Some(_) => return Err(ApiError::LibraryGenerationMismatch),
     };
 
-    let (mut books, mut notes, mut through) = (Vec::new(), Vec::new(), after);
-    if after < account.version {
-        through = find_page_end(&mut snapshot, &account, after).await?;
-        books = store::load_records_by_version(&mut snapshot, account_key, after, through).await?;
-        notes = store::load_records_by_version(&mut snapshot, account_key, after, through).await?;
+    let (mut books, mut notes, mut last_version) = (Vec::new(), Vec::new(), after_version);
+    if after_version < account.version {
+        last_version = find_page_end(&mut snapshot, &account, after_version).await?;
+        books = store::load_json_by_version::<Book>(
+            &mut snapshot,
+            account_key,
+            after_version,
+            last_version,
+        )
+        .await?;
+        notes = store::load_json_by_version::<Note>(
+            &mut snapshot,
+            account_key,
+            after_version,
+            last_version,
+        )
+        .await?;
     }
     snapshot.commit().await?;
     Ok(Json(PullResponse {
@@ -71,28 +86,28 @@ pub async fn pull_changes(
         notes,
         cursor: Cursor {
             generation,
-            position: through,
+            position: last_version,
         },
-        has_more: through < account.version,
+        has_more: last_version < account.version,
         library_generation: generation,
         server_time: now_ms(),
     }))
 }
 
-/// Returns the version of the last record on the page that follows `after`.
+/// Returns the version of the last record on the page that follows `after_version`.
 async fn find_page_end(
     connection: &mut MySqlConnection,
     account: &Account,
-    after: u64,
+    after_version: u64,
 ) -> sqlx::Result<u64> {
+    let account_key = account.account_key;
     let mut sizes =
-        store::list_record_sizes::<Book>(connection, account.account_key, after).await?;
-    sizes.extend(store::list_record_sizes::<Note>(connection, account.account_key, after).await?);
+        store::list_record_sizes::<Book>(connection, account_key, after_version).await?;
+    sizes.extend(store::list_record_sizes::<Note>(connection, account_key, after_version).await?);
     sizes.sort();
     sizes.truncate(MAX_PAGE_RECORDS);
-    sizes.truncate(count_page_items(
-        sizes.iter().map(|&(_, byte_count)| byte_count),
-    ));
+    let byte_counts = sizes.iter().map(|&(_, byte_count)| byte_count);
+    sizes.truncate(count_page_items(byte_counts));
     Ok(sizes
         .last()
         .map_or(account.version, |&(version, _)| version))

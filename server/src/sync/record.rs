@@ -13,7 +13,14 @@ pub enum RecordKind {
 
 /// What push, pull and storage need from a book or a note.
 pub trait Record:
-    Clone + PartialEq + DeserializeOwned + for<'r> FromRow<'r, MySqlRow> + Send + Sync + Unpin
+    Clone
+    + PartialEq
+    + Serialize
+    + DeserializeOwned
+    + for<'r> FromRow<'r, MySqlRow>
+    + Send
+    + Sync
+    + Unpin
 {
     const KIND: RecordKind;
     const TABLE: &str;
@@ -38,8 +45,8 @@ pub trait Record:
 }
 
 /// Returns `incoming` only if its key is strictly greater.
-pub fn select_winner<'a, R, K: Ord>(stored: &'a R, incoming: &'a R, key: fn(&R) -> K) -> &'a R {
-    if key(incoming) > key(stored) {
+pub fn select_winner<'a, R, K: Ord>(stored: &'a R, incoming: &'a R, get_key: fn(&R) -> K) -> &'a R {
+    if get_key(incoming) > get_key(stored) {
         incoming
     } else {
         stored

@@ -6,7 +6,8 @@
 use std::collections::HashMap;
 
 use futures_util::TryStreamExt;
-use sqlx::{MySqlConnection, QueryBuilder};
+use serde_json::value::{RawValue, to_raw_value};
+use sqlx::{MySql, MySqlConnection, QueryBuilder};
 
 use super::record::Record;
 use crate::{
@@ -26,10 +27,10 @@ pub struct Versioned<R> {
     pub record: R,
 }
 
-fn start_select<R: Record>(index: &str, account_key: AccountKey) -> QueryBuilder<sqlx::MySql> {
+fn start_select<R: Record>(index_name: &str, account_key: AccountKey) -> QueryBuilder<MySql> {
     let (columns, table) = (R::COLUMNS.join(", "), R::TABLE);
     let mut builder = QueryBuilder::new(format!(
-        "SELECT id, {columns} FROM {table} FORCE INDEX ({index}) WHERE account_key = "
+        "SELECT id, {columns} FROM {table} FORCE INDEX ({index_name}) WHERE account_key = "
     ));
     builder.push_bind(account_key);
     builder
@@ -64,25 +65,32 @@ pub async fn load_records_by_id<R: Record>(
     Ok(records)
 }
 
-/// Returns the records with `after < version <= through`, in version order.
-pub async fn load_records_by_version<R: Record>(
+/// Returns the JSON of the records with `after_version < version <= last_version`, in version
+/// order. Each row is serialized as it arrives, while MySQL is still reading the following ones.
+pub async fn load_json_by_version<R: Record>(
     connection: &mut MySqlConnection,
     account_key: AccountKey,
-    after: u64,
-    through: u64,
-) -> sqlx::Result<Vec<R>> {
+    after_version: u64,
+    last_version: u64,
+) -> sqlx::Result<Vec<Box<RawValue>>> {
     let mut builder = start_select::<R>("version_index", account_key);
-    builder.push(" AND version > ").push_bind(after);
-    builder.push(" AND version <= ").push_bind(through);
-    let query = builder.push(" ORDER BY version").build_query_as();
-    query.fetch_all(connection).await
+    builder.push(" AND version > ").push_bind(after_version);
+    builder.push(" AND version <= ").push_bind(last_version);
+    builder
+        .push(" ORDER BY version")
+        .build()
+        .try_map(|row| {
+            to_raw_value(&R::from_row(&row)?).map_err(|error| sqlx::Error::Decode(error.into()))
+        })
+        .fetch_all(connection)
+        .await
 }
 
-/// Returns `(version, byte_count)` of up to one page of records with `version > after`.
+/// Returns `(version, byte_count)` of up to one page of records with `version > after_version`.
 pub async fn list_record_sizes<R: Record>(
     connection: &mut MySqlConnection,
     account_key: AccountKey,
-    after: u64,
+    after_version: u64,
 ) -> sqlx::Result<Vec<(u64, i32)>> {
     let mut builder = QueryBuilder::new(format!(
         "SELECT version, byte_count FROM {} FORCE INDEX (version_index) WHERE account_key = ",
@@ -91,7 +99,7 @@ pub async fn list_record_sizes<R: Record>(
     builder
         .push_bind(account_key)
         .push(" AND version > ")
-        .push_bind(after);
+        .push_bind(after_version);
     builder.push(format_args!(" ORDER BY version LIMIT {MAX_PAGE_RECORDS}"));
     builder.build_query_as().fetch_all(connection).await
 }
@@ -116,10 +124,7 @@ pub async fn save_records<R: Record>(
     Ok(())
 }
 
-fn build_upsert<R: Record>(
-    account_key: AccountKey,
-    rows: &[&Versioned<R>],
-) -> QueryBuilder<sqlx::MySql> {
+fn build_upsert<R: Record>(account_key: AccountKey, rows: &[&Versioned<R>]) -> QueryBuilder<MySql> {
     let columns = [&["version", "byte_count"], R::COLUMNS].concat();
     let (table, column_list) = (R::TABLE, columns.join(", "));
     let mut builder = QueryBuilder::new(format!(
