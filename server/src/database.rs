@@ -141,7 +141,7 @@ pub fn get_error_number(error: &sqlx::Error) -> Option<u16> {
 }
 
 /// Appends ` IN (...)`, which matches nothing if `values` is empty.
-pub fn push_in_list<T>(builder: &mut QueryBuilder<MySql>, values: &[T])
+pub fn push_in_clause<T>(builder: &mut QueryBuilder<MySql>, values: &[T])
 where
     T: for<'q> Encode<'q, MySql> + Type<MySql>,
 {

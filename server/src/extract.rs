@@ -37,17 +37,19 @@ impl<S: Send + Sync, const MAX_BYTES: usize> FromRequest<S> for RawBody<MAX_BYTE
     type Rejection = ApiError;
 
     async fn from_request(mut request: Request, state: &S) -> ApiResult<Self> {
-        let too_large = ApiError::RequestTooLarge {
+        let size_error = ApiError::RequestTooLarge {
             name: "the body size in bytes",
             limit: MAX_BYTES,
         };
         if get_content_length(&request).is_some_and(|length| length > MAX_BYTES) {
-            return Err(too_large);
+            return Err(size_error);
         }
         DefaultBodyLimit::max(MAX_BYTES).apply(&mut request);
         match Bytes::from_request(request, state).await {
             Ok(bytes) => Ok(Self(bytes)),
-            Err(rejection) if rejection.status() == StatusCode::PAYLOAD_TOO_LARGE => Err(too_large),
+            Err(rejection) if rejection.status() == StatusCode::PAYLOAD_TOO_LARGE => {
+                Err(size_error)
+            }
             Err(rejection) => Err(ApiError::InvalidRequest(rejection.body_text())),
         }
     }
@@ -107,12 +109,12 @@ impl From<serde_json::Error> for ApiError {
         if message.starts_with("missing field") {
             return Self::InvalidRequest(message);
         }
-        let problem = match error.classify() {
+        let description = match error.classify() {
             Category::Data => "invalid value",
             Category::Syntax | Category::Eof | Category::Io => "invalid JSON",
         };
         let (line, column) = (error.line(), error.column());
-        Self::InvalidRequest(format!("{problem} at line {line} column {column}"))
+        Self::InvalidRequest(format!("{description} at line {line} column {column}"))
     }
 }
 

@@ -82,12 +82,13 @@ impl Mailer {
             .body(notice.body())?;
 
         // lettre's own timeout covers only the connect.
-        let sending = tokio::time::timeout(self.timeout, self.transport.send(message));
-        let Err(error) = sending.await.context("the SMTP server did not answer")? else {
+        let send_result = tokio::time::timeout(self.timeout, self.transport.send(message)).await;
+        let Err(error) = send_result.context("no SMTP reply within SMTP_TIMEOUT_SECONDS")? else {
             return Ok(());
         };
         match error.status().map(u16::from) {
-            // RFC 5321 uses 550 to 553 for the mailbox. Other codes, such as 535, are our fault.
+            // RFC 5321 uses 550 to 553 for the mailbox. Other codes, such as 535, report a problem
+            // of the sender or the SMTP server.
             Some(code @ 550..=553) => {
                 tracing::warn!(
                     code,

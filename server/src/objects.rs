@@ -34,10 +34,10 @@ pub struct PendingObject {
 impl PendingObject {
     /// Call this in the transaction that stores `key`.
     pub async fn retain(&self, connection: &mut MySqlConnection) -> sqlx::Result<()> {
-        remove_from_unreferenced(connection, &self.key).await
+        cancel_object_deletion(connection, &self.key).await
     }
 
-    /// Lets the next deletion job take the object, when a concurrent upload made it redundant.
+    /// Schedules the object for the next deletion job, when a concurrent upload made it redundant.
     pub async fn discard(&self, connection: &mut MySqlConnection) -> sqlx::Result<()> {
         release_object(connection, &self.key).await
     }
@@ -102,7 +102,7 @@ impl ObjectStore {
     }
 
     /// Progress is saved per object, so a run that times out is continued by the next one.
-    pub async fn delete_unreferenced(&self, pool: &MySqlPool) -> ApiResult<()> {
+    pub async fn delete_unreferenced_objects(&self, pool: &MySqlPool) -> ApiResult<()> {
         loop {
             let keys: Vec<String> = sqlx::query_scalar(
                 "SELECT object_key FROM unreferenced_objects WHERE delete_at <= NOW(3) LIMIT ?",
@@ -113,15 +113,15 @@ impl ObjectStore {
             if keys.is_empty() {
                 return Ok(());
             }
-            try_join_all(keys.iter().map(|key| self.delete(pool, key))).await?;
+            try_join_all(keys.iter().map(|key| self.delete_object(pool, key))).await?;
         }
     }
 
-    async fn delete(&self, pool: &MySqlPool, key: &str) -> ApiResult<()> {
+    async fn delete_object(&self, pool: &MySqlPool, key: &str) -> ApiResult<()> {
         let request = self.client.delete_object().bucket(&self.bucket).key(key);
         self.run_with_timeout(async { Ok(request.send().await?) })
             .await?;
-        Ok(remove_from_unreferenced(&mut *pool.acquire().await?, key).await?)
+        Ok(cancel_object_deletion(&mut *pool.acquire().await?, key).await?)
     }
 
     /// The SDK's own operation timeout does not cover reading a response body.
@@ -149,7 +149,7 @@ pub async fn release_object(connection: &mut MySqlConnection, key: &str) -> sqlx
     upsert.bind(key).execute(connection).await.map(drop)
 }
 
-async fn remove_from_unreferenced(connection: &mut MySqlConnection, key: &str) -> sqlx::Result<()> {
+async fn cancel_object_deletion(connection: &mut MySqlConnection, key: &str) -> sqlx::Result<()> {
     let delete = sqlx::query("DELETE FROM unreferenced_objects WHERE object_key = ?");
     delete.bind(key).execute(connection).await.map(drop)
 }

@@ -38,7 +38,8 @@ pub async fn serve(config: ServerConfig) -> anyhow::Result<()> {
         shutdown: create_shutdown_token()?,
         socket_tasks: TaskTracker::new(),
     });
-    let listener = (TcpListener::bind(config.listen_address).await)
+    let listener = TcpListener::bind(config.listen_address)
+        .await
         .with_context(|| format!("cannot listen on LISTEN_ADDRESS {}", config.listen_address))?;
     tracing::info!(address = %listener.local_addr()?, "listening");
 
@@ -61,9 +62,9 @@ pub async fn serve(config: ServerConfig) -> anyhow::Result<()> {
         tokio::join!(
             state
                 .revision_watcher
-                .poll_forever(&state.pool, state.database_timeout),
-            state.token_verifier.refresh_keys_forever(),
-            state.rate_limits.evict_forever(),
+                .run_polling_loop(&state.pool, state.database_timeout),
+            state.token_verifier.run_key_refresh_loop(),
+            state.rate_limits.run_eviction_loop(),
         )
     });
     tokio::try_join!(

@@ -46,32 +46,22 @@ impl Account {
 
     /// Only growth is refused, so an account above a limit can still change its favorites.
     pub fn add_usage(&mut self, change: Usage, limits: &StorageLimits) -> ApiResult<()> {
-        let add = |current: i64, change: i64, limit: i64, unit| {
-            if change > 0 && current + change > limit {
-                return Err(ApiError::StorageLimitExceeded { unit, limit });
-            }
-            Ok(current + change)
-        };
-        let Usage {
-            book_count,
-            note_count,
-            byte_count,
-        } = self.usage;
+        let current = self.usage;
         self.usage = Usage {
-            book_count: add(
-                book_count,
+            book_count: add_within_limit(
+                current.book_count,
                 change.book_count,
                 limits.max_books_per_account,
                 "books",
             )?,
-            note_count: add(
-                note_count,
+            note_count: add_within_limit(
+                current.note_count,
                 change.note_count,
                 limits.max_notes_per_account,
                 "notes",
             )?,
-            byte_count: add(
-                byte_count,
+            byte_count: add_within_limit(
+                current.byte_count,
                 change.byte_count,
                 limits.max_bytes_per_account,
                 "bytes",
@@ -79,6 +69,13 @@ impl Account {
         };
         Ok(())
     }
+}
+
+fn add_within_limit(count: i64, change: i64, limit: i64, unit: &'static str) -> ApiResult<i64> {
+    if change > 0 && count + change > limit {
+        return Err(ApiError::StorageLimitExceeded { unit, limit });
+    }
+    Ok(count + change)
 }
 
 /// A transaction that holds the account's lock. Make no S3 or SMTP call while it is open.

@@ -34,7 +34,7 @@ struct JwksDocument {
     keys: Vec<serde_json::Value>,
 }
 
-struct Fetch {
+struct FetchAttempt {
     start_time: Instant,
     /// `None` if the request that started the fetch was cancelled.
     result: Option<Result<(), String>>,
@@ -45,7 +45,7 @@ pub struct KeySet {
     discovery_url: String,
     keys: RwLock<KeysById>,
     /// Locked for the duration of a fetch.
-    last_fetch: Mutex<Option<Fetch>>,
+    last_fetch: Mutex<Option<FetchAttempt>>,
 }
 
 impl KeySet {
@@ -64,24 +64,25 @@ impl KeySet {
         if let Some(key) = self.keys.read().await.get(key_id) {
             return Ok(key.clone());
         }
-        let refresh_result = self.refresh().await;
-        refresh_result.map_err(|cause| ApiError::unavailable("the issuer", anyhow!(cause)))?;
+        self.refresh_keys()
+            .await
+            .map_err(|cause| ApiError::unavailable("the issuer", anyhow!(cause)))?;
         let key = self.keys.read().await.get(key_id).cloned();
         key.ok_or(ApiError::Unauthenticated)
     }
 
     /// While the issuer is unreachable, the known keys stay in use.
-    pub async fn refresh_forever(&self) {
+    pub async fn run_refresh_loop(&self) {
         loop {
             tokio::time::sleep(REFRESH_INTERVAL).await;
-            if let Err(cause) = self.refresh().await {
+            if let Err(cause) = self.refresh_keys().await {
                 tracing::warn!(cause, "signing key refresh failed");
             }
         }
     }
 
     /// Callers that wait at the same time share one fetch.
-    async fn refresh(&self) -> Result<(), String> {
+    async fn refresh_keys(&self) -> Result<(), String> {
         let request_time = Instant::now();
         let mut last_fetch = self.last_fetch.lock().await;
         if let Some(fetch) = &*last_fetch {
@@ -92,7 +93,7 @@ impl KeySet {
             }
             tokio::time::sleep_until(fetch.start_time + MIN_FETCH_INTERVAL).await;
         }
-        let fetch = last_fetch.insert(Fetch {
+        let fetch = last_fetch.insert(FetchAttempt {
             start_time: Instant::now(),
             result: None,
         });

@@ -36,7 +36,7 @@ impl RateLimits {
     }
 
     /// Frees the entries of keys that are back at their full quota.
-    pub async fn evict_forever(&self) {
+    pub async fn run_eviction_loop(&self) {
         loop {
             tokio::time::sleep(EVICTION_INTERVAL).await;
             self.by_account.retain_recent();

@@ -20,7 +20,7 @@ struct Claims {
     sub: String,
     exp: f64,
     #[serde(flatten)]
-    others: HashMap<String, Value>,
+    custom_claims: HashMap<String, Value>,
 }
 
 /// Verifies OIDC access tokens: signature, algorithm, issuer, audience and validity period.
@@ -35,8 +35,8 @@ impl TokenVerifier {
         Ok(Self { config, key_set })
     }
 
-    pub async fn refresh_keys_forever(&self) {
-        self.key_set.refresh_forever().await;
+    pub async fn run_key_refresh_loop(&self) {
+        self.key_set.run_refresh_loop().await;
     }
 
     pub async fn verify(&self, token: &str) -> ApiResult<User> {
@@ -58,7 +58,7 @@ impl TokenVerifier {
     }
 
     fn build_user(&self, claims: Claims) -> User {
-        let get_claim = |name: &str| claims.others.get(name).unwrap_or(&Value::Null);
+        let get_claim = |name: &str| claims.custom_claims.get(name).unwrap_or(&Value::Null);
         let expires_at = get_claim(&self.config.oidc_subscription_claim).as_f64();
         let expires_at = expires_at.map(convert_seconds_to_ms);
         let active = expires_at.is_some_and(|expires_at| expires_at > now_ms());

@@ -7,7 +7,7 @@ use sqlx::{MySqlExecutor, MySqlPool, QueryBuilder};
 use crate::{
     account::{AccountTransaction, Usage, check_usage},
     clock::now_ms,
-    database::{push_in_list, retry_on_conflict},
+    database::{push_in_clause, retry_on_conflict},
     error::{ApiError, ApiResult},
     identifiers::{AccountKey, Sha256Hash},
     objects::{get_charged_byte_count, release_object},
@@ -70,12 +70,12 @@ pub async fn filter_stored_hashes(
 ) -> sqlx::Result<HashSet<Sha256Hash>> {
     let mut builder = QueryBuilder::new("SELECT cover_hash FROM covers WHERE account_key = ");
     builder.push_bind(account_key).push(" AND cover_hash");
-    push_in_list(&mut builder, cover_hashes);
+    push_in_clause(&mut builder, cover_hashes);
     let query = builder.build_query_scalar::<Sha256Hash>().persistent(false);
     query.fetch(pool).try_collect().await
 }
 
-/// A cover whose object is gone becomes missing again, so that a device uploads it.
+/// If S3 lacks the object, the cover's row is deleted, so that a device uploads it again.
 pub async fn load_cover(
     state: &AppState,
     account_key: AccountKey,
@@ -114,10 +114,8 @@ pub async fn store_cover(
             "coverHash is not the SHA-256 of the body".to_owned(),
         ));
     }
-    if find_object_key(&state.pool, account_key, cover_hash)
-        .await?
-        .is_some()
-    {
+    let stored_key = find_object_key(&state.pool, account_key, cover_hash).await?;
+    if stored_key.is_some() {
         return Ok(());
     }
 
@@ -130,10 +128,8 @@ pub async fn store_cover(
         .await?;
     retry_on_conflict(|| async {
         let mut transaction = AccountTransaction::begin(&state.pool, account_key).await?;
-        if find_object_key(transaction.connection(), account_key, cover_hash)
-            .await?
-            .is_some()
-        {
+        let stored_key = find_object_key(transaction.connection(), account_key, cover_hash).await?;
+        if stored_key.is_some() {
             object.discard(transaction.connection()).await?;
             return Ok(transaction.commit_without_event().await?);
         }
@@ -194,19 +190,14 @@ async fn release_covers(
     covers: Vec<CoverRow>,
 ) -> ApiResult<()> {
     let account_key = transaction.account.account_key;
-    for CoverRow {
-        cover_hash,
-        object_key,
-        byte_count,
-    } in covers
-    {
+    for cover in covers {
         sqlx::query("DELETE FROM covers WHERE account_key = ? AND cover_hash = ?")
             .bind(account_key)
-            .bind(cover_hash)
+            .bind(cover.cover_hash)
             .execute(transaction.connection())
             .await?;
-        release_object(transaction.connection(), &object_key).await?;
-        transaction.account.usage.byte_count -= byte_count;
+        release_object(transaction.connection(), &cover.object_key).await?;
+        transaction.account.usage.byte_count -= cover.byte_count;
     }
     Ok(transaction.commit().await?)
 }

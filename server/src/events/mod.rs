@@ -91,7 +91,7 @@ async fn serve_socket(state: AppState, mut socket: WebSocket) {
         code,
         reason: "".into(),
     };
-    // This fails if the client has already gone, and then there is nobody to tell.
+    // This fails only if the connection is already lost, which needs no handling.
     let _ = send_message(&mut socket, Message::Close(Some(frame))).await;
 }
 
@@ -103,14 +103,14 @@ async fn run_session(state: &AppState, socket: &mut WebSocket) -> ApiResult<()> 
         .revision_watcher
         .subscribe(&state.pool, user.account_key);
     let mut revisions = run_with_timeout(state.database_timeout, subscribe_future).await?;
-    let mut pings = interval_at(Instant::now() + PING_INTERVAL, PING_INTERVAL);
-    let changed = Message::text(serde_json::to_string(&ServerMessage::Changed)?);
+    let mut ping_timer = interval_at(Instant::now() + PING_INTERVAL, PING_INTERVAL);
+    let changed_message = Message::text(serde_json::to_string(&ServerMessage::Changed)?);
 
-    send_message(socket, changed.clone()).await?;
+    send_message(socket, changed_message.clone()).await?;
     loop {
         tokio::select! {
-            Ok(()) = revisions.changed() => send_message(socket, changed.clone()).await?,
-            _ = pings.tick() => send_message(socket, Message::Ping(Default::default())).await?,
+            Ok(()) = revisions.changed() => send_message(socket, changed_message.clone()).await?,
+            _ = ping_timer.tick() => send_message(socket, Message::Ping(Default::default())).await?,
             () = sleep(duration_until(user.token_expires_at)) => return Err(ApiError::Unauthenticated),
             () = sleep(duration_until(subscription_expires_at)) => return Err(ApiError::SubscriptionRequired),
             message = socket.recv() => {
@@ -135,8 +135,8 @@ async fn authenticate_socket(state: &AppState, socket: &mut WebSocket) -> ApiRes
 }
 
 async fn send_message(socket: &mut WebSocket, message: Message) -> ApiResult<()> {
-    let sending = async { anyhow::Ok(timeout(SEND_TIMEOUT, socket.send(message)).await??) };
-    sending
+    timeout(SEND_TIMEOUT, socket.send(message))
         .await
+        .map_err(|elapsed| ApiError::unavailable("the client", elapsed))?
         .map_err(|error| ApiError::unavailable("the client", error))
 }

@@ -1,13 +1,13 @@
 //! Detects changes made through any instance by polling `accounts.revision`.
 
-use std::{collections::HashMap, time::Duration};
+use std::{collections::HashMap, mem, time::Duration};
 
 use sqlx::{MySqlPool, QueryBuilder};
 use tokio::sync::{Mutex, watch};
 
 use crate::{
     account::load_account,
-    database::{push_in_list, run_with_timeout},
+    database::{push_in_clause, run_with_timeout},
     identifiers::AccountKey,
 };
 
@@ -34,7 +34,7 @@ impl RevisionWatcher {
         Ok(sender.subscribe())
     }
 
-    pub async fn poll_forever(&self, pool: &MySqlPool, timeout: Duration) {
+    pub async fn run_polling_loop(&self, pool: &MySqlPool, timeout: Duration) {
         loop {
             tokio::time::sleep(POLL_INTERVAL).await;
             if let Err(cause) = run_with_timeout(timeout, self.poll_revisions(pool)).await {
@@ -44,14 +44,11 @@ impl RevisionWatcher {
     }
 
     async fn poll_revisions(&self, pool: &MySqlPool) -> sqlx::Result<()> {
-        for account_keys in self
-            .list_watched_accounts()
-            .await
-            .chunks(ACCOUNTS_PER_QUERY)
-        {
+        let watched_keys = self.list_watched_accounts().await;
+        for account_keys in watched_keys.chunks(ACCOUNTS_PER_QUERY) {
             let mut builder =
                 QueryBuilder::new("SELECT account_key, revision FROM accounts WHERE account_key");
-            push_in_list(&mut builder, account_keys);
+            push_in_clause(&mut builder, account_keys);
             let query = builder
                 .build_query_as::<(AccountKey, u64)>()
                 .persistent(false);
@@ -60,7 +57,9 @@ impl RevisionWatcher {
             let senders = self.senders.lock().await;
             for (account_key, revision) in revisions {
                 if let Some(sender) = senders.get(&account_key) {
-                    sender.send_if_modified(|known| std::mem::replace(known, revision) != revision);
+                    sender.send_if_modified(|last_revision| {
+                        mem::replace(last_revision, revision) != revision
+                    });
                 }
             }
         }

@@ -47,10 +47,12 @@ impl Job {
             Self::SendNotice { address, notice } => {
                 state.mailer.send_notice(address, notice).await?
             }
-            Self::DeleteUnreferencedObjects => object_store.delete_unreferenced(pool).await?,
+            Self::DeleteUnreferencedObjects => {
+                object_store.delete_unreferenced_objects(pool).await?
+            }
             Self::CollectGarbage => {
                 covers::release_unused_covers(pool).await?;
-                object_store.delete_unreferenced(pool).await?;
+                object_store.delete_unreferenced_objects(pool).await?;
             }
             Self::ExpirePairingCodes => wireless::delete_expired_codes(pool).await?,
         }

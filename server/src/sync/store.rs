@@ -11,7 +11,7 @@ use sqlx::{MySql, MySqlConnection, QueryBuilder};
 
 use super::record::Record;
 use crate::{
-    database::push_in_list,
+    database::push_in_clause,
     error::{ApiError, ApiResult},
     identifiers::{AccountKey, Sha256Hash},
     limits::{MAX_PAGE_RECORDS, MAX_PUSH_BODY_BYTES},
@@ -49,7 +49,7 @@ pub async fn load_records_by_id<R: Record>(
         let mut padded_ids = chunk.to_vec();
         padded_ids.resize(chunk.len().next_power_of_two(), chunk[0]);
         let mut builder = start_select::<R>("PRIMARY", account_key);
-        push_in_list(builder.push(" AND id"), &padded_ids);
+        push_in_clause(builder.push(" AND id"), &padded_ids);
         let mut rows = builder.build_query_as::<R>().fetch(&mut *connection);
         while let Some(record) = rows.try_next().await? {
             byte_count += record.text_byte_count();

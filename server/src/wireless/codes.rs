@@ -115,12 +115,8 @@ pub async fn pair_device(
     let device_token = retry_on_conflict(|| async {
         let mut transaction = AccountTransaction::begin(pool, account_key).await?;
         let delete = sqlx::query("DELETE FROM pairing_codes WHERE code_hash = ?").bind(code_hash);
-        if delete
-            .execute(transaction.connection())
-            .await?
-            .rows_affected()
-            == 0
-        {
+        let delete_result = delete.execute(transaction.connection()).await?;
+        if delete_result.rows_affected() == 0 {
             return Err(ApiError::InvalidPairingCode);
         }
         let token =

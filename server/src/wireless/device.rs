@@ -5,6 +5,7 @@ use axum::{
     extract::{FromRequestParts, State},
     http::{StatusCode, request::Parts},
 };
+use serde::{Deserialize, de::DeserializeOwned};
 use sqlx::MySqlConnection;
 
 use super::pairings::revoke_pairing;
@@ -66,8 +67,8 @@ impl FromRequestParts<AppState> for Device {
 }
 
 /// Checks `schemaVersion` before the rest, whose shape can differ in another version.
-pub fn parse_versioned_body<T: serde::de::DeserializeOwned>(body: &[u8]) -> ApiResult<T> {
-    #[derive(serde::Deserialize)]
+pub fn parse_versioned_body<T: DeserializeOwned>(body: &[u8]) -> ApiResult<T> {
+    #[derive(Deserialize)]
     #[serde(rename_all = "camelCase")]
     struct Envelope {
         schema_version: u32,

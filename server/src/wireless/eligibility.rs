@@ -1,4 +1,4 @@
-//! The only place that decides which eReaders support wireless updates.
+//! The only module that decides which eReaders support wireless updates.
 
 use axum::Json;
 use serde::{Deserialize, Serialize};

@@ -16,7 +16,7 @@ use crate::{
     account::AccountTransaction,
     clock::now_ms,
     covers::filter_stored_hashes,
-    database::{push_in_list, retry_on_conflict},
+    database::{push_in_clause, retry_on_conflict},
     error::{ApiError, ApiResult},
     extract::RawBody,
     identifiers::Sha256Hash,
@@ -69,8 +69,9 @@ pub async fn compare_batch_hashes(
             limit: MAX_PAGE_RECORDS,
         });
     }
-    let missing_book_ids = list_missing_books(&state.pool, &device, &request.batches).await?;
-    let missing_cover_hashes = list_missing_covers(&state.pool, &device, &request.batches).await?;
+    let missing_book_ids = list_missing_book_ids(&state.pool, &device, &request.batches).await?;
+    let missing_cover_hashes =
+        list_missing_cover_hashes(&state.pool, &device, &request.batches).await?;
 
     let last_sync_at = missing_book_ids.is_empty().then(now_ms);
     retry_on_conflict(|| async {
@@ -88,7 +89,7 @@ pub async fn compare_batch_hashes(
     }))
 }
 
-async fn list_missing_books(
+async fn list_missing_book_ids(
     pool: &MySqlPool,
     device: &Device,
     batches: &[BatchSummary],
@@ -101,7 +102,7 @@ async fn list_missing_books(
     builder
         .push(" AND pairing_id = ")
         .push_bind(device.pairing_id);
-    push_in_list(builder.push(" AND book_id"), &book_ids);
+    push_in_clause(builder.push(" AND book_id"), &book_ids);
     let query = builder
         .build_query_as::<(Sha256Hash, Sha256Hash)>()
         .persistent(false);
@@ -114,7 +115,7 @@ async fn list_missing_books(
         .collect())
 }
 
-async fn list_missing_covers(
+async fn list_missing_cover_hashes(
     pool: &MySqlPool,
     device: &Device,
     batches: &[BatchSummary],

@@ -82,11 +82,8 @@ pub async fn create_pairing(
 ) -> ApiResult<String> {
     let account_key = transaction.account.account_key;
     let limit = MAX_PAIRINGS_PER_ACCOUNT;
-    if load_pairings(transaction.connection(), account_key)
-        .await?
-        .len()
-        >= limit
-    {
+    let pairings = load_pairings(transaction.connection(), account_key).await?;
+    if pairings.len() >= limit {
         return Err(ApiError::PairingLimitExceeded { limit });
     }
     let device_token = hex::encode(rand::random::<[u8; 32]>());

@@ -82,8 +82,8 @@ pub async fn refresh_batches(
     let start = request
         .last_batch_id
         .filter(|cursor| cursor.is_at_or_before(latest));
-    let after = start.map_or(0, |cursor| cursor.position);
-    let locations = list_page(&mut snapshot, user.account_key, after).await?;
+    let after_number = start.map_or(0, |cursor| cursor.position);
+    let locations = list_page_locations(&mut snapshot, user.account_key, after_number).await?;
     let pairings = load_pairings(&mut *snapshot, user.account_key).await?;
     let favorites = favorites::load_favorites(&mut snapshot, user.account_key).await?;
     snapshot.commit().await?;
@@ -107,16 +107,19 @@ pub async fn refresh_batches(
     }))
 }
 
-async fn list_page(
+async fn list_page_locations(
     connection: &mut MySqlConnection,
     account_key: AccountKey,
-    after: u64,
+    after_number: u64,
 ) -> sqlx::Result<Vec<BatchLocation>> {
     let select = sqlx::query_as(
         "SELECT batch_number, object_key, byte_count, uploaded_at FROM wireless_batches
          WHERE account_key = ? AND batch_number > ? ORDER BY batch_number LIMIT ?",
     );
-    let select = select.bind(account_key).bind(after).bind(MAX_PAGE_BATCHES);
+    let select = select
+        .bind(account_key)
+        .bind(after_number)
+        .bind(MAX_PAGE_BATCHES);
     let mut locations: Vec<BatchLocation> = select.fetch_all(connection).await?;
     locations.truncate(count_page_items(
         locations.iter().map(|location| location.byte_count),

@@ -141,7 +141,7 @@ async fn hmac_token_is_refused_even_if_its_key_is_published() {
 }
 
 #[tokio::test]
-async fn key_of_unknown_type_does_not_hide_the_others() {
+async fn key_of_unknown_type_does_not_invalidate_the_other_keys() {
     let app = TestApp::start().await;
     app.issuer
         .publish_key(json!({ "kty": "future", "kid": "future", "alg": "future" }));

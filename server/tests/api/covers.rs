@@ -29,7 +29,9 @@ async fn missing_covers_are_those_that_books_name_and_the_account_lacks() {
     let client = app.sign_in("ada");
     let (stored, missing) = (build_jpeg(1), build_jpeg(2));
     let covers = [Some(&stored), Some(&missing), Some(&missing), None];
-    let books: Vec<_> = (covers.iter().enumerate())
+    let books: Vec<_> = covers
+        .iter()
+        .enumerate()
         .map(|(index, jpeg)| build_book(index, json!({ "coverHash": jpeg.map(hash_bytes) })))
         .collect();
     client.push(&books, &[]).await.expect_status(200);
@@ -153,7 +155,7 @@ async fn garbage_collection_deletes_only_old_unused_covers() {
 }
 
 #[tokio::test]
-async fn cover_whose_object_is_gone_can_be_uploaded_again() {
+async fn cover_whose_object_is_missing_can_be_uploaded_again() {
     let app = TestApp::start().await;
     let (client, jpeg) = (app.sign_in("ada"), build_jpeg(1));
     client.upload_cover(&jpeg).await.expect_status(204);

@@ -32,7 +32,7 @@ async fn build_push_body(client: &Client) -> Value {
 }
 
 #[tokio::test]
-async fn readiness_follows_the_database_and_liveness_does_not() {
+async fn readiness_depends_on_the_database_and_liveness_does_not() {
     let mut app = TestApp::start().await;
     let proxy = app.restart_behind_database_proxy(&[]).await;
     let client = app.create_client("");

@@ -81,7 +81,7 @@ async fn object_deletion_is_retried_after_s3_fails() {
 }
 
 #[tokio::test]
-async fn running_job_survives_a_kill() {
+async fn running_job_is_retried_after_the_server_is_killed() {
     let mut app = TestApp::start().await;
     app.smtp_proxy.set_mode(ProxyMode::Silent);
     app.sign_in("ada").delete_library().await;

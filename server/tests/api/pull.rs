@@ -145,7 +145,7 @@ async fn paging_reader_misses_nothing_during_concurrent_first_pushes() {
     ];
     let is_writing = Cell::new(true);
 
-    let writing = async {
+    let write_future = async {
         let notes = build_notes(0..WRITER_COUNT * NOTES_PER_WRITER);
         let writers = notes.chunks(NOTES_PER_WRITER).zip(clients.iter().cycle());
         join_all(writers.map(async |(notes, client)| {
@@ -156,7 +156,7 @@ async fn paging_reader_misses_nothing_during_concurrent_first_pushes() {
         .await;
         is_writing.set(false);
     };
-    let reading = async {
+    let read_future = async {
         let (mut ids, mut cursor) = (HashSet::new(), Value::Null);
         loop {
             let is_last_pull = !is_writing.get();
@@ -174,7 +174,7 @@ async fn paging_reader_misses_nothing_during_concurrent_first_pushes() {
             }
         }
     };
-    let ((), ids) = tokio::join!(writing, reading);
+    let ((), ids) = tokio::join!(write_future, read_future);
 
     assert_eq!(ids.len(), WRITER_COUNT * NOTES_PER_WRITER);
 }

@@ -7,7 +7,7 @@ use crate::support::{
 };
 
 #[tokio::test]
-async fn every_field_survives_a_round_trip() {
+async fn round_trip_preserves_every_field() {
     let app = TestApp::start().await;
     let client = app.sign_in("ada");
     let text = format!(

@@ -180,12 +180,12 @@ fn add_variables(environment: &mut Environment, variables: &[(&'static str, &str
 }
 
 pub async fn wait_until(condition: impl AsyncFn() -> bool) {
-    let polling = async {
+    let poll_future = async {
         while !condition().await {
             tokio::time::sleep(Duration::from_millis(25)).await;
         }
     };
-    run_with_timeout(polling).await;
+    run_with_timeout(poll_future).await;
 }
 
 async fn run_with_timeout<T>(future: impl Future<Output = T>) -> T {

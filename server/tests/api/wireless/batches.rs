@@ -199,7 +199,7 @@ async fn upload_notifies_the_app() {
 }
 
 #[tokio::test]
-async fn cover_of_a_batch_survives_garbage_collection() {
+async fn garbage_collection_keeps_the_cover_of_a_batch() {
     let app = TestApp::start().await;
     let user = app.sign_in("ada");
     let device = pair_device(&app, &user).await;

@@ -49,7 +49,7 @@ async fn only_the_hash_of_a_device_token_is_stored() {
 }
 
 #[tokio::test]
-async fn code_is_accepted_as_people_type_it() {
+async fn code_is_normalized_before_it_is_compared() {
     let app = TestApp::start().await;
     create_code(&app.sign_in("ada")).await;
     app.execute_sql("UPDATE pairing_codes SET code_hash = UNHEX(SHA2('AB01CD1Z', 256))")
@@ -98,7 +98,7 @@ async fn code_expires_after_ten_minutes_and_a_job_deletes_it() {
 }
 
 #[tokio::test]
-async fn ineligible_device_does_not_use_up_the_code() {
+async fn ineligible_device_does_not_consume_the_code() {
     let app = TestApp::start().await;
     let code = create_code(&app.sign_in("ada")).await;
     let body = json!({ "code": code, "device": build_device_info(390, "5.1.0", "4.9.77") });
@@ -110,7 +110,7 @@ async fn ineligible_device_does_not_use_up_the_code() {
 }
 
 #[tokio::test]
-async fn eleventh_pairing_is_refused_without_using_up_the_code() {
+async fn eleventh_pairing_is_refused_without_consuming_the_code() {
     let app = TestApp::start().await;
     let user = app.sign_in("ada");
     let first_device = pair_device(&app, &user).await;
