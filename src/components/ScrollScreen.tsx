@@ -8,6 +8,28 @@ import { spacing } from '@/theme/tokens';
 import { Box } from './Box';
 import { Column } from './Column';
 import { Screen } from './Screen';
+import { useToastOffset } from './toast';
+
+function Footer({ hasDivider, children }: { hasDivider: boolean; children: ReactNode }) {
+    const bottomInset = useBottomInset();
+    const [height, setHeight] = useState(0);
+    useToastOffset(height);
+    return (
+        <Box
+            borderTopWidth={sizes.border}
+            borderColor={hasDivider ? 'outline' : 'transparent'}
+            onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
+        >
+            <Column
+                gap="s"
+                paddingTop="s"
+                style={{ paddingBottom: Math.max(bottomInset, spacing.m) }}
+            >
+                {children}
+            </Column>
+        </Box>
+    );
+}
 
 interface ScrollScreenProps {
     /** Stays above the scrolling content; usually a `NavigationBar`. */
@@ -31,7 +53,7 @@ export function ScrollScreen({
     const paddingBottom = spacing.l + (footer ? 0 : bottomInset);
     const [viewportHeight, setViewportHeight] = useState(Infinity);
     const [contentHeight, setContentHeight] = useState(0);
-    const isContentCutOff = contentHeight - paddingBottom > viewportHeight;
+    const isContentClipped = contentHeight - paddingBottom > viewportHeight;
     return (
         <Screen>
             {bar}
@@ -45,20 +67,7 @@ export function ScrollScreen({
             >
                 <Column flexGrow={1}>{children}</Column>
             </ScrollView>
-            {footer && (
-                <Box
-                    borderTopWidth={sizes.border}
-                    borderColor={isContentCutOff ? 'outline' : 'transparent'}
-                >
-                    <Column
-                        gap="s"
-                        paddingTop="s"
-                        style={{ paddingBottom: Math.max(bottomInset, spacing.m) }}
-                    >
-                        {footer}
-                    </Column>
-                </Box>
-            )}
+            {footer && <Footer hasDivider={isContentClipped}>{footer}</Footer>}
         </Screen>
     );
 }

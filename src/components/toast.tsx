@@ -1,6 +1,9 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
+import { create } from 'zustand';
 
 import { sizes } from '@/theme/theme';
 import { spacing } from '@/theme/tokens';
@@ -10,15 +13,25 @@ import { Column } from './Column';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-/** The height of the tab bar, and of the action row of Note Detail. */
-const BOTTOM_CONTROLS_HEIGHT = 62;
-const MAX_WIDTH = 420;
+const TAB_BAR_HEIGHT = 62;
 const VISIBLE_MS = 3000;
 const VISIBLE_WITH_ACTION_MS = 6000;
 
 interface ToastAction {
     label: string;
     onPress: () => void;
+}
+
+const useFooterStore = create(() => ({ footerHeight: 0 }));
+
+/** Keeps toasts above a footer of `footerHeight` while the calling screen has focus. */
+export function useToastOffset(footerHeight: number): void {
+    useFocusEffect(
+        useCallback(() => {
+            useFooterStore.setState({ footerHeight });
+            return () => useFooterStore.setState({ footerHeight: 0 });
+        }, [footerHeight]),
+    );
 }
 
 export function showToast(message: string, action?: ToastAction): void {
@@ -38,7 +51,7 @@ function renderNotice({
     props: { action },
 }: ToastConfigParams<{ action?: ToastAction }>) {
     return (
-        <Column aria-hidden={!isVisible} maxWidth={MAX_WIDTH}>
+        <Column aria-hidden={!isVisible} maxWidth={sizes.narrowColumn}>
             <Box
                 role="alert"
                 flexDirection="row"
@@ -83,7 +96,8 @@ const toastConfig: ToastConfig = { notice: renderNotice };
 
 /** Clips the toast above the bottom controls, so that it takes none of their taps as it slides. */
 export function ToastHost() {
-    const bottom = useSafeAreaInsets().bottom + BOTTOM_CONTROLS_HEIGHT;
+    const { footerHeight } = useFooterStore();
+    const bottom = Math.max(useSafeAreaInsets().bottom + TAB_BAR_HEIGHT, footerHeight);
     return (
         <View style={[StyleSheet.absoluteFill, styles.clip, { bottom }]}>
             <Toast config={toastConfig} position="bottom" bottomOffset={spacing.sm} />

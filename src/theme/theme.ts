@@ -17,6 +17,10 @@ export const sizes = {
     button: 52,
     /** The widest that a column of text gets. */
     column: 620,
+    /** The width of content that is centered in a column, such as an empty state or a toast. */
+    narrowColumn: 420,
+    /** Below this window width, large headlines and shared rows wrap. */
+    narrowBreakpoint: 360,
     /** From this window width, the tab bar is a rail and Library has two panes. */
     tabletBreakpoint: 768,
     rail: 96,
@@ -35,6 +39,8 @@ export const lightTheme = createTheme({
         defaults: { fontSize: 16, lineHeight: 22, color: 'contentPrimary' },
         pageTitle: { fontSize: 32, lineHeight: 40, fontWeight: '800', letterSpacing: -0.8 },
         display: { fontFamily: SERIF_FONT, fontSize: 32, lineHeight: 44 },
+        // The line is as tall as a `Mark`, which would otherwise cover the descenders above it.
+        displaySmall: { fontFamily: SERIF_BOLD_FONT, fontSize: 24, lineHeight: 36 },
         headline: { fontFamily: SERIF_BOLD_FONT, fontSize: 24, lineHeight: 32 },
         headlineSmall: { fontFamily: SERIF_BOLD_FONT, fontSize: 18, lineHeight: 24 },
         statistic: { fontFamily: SERIF_BOLD_FONT, fontSize: 30, lineHeight: 38 },
