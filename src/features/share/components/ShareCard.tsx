@@ -1,6 +1,7 @@
 import { ThemeProvider } from '@shopify/restyle';
 import { LinearGradient } from 'expo-linear-gradient';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
 import { BookCover } from '@/components/BookCover';
 import { Box } from '@/components/Box';
@@ -12,6 +13,7 @@ import { darkTheme, lightTheme, sizes } from '@/theme/theme';
 import type { NoteWithBook } from '@/types/library';
 
 const MAX_LARGE_TEXT_LENGTH = 160;
+const MAX_NARROW_LARGE_TEXT_LENGTH = 80;
 /** Keeps the captured bitmap within the texture size of older phones. */
 const MAX_LINE_COUNT = 36;
 
@@ -29,6 +31,8 @@ export function ShareCard({ note, cardStyle, includesAnnotation }: ShareCardProp
     const { t } = useTranslation();
     const theme = cardStyle === 'ink' ? darkTheme : lightTheme;
     const { surfaceMuted, surfaceRaised, surfaceBase } = theme.colors;
+    const isNarrow = useWindowDimensions().width < sizes.narrowBreakpoint;
+    const maxLargeTextLength = isNarrow ? MAX_NARROW_LARGE_TEXT_LENGTH : MAX_LARGE_TEXT_LENGTH;
     const passage = getPassage(note);
     const annotation = includesAnnotation ? getSecondaryText(note) : null;
     return (
@@ -40,7 +44,7 @@ export function ShareCard({ note, cardStyle, includesAnnotation }: ShareCardProp
                     <MarkedText
                         text={passage}
                         variant={
-                            passage.length > MAX_LARGE_TEXT_LENGTH ? 'passage' : 'passageFeatured'
+                            passage.length > maxLargeTextLength ? 'passage' : 'passageFeatured'
                         }
                         numberOfLines={MAX_LINE_COUNT}
                         allowFontScaling={false}

@@ -1,7 +1,9 @@
 import ImageIcon from 'lucide-react-native/icons/image';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
+import { ScrollView } from 'react-native-gesture-handler';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Box } from '@/components/Box';
 import { Button } from '@/components/Button';
@@ -18,6 +20,19 @@ import type { NoteWithBook } from '@/types/library';
 import { useShareNote } from '../hooks/useShareNote';
 import { CARD_STYLES, type CardStyle, ShareCard } from './ShareCard';
 
+/** The height of the rest of the sheet, and of the gap above it, with regular and large text. */
+const CONTROLS_HEIGHT = 300;
+const LARGE_TEXT_CONTROLS_HEIGHT = 450;
+const MIN_PREVIEW_HEIGHT = 200;
+
+/** A taller card scrolls inside its preview, so that the buttons stay on screen. */
+function useMaxPreviewHeight(): number {
+    const { height } = useWindowDimensions();
+    const { top, bottom } = useSafeAreaInsets();
+    const controlsHeight = useIsLargeText() ? LARGE_TEXT_CONTROLS_HEIGHT : CONTROLS_HEIGHT;
+    return Math.max(MIN_PREVIEW_HEIGHT, height - top - bottom - controlsHeight);
+}
+
 export function ShareOptions({ note }: { note: NoteWithBook }) {
     const { t } = useTranslation();
     const copyText = useCopyText();
@@ -25,18 +40,25 @@ export function ShareOptions({ note }: { note: NoteWithBook }) {
     const [includesAnnotation, setIncludesAnnotation] = useState(false);
     const text = formatNoteAsText(note, { includesAnnotation });
     const { cardRef, shareNote, isSharingImage, hasFailed } = useShareNote(text);
+    const maxPreviewHeight = useMaxPreviewHeight();
     const buttonBasis = useIsLargeText() ? '100%' : 0;
     return (
         <>
             <Card borderRadius="tile" overflow="hidden">
-                {/* Android cannot capture a view that it has flattened into its parent. */}
-                <View ref={cardRef} collapsable={false}>
-                    <ShareCard
-                        note={note}
-                        cardStyle={cardStyle}
-                        includesAnnotation={includesAnnotation}
-                    />
-                </View>
+                <ScrollView
+                    nestedScrollEnabled
+                    bounces={false}
+                    style={{ maxHeight: maxPreviewHeight }}
+                >
+                    {/* Android cannot capture a view that it has flattened into its parent. */}
+                    <View ref={cardRef} collapsable={false}>
+                        <ShareCard
+                            note={note}
+                            cardStyle={cardStyle}
+                            includesAnnotation={includesAnnotation}
+                        />
+                    </View>
+                </ScrollView>
             </Card>
             <Box flexDirection="row" flexWrap="wrap" justifyContent="space-between" columnGap="s">
                 <PillGroup
