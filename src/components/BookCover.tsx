@@ -13,7 +13,7 @@ import { Box } from './Box';
 import { Text } from './Text';
 
 export const COVER_WIDTHS = { tiny: 26, small: 36, row: 56, card: 84, shelf: 96, hero: 148 };
-const ASPECT_RATIO = 2 / 3;
+export const COVER_ASPECT_RATIO = 2 / 3;
 
 interface BookCoverProps {
     book: BookPreview;
@@ -32,7 +32,7 @@ export function BookCover({ book, size, hasShadow = false }: BookCoverProps) {
         <Box
             aria-hidden
             width={width}
-            height={width / ASPECT_RATIO}
+            height={width / COVER_ASPECT_RATIO}
             borderRadius="cover"
             style={{
                 backgroundColor: background,

@@ -1,6 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { ActivityIndicator } from 'react-native';
 
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { type ColorName, sizes, useAppTheme } from '@/theme/theme';
 
 import { Icon } from './Icon';
@@ -14,8 +15,8 @@ const VARIANT_COLORS = {
     danger: { background: 'danger', content: 'onAction' },
 } satisfies Record<string, { background: ColorName; content: ColorName }>;
 
-/** A pill shares its row with other content, so its label grows less than other text. */
-export const MAX_PILL_FONT_SCALE = 1.5;
+/** Limits the labels of pills and plain buttons, which share their space with other controls. */
+export const MAX_COMPACT_FONT_SCALE = 1.5;
 
 export interface ButtonProps {
     label: string;
@@ -42,13 +43,16 @@ export function Button({
     const { colors } = useAppTheme();
     const { background, content } = VARIANT_COLORS[variant];
     const isPill = shape === 'pill';
+    const isCompact = isPill || variant === 'plain';
+    // Beside a label that wraps, the icon would be left at the button's edge.
+    const hasIcon = !useIsLargeText() || isPill;
     return (
         <Touchable
             onPress={onPress}
             disabled={isDisabled || isLoading}
             aria-label={accessibilityLabel}
             aria-busy={isLoading}
-            minHeight={isPill || variant === 'plain' ? sizes.touchTarget : sizes.button}
+            minHeight={isCompact ? sizes.touchTarget : sizes.button}
             flexDirection="row"
             flexShrink={isPill ? 1 : 0}
             alignItems="center"
@@ -60,7 +64,7 @@ export function Button({
             backgroundColor={background}
         >
             {isLoading && <ActivityIndicator color={colors[content]} />}
-            {!isLoading && icon && (
+            {!isLoading && hasIcon && icon && (
                 <Icon icon={icon} size={isPill ? 'small' : 'regular'} color={content} />
             )}
             <Text
@@ -68,7 +72,7 @@ export function Button({
                 color={content}
                 textAlign="center"
                 flexShrink={1}
-                maxFontSizeMultiplier={isPill ? MAX_PILL_FONT_SCALE : undefined}
+                maxFontSizeMultiplier={isCompact ? MAX_COMPACT_FONT_SCALE : undefined}
             >
                 {label}
             </Text>

@@ -1,12 +1,14 @@
 import Svg, { Path, Rect } from 'react-native-svg';
 
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 import { useAppTheme } from '@/theme/theme';
 
 /** An eReader joined to a phone by a cable. */
 export function EReaderIllustration() {
     const { colors } = useAppTheme();
-    const scale = useIsShortWindow() ? 0.65 : 1;
+    const isLargeText = useIsLargeText();
+    const scale = useIsShortWindow() || isLargeText ? 0.65 : 1;
     const strokeProps = { fill: 'none', strokeLinecap: 'round', strokeWidth: 4 } as const;
     return (
         <Svg aria-hidden width={244 * scale} height={174 * scale} viewBox="0 0 244 174">

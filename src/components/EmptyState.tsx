@@ -1,13 +1,14 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useIsShortWindow } from '@/hooks/useIsShortWindow';
+import { useIsTablet } from '@/hooks/useIsTablet';
+import { sizes } from '@/theme/theme';
 
 import { Box } from './Box';
 import { IconTile } from './IconTile';
 import { Text } from './Text';
-
-const MAX_WIDTH = 420;
 
 interface EmptyStateProps {
     title: string;
@@ -20,13 +21,16 @@ interface EmptyStateProps {
 
 /** Says why a screen has no content: it is empty, locked, offline or failed. */
 export function EmptyState({ title, message, icon, illustration, children }: EmptyStateProps) {
-    const isShortWindow = useIsShortWindow();
+    const isLargeText = useIsLargeText();
+    const isCompact = useIsShortWindow() || isLargeText;
+    const isTablet = useIsTablet();
     return (
         <Box
             width="100%"
-            maxWidth={MAX_WIDTH}
+            maxWidth={sizes.narrowColumn}
             alignSelf="center"
-            paddingVertical={isShortWindow && illustration ? 's' : 'xl'}
+            marginVertical={isTablet ? 'xxl' : 'none'}
+            paddingVertical={isCompact && illustration ? 's' : 'xl'}
             paddingHorizontal="s"
         >
             <Box alignItems="center" marginBottom="l">
@@ -36,7 +40,7 @@ export function EmptyState({ title, message, icon, illustration, children }: Emp
                 role="heading"
                 variant="headline"
                 textAlign="center"
-                paddingHorizontal="m"
+                paddingHorizontal={isLargeText ? 'none' : 'm'}
                 maxFontSizeMultiplier={1.6}
             >
                 {title}

@@ -8,6 +8,11 @@ import { Text, type TextProps } from './Text';
 
 const STARTS_RIGHT_TO_LEFT = /^\P{L}*[\u0590-\u08FF]/u;
 
+/** True when the first letter of `text` is in a right-to-left script. */
+export function isRightToLeft(text: string): boolean {
+    return STARTS_RIGHT_TO_LEFT.test(text);
+}
+
 /** A tinted span inside a `Text`, whose font it inherits. */
 export function Mark({ children }: { children: string }) {
     const { colors } = useAppTheme();
@@ -36,7 +41,7 @@ export function MarkedText({ text, ranges = [], ...textProps }: MarkedTextProps)
         offset = end;
     }
     return (
-        <Text textAlign={STARTS_RIGHT_TO_LEFT.test(text) ? 'right' : 'auto'} {...textProps}>
+        <Text textAlign={isRightToLeft(text) ? 'right' : 'auto'} {...textProps}>
             {spans}
             {text.slice(offset)}
         </Text>

@@ -1,4 +1,8 @@
 import type { ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
+
+import { useIsLargeText } from '@/hooks/useIsLargeText';
+import { sizes } from '@/theme/theme';
 
 import { Box } from './Box';
 import { Text } from './Text';
@@ -11,15 +15,22 @@ interface PageHeaderProps {
 }
 
 export function PageHeader({ title, subtitle, action }: PageHeaderProps) {
+    const isNarrow = useWindowDimensions().width < sizes.narrowBreakpoint;
+    // Beside the action, the subtitle would wrap.
+    const isSubtitleFullWidth = useIsLargeText() || isNarrow;
+    const subtitleText = subtitle ? <Text variant="caption">{subtitle}</Text> : null;
     return (
-        <Box flexDirection="row" alignItems="center" gap="sm" paddingTop="s" paddingBottom="m">
-            <Box flex={1}>
-                <Text role="heading" variant="pageTitle" maxFontSizeMultiplier={1.3}>
-                    {title}
-                </Text>
-                {subtitle ? <Text variant="caption">{subtitle}</Text> : null}
+        <Box paddingTop="s" paddingBottom="m">
+            <Box flexDirection="row" alignItems="center" gap="sm">
+                <Box flex={1}>
+                    <Text role="heading" variant="pageTitle" maxFontSizeMultiplier={1.3}>
+                        {title}
+                    </Text>
+                    {!isSubtitleFullWidth && subtitleText}
+                </Box>
+                {action}
             </Box>
-            {action}
+            {isSubtitleFullWidth && subtitleText}
         </Box>
     );
 }

@@ -17,6 +17,7 @@ interface PagedListProps<Item> {
     renderItem: (item: Item, previousItem: Item | undefined) => ReactNode;
     header?: ReactNode;
     emptyState: ReactNode;
+    loadingState?: ReactNode;
     refreshControl?: ScrollViewProps['refreshControl'];
     /** A change scrolls back to the top. */
     scrollResetKey?: unknown;
@@ -29,6 +30,7 @@ export function PagedList<Item>({
     renderItem,
     header,
     emptyState,
+    loadingState = <Skeleton />,
     refreshControl,
     scrollResetKey,
 }: PagedListProps<Item>) {
@@ -41,7 +43,7 @@ export function PagedList<Item>({
 
     function renderFooter() {
         if (query.isError) return <ErrorState onRetry={query.refetch} />;
-        if (query.isPending) return <Skeleton />;
+        if (query.isPending) return loadingState;
         if (query.hasNextPage) return <Skeleton cardCount={1} />;
         return items.length === 0 ? emptyState : null;
     }

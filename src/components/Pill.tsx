@@ -1,8 +1,7 @@
-import type { ReactNode } from 'react';
-
 import { sizes } from '@/theme/theme';
 
 import { Box } from './Box';
+import { MAX_COMPACT_FONT_SCALE } from './Button';
 import { playSelectionHaptic } from './haptics';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -12,10 +11,9 @@ interface PillProps {
     isSelected: boolean;
     onPress: () => void;
     role?: 'radio' | 'checkbox';
-    leading?: ReactNode;
 }
 
-export function Pill({ label, isSelected, onPress, role = 'radio', leading }: PillProps) {
+export function Pill({ label, isSelected, onPress, role = 'radio' }: PillProps) {
     return (
         <Touchable
             role={role}
@@ -30,18 +28,18 @@ export function Pill({ label, isSelected, onPress, role = 'radio', leading }: Pi
             }}
         >
             <Box
-                flexDirection="row"
                 alignItems="center"
-                gap="s"
                 minWidth={sizes.touchTarget}
-                justifyContent="center"
                 paddingHorizontal="sm"
                 paddingVertical="s"
                 borderRadius="full"
                 backgroundColor={isSelected ? 'action' : 'surfaceMuted'}
             >
-                {leading}
-                <Text variant="captionStrong" color={isSelected ? 'onAction' : 'contentSecondary'}>
+                <Text
+                    variant="captionStrong"
+                    color={isSelected ? 'onAction' : 'contentSecondary'}
+                    maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+                >
                     {label}
                 </Text>
             </Box>

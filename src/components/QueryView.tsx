@@ -6,12 +6,17 @@ import { Skeleton } from './Skeleton';
 
 interface QueryViewProps<Data> {
     query: UseQueryResult<Data>;
+    loadingState?: ReactNode;
     children: (data: Data) => ReactNode;
 }
 
 /** Renders the loading or error state of `query`, or `children` with its data. */
-export function QueryView<Data>({ query, children }: QueryViewProps<Data>) {
-    if (query.isPending) return <Skeleton />;
+export function QueryView<Data>({
+    query,
+    loadingState = <Skeleton />,
+    children,
+}: QueryViewProps<Data>) {
+    if (query.isPending) return loadingState;
     if (query.isError) return <ErrorState onRetry={query.refetch} />;
     return children(query.data);
 }

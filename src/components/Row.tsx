@@ -3,6 +3,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 
 import { useIsLargeText } from '@/hooks/useIsLargeText';
+import type { ColorName } from '@/theme/theme';
 
 import { Box } from './Box';
 import { Icon } from './Icon';
@@ -21,7 +22,10 @@ interface RowProps {
     value?: string;
     /** Follows the text, inside the pressable area. */
     badge?: ReactNode;
+    /** Hidden with large text. */
     icon?: LucideIcon;
+    iconColor?: ColorName;
+    iconSize?: 'regular' | 'large';
     /** Takes the position of the icon tile. */
     leading?: ReactNode;
     /** A control beside the pressable area, such as a `Toggle`; it replaces the chevron. */
@@ -38,6 +42,8 @@ export function Row({
     value,
     badge,
     icon,
+    iconColor,
+    iconSize,
     leading,
     trailing,
     onPress,
@@ -57,7 +63,10 @@ export function Row({
     } as const;
     const content = (
         <>
-            {leading ?? (icon && !isLargeText && <IconTile icon={icon} color={color} />)}
+            {leading ??
+                (icon && !isLargeText && (
+                    <IconTile icon={icon} size={iconSize} color={iconColor ?? color} />
+                ))}
             <Box flexGrow={1} flexShrink={1}>
                 <Text variant={labelVariant} color={color}>
                     {label}

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { Box } from './Box';
+import { COVER_ASPECT_RATIO, COVER_WIDTHS } from './BookCover';
+import { Box, type BoxProps } from './Box';
 import { Card } from './Card';
 
 const LINE_HEIGHT = 14;
@@ -17,11 +18,27 @@ export function SkeletonLine({ width }: { width: `${number}%` }) {
     );
 }
 
+export function SkeletonCover({ size }: { size: keyof typeof COVER_WIDTHS }) {
+    return (
+        <Box
+            width={COVER_WIDTHS[size]}
+            aspectRatio={COVER_ASPECT_RATIO}
+            borderRadius="cover"
+            backgroundColor="surfaceMuted"
+        />
+    );
+}
+
+/** Gives the placeholders in `children` one role and label for screen readers. */
+export function SkeletonGroup(props: BoxProps) {
+    const { t } = useTranslation();
+    return <Box accessible role="progressbar" aria-label={t('common.loading')} {...props} />;
+}
+
 /** Placeholder cards for content that is loading. */
 export function Skeleton({ cardCount = 4 }: { cardCount?: number }) {
-    const { t } = useTranslation();
     return (
-        <Box accessible role="progressbar" aria-label={t('common.loading')} gap="sm" marginTop="s">
+        <SkeletonGroup gap="sm" marginTop="s">
             {Array.from({ length: cardCount }, (_, index) => (
                 <Card key={index} padding="l" gap="sm">
                     <SkeletonLine width="100%" />
@@ -29,6 +46,6 @@ export function Skeleton({ cardCount = 4 }: { cardCount?: number }) {
                     <SkeletonLine width="60%" />
                 </Card>
             ))}
-        </Box>
+        </SkeletonGroup>
     );
 }

@@ -1,6 +1,7 @@
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import { useTranslation } from 'react-i18next';
 
+import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { NavigationBar } from '@/components/NavigationBar';
 import { PagedList } from '@/components/PagedList';
@@ -10,12 +11,13 @@ import { Screen } from '@/components/Screen';
 import { SectionLabel } from '@/components/SectionLabel';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
 import { joinDetails } from '@/i18n/formatters';
+import type { ScreenProps } from '@/navigation/routes';
 
 import { RemovedBookRow } from '../components/RemovedBookRow';
 import { RemovedNoteCard } from '../components/RemovedNoteCard';
 import { useRemovedBooks } from '../hooks/useRemoval';
 
-export function RemovedScreen() {
+export function RemovedScreen({ navigation }: ScreenProps<'Removed'>) {
     const { t } = useTranslation();
     const { data: books } = useRemovedBooks();
     const notesQuery = usePagedQuery(['removedNotes'], ({ removed }, cursor) =>
@@ -52,7 +54,13 @@ export function RemovedScreen() {
             icon={ArchiveRestore}
             title={t('curation.removed.emptyTitle')}
             message={t('curation.removed.emptyMessage')}
-        />
+        >
+            <Button
+                variant="secondary"
+                label={t('common.done')}
+                onPress={() => navigation.goBack()}
+            />
+        </EmptyState>
     );
     return (
         <Screen>

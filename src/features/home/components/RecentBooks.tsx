@@ -10,27 +10,28 @@ import { useBooks } from '@/features/library/hooks/useBooks';
 import { useIsTablet } from '@/hooks/useIsTablet';
 
 const MAX_BOOK_COUNT = 10;
+/** A tablet shows one row that does not scroll, and this many covers fill its column. */
+const MAX_TABLET_BOOK_COUNT = 6;
 
 export function RecentBooks() {
     const { t } = useTranslation();
     const navigation = useNavigation();
     const isTablet = useIsTablet();
-    const books = useBooks('recent').data?.slice(0, MAX_BOOK_COUNT);
+    const books = useBooks('recent').data?.slice(
+        0,
+        isTablet ? MAX_TABLET_BOOK_COUNT : MAX_BOOK_COUNT,
+    );
     if (!books?.length) return null;
 
     const covers = (
-        <Box
-            flexDirection="row"
-            flexWrap={isTablet ? 'wrap' : 'nowrap'}
-            gap={isTablet ? 'l' : 'sm'}
-        >
+        <Box flexDirection="row" gap={isTablet ? 'm' : 'sm'}>
             {books.map((book) => (
                 <Touchable
                     key={book.id}
                     aria-label={book.title}
                     onPress={() => navigation.navigate('Book', { bookId: book.id })}
                 >
-                    <BookCover book={book} size="shelf" />
+                    <BookCover book={book} size={isTablet ? 'card' : 'shelf'} />
                 </Touchable>
             ))}
         </Box>

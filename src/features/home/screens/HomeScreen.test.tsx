@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 
-import { buildBook, buildNote } from '@dev/testing/libraryFactories';
+import { buildBook, buildNote, createTestId } from '@dev/testing/libraryFactories';
 import { press, renderApp } from '@dev/testing/renderApp';
 
 const book = buildBook({ title: 'Tides', author: 'Ana Reis' });
@@ -47,4 +48,16 @@ test('a recently highlighted cover opens its book', async () => {
     await press(/^Tides$/);
 
     expect(await screen.findByRole('heading', { name: 'Tides' })).toBeOnTheScreen();
+});
+
+test('a tablet shows one row of six recent covers', async () => {
+    Dimensions.set({ window: { width: 1180, height: 820, scale: 2, fontScale: 1 } });
+    const books = Array.from({ length: 7 }, (_, index) =>
+        buildBook({ id: createTestId(`book ${index}`), title: `Volume ${index}` }),
+    );
+    const notes = books.map(({ id }) => buildNote({ bookId: id, sourceNoteId: id }));
+
+    await renderApp({ books, notes });
+
+    expect(await screen.findAllByRole('button', { name: /^Volume \d$/ })).toHaveLength(6);
 });

@@ -10,7 +10,7 @@ import { AnotherNoteSwitcher } from '@/features/curation/components/AnotherNoteS
 import { NoPickState } from '@/features/curation/components/NoPickState';
 import { OnThisDay } from '@/features/insights/components/OnThisDay';
 import { ImportPrompt } from '@/features/library/components/ImportPrompt';
-import { FeaturedCard } from '@/features/note/components/FeaturedCard';
+import { FeaturedCard, FeaturedCardSkeleton } from '@/features/note/components/FeaturedCard';
 import { ReminderOffer } from '@/features/reminders/components/ReminderOffer';
 import { DueCard } from '@/features/review/components/DueCard';
 import { ReviewButton } from '@/features/review/components/ReviewButton';
@@ -45,7 +45,7 @@ export function HomeScreen() {
                 action={pickQuery.data && searchButton}
             />
             <SyncNotice />
-            <QueryView query={pickQuery}>
+            <QueryView query={pickQuery} loadingState={<FeaturedCardSkeleton />}>
                 {(note) =>
                     note ? (
                         <>

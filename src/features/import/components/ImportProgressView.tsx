@@ -48,7 +48,12 @@ export function ImportProgressView({
                     {books.length > 0 ? <CoverFan books={books} /> : <EReaderIllustration />}
                 </Box>
                 <Box gap="xs">
-                    <Text role="heading" variant="headline" textAlign="center">
+                    <Text
+                        role="heading"
+                        variant="headline"
+                        textAlign="center"
+                        maxFontSizeMultiplier={1.6}
+                    >
                         {t('import.progress.title')}
                     </Text>
                     <Text variant="caption" textAlign="center" numberOfLines={1}>

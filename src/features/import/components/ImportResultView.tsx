@@ -14,6 +14,8 @@ import { Text } from '@/components/Text';
 import { ImportSuggestions } from '@/features/curation/components/ImportSuggestions';
 import { useOpenMyLibrary } from '@/features/sample/hooks/useOpenMyLibrary';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
+import { useIsTablet } from '@/hooks/useIsTablet';
 import { countSkipped } from '@/services/import/skippedCounts';
 import type { ImportRun } from '@/types/import';
 
@@ -47,6 +49,8 @@ function describeResult(run: ImportRun, t: TFunction): { title: string; message:
 /** The whole screen after a completed import from any source. */
 export function ImportResultView({ run, onClose }: { run: ImportRun; onClose: () => void }) {
     const { t } = useTranslation();
+    const isLargeText = useIsLargeText();
+    const isTablet = useIsTablet();
     const openMyLibrary = useOpenMyLibrary();
     const { title, message } = describeResult(run, t);
     useAnnouncement(title);
@@ -74,7 +78,7 @@ export function ImportResultView({ run, onClose }: { run: ImportRun; onClose: ()
             bar={<NavigationBar dismissIcon="close" onDismiss={onClose} />}
             footer={footer}
         >
-            <Box flexGrow={1} justifyContent={hasDetails ? 'flex-start' : 'center'}>
+            <Box flexGrow={1} justifyContent={hasDetails && !isTablet ? 'flex-start' : 'center'}>
                 <Box alignItems="center" marginBottom="m">
                     {run.previewBooks.length > 0 ? (
                         <CoverFan books={run.previewBooks.toReversed()} />
@@ -82,7 +86,12 @@ export function ImportResultView({ run, onClose }: { run: ImportRun; onClose: ()
                         <IconTile icon={Highlighter} size="extraLarge" />
                     )}
                 </Box>
-                <Text role="heading" variant="headline" textAlign="center">
+                <Text
+                    role="heading"
+                    variant="headline"
+                    textAlign="center"
+                    maxFontSizeMultiplier={1.6}
+                >
                     {title}
                 </Text>
                 <Text variant="caption" textAlign="center" marginTop="xs">
@@ -96,8 +105,13 @@ export function ImportResultView({ run, onClose }: { run: ImportRun; onClose: ()
                         gap="s"
                         marginTop="s"
                     >
-                        <Icon icon={Unplug} size="small" color="positive" />
-                        <Text variant="captionStrong" color="positive" flexShrink={1}>
+                        {!isLargeText && <Icon icon={Unplug} size="small" color="positive" />}
+                        <Text
+                            variant="captionStrong"
+                            color="positive"
+                            flexShrink={1}
+                            textAlign="center"
+                        >
                             {t('import.result.unplug')}
                         </Text>
                     </Box>

@@ -10,7 +10,6 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useTranslation } from 'react-i18next';
 
 import { Box } from '@/components/Box';
-import { IconTile } from '@/components/IconTile';
 import { Row } from '@/components/Row';
 import { RowGroup } from '@/components/RowGroup';
 import { StatisticRow } from '@/components/StatisticRow';
@@ -45,7 +44,8 @@ export function ImportRunDetails({ run }: { run: ImportRun }) {
                 <RowGroup>
                     {warnings.length > 0 && (
                         <Row
-                            leading={<IconTile icon={TriangleAlert} color="accent" />}
+                            icon={TriangleAlert}
+                            iconColor="accent"
                             label={t('import.result.warningCount', { count: warnings.length })}
                             description={warnings
                                 .map((warning) => t(`import.warning.${warning}`))

@@ -10,12 +10,15 @@ import { Text } from '@/components/Text';
 import { useCopyText } from '@/hooks/useCopyText';
 import { useServices } from '@/hooks/useServices';
 
+const MAX_LARGE_ADDRESS_LENGTH = 20;
+
 /** The address of a desktop page, with ways to get it to a computer. */
 export function PageAddressCard({ url }: { url: string }) {
     const { t } = useTranslation();
     const { files } = useServices();
     const copyText = useCopyText();
     const shareMutation = useMutation({ mutationFn: () => files.shareText(url) });
+    const address = url.replace(/^https:\/\/|\/$/g, '');
     return (
         <Card alignItems="center" gap="s" padding="m" borderRadius="tile">
             <Text variant="label" textAlign="center">
@@ -23,12 +26,12 @@ export function PageAddressCard({ url }: { url: string }) {
             </Text>
             <Text
                 selectable
-                variant="headline"
+                variant={address.length > MAX_LARGE_ADDRESS_LENGTH ? 'headlineSmall' : 'headline'}
                 textAlign="center"
                 maxWidth="100%"
                 maxFontSizeMultiplier={1.2}
             >
-                {url.replace(/^https:\/\/|\/$/g, '')}
+                {address}
             </Text>
             <Box flexDirection="row" flexWrap="wrap" justifyContent="center" gap="s" marginTop="xs">
                 <Button

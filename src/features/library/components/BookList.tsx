@@ -7,6 +7,7 @@ import { Button } from '@/components/Button';
 import { PagedList } from '@/components/PagedList';
 import { PageHeader } from '@/components/PageHeader';
 import { PillGroup } from '@/components/PillGroup';
+import { SkeletonCover, SkeletonGroup, SkeletonLine } from '@/components/Skeleton';
 import { InsightsButton } from '@/features/insights/components/InsightsButton';
 import { useOpenMyLibrary } from '@/features/sample/hooks/useOpenMyLibrary';
 import { SearchButton } from '@/features/search/components/SearchButton';
@@ -22,6 +23,24 @@ import { BOOK_ORDERS } from '@/types/query';
 import { useLibraryTotals } from '../hooks/useBooks';
 import { BookRow } from './BookRow';
 import { ImportPrompt } from './ImportPrompt';
+
+const SKELETON_ROW_COUNT = 6;
+
+function BookListSkeleton() {
+    return (
+        <SkeletonGroup gap="m" paddingTop="s">
+            {Array.from({ length: SKELETON_ROW_COUNT }, (_, index) => (
+                <Box key={index} flexDirection="row" alignItems="center" gap="m">
+                    <SkeletonCover size="row" />
+                    <Box flex={1} gap="sm">
+                        <SkeletonLine width="70%" />
+                        <SkeletonLine width="40%" />
+                    </Box>
+                </Box>
+            ))}
+        </SkeletonGroup>
+    );
+}
 
 function BookListHeader() {
     const { t } = useTranslation();
@@ -84,6 +103,7 @@ export function BookList({ query, selectedBookId, onSelectBook }: BookListProps)
             query={query}
             getKey={(book) => book.id}
             header={<BookListHeader />}
+            loadingState={<BookListSkeleton />}
             emptyState={<ImportPrompt title={t('library.empty')} />}
             renderItem={(book) => (
                 <BookRow

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { BookCover, COVER_WIDTHS } from '@/components/BookCover';
 import { Box } from '@/components/Box';
 import { Card } from '@/components/Card';
+import { SkeletonCover, SkeletonGroup, SkeletonLine } from '@/components/Skeleton';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { ShareButton } from '@/features/share/components/ShareButton';
@@ -17,7 +18,12 @@ import { ClampedPassage } from './ClampedPassage';
 import { FavoriteButton } from './FavoriteButton';
 
 const HEADER_HEIGHT = 92;
-const COVER_TILT = [{ rotate: '8deg' }];
+const COVER_POSITION_PROPS = {
+    position: 'absolute',
+    top: -(spacing.l + spacing.m),
+    right: -spacing.s,
+    style: { transform: [{ rotate: '8deg' }] },
+} as const;
 
 interface FeaturedCardProps {
     note: NoteWithBook;
@@ -56,12 +62,7 @@ export function FeaturedCard({ note, label, action }: FeaturedCardProps) {
                         {note.book.author}
                     </Text>
                 </Box>
-                <Box
-                    position="absolute"
-                    top={-(spacing.l + spacing.m)}
-                    right={-spacing.s}
-                    style={{ transform: COVER_TILT }}
-                >
+                <Box {...COVER_POSITION_PROPS}>
                     <BookCover book={note.book} size="card" hasShadow />
                 </Box>
             </Touchable>
@@ -81,5 +82,25 @@ export function FeaturedCard({ note, label, action }: FeaturedCardProps) {
                 </Box>
             </Box>
         </Card>
+    );
+}
+
+export function FeaturedCardSkeleton() {
+    return (
+        <SkeletonGroup>
+            <Card marginTop="m" padding="l" gap="l" borderRadius="sheet">
+                <Box height={HEADER_HEIGHT} gap="sm">
+                    <SkeletonLine width="30%" />
+                    <SkeletonLine width="50%" />
+                    <Box {...COVER_POSITION_PROPS}>
+                        <SkeletonCover size="card" />
+                    </Box>
+                </Box>
+                <SkeletonLine width="100%" />
+                <SkeletonLine width="92%" />
+                <SkeletonLine width="96%" />
+                <SkeletonLine width="60%" />
+            </Card>
+        </SkeletonGroup>
     );
 }

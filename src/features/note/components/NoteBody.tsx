@@ -6,6 +6,7 @@ import { MarkedText } from '@/components/MarkedText';
 import { Text } from '@/components/Text';
 import { BookRow } from '@/features/library/components/BookRow';
 import { useFormatters } from '@/hooks/useFormatters';
+import { useIsTablet } from '@/hooks/useIsTablet';
 import { joinDetails } from '@/i18n/formatters';
 import type { NoteWithBook } from '@/types/library';
 
@@ -13,10 +14,11 @@ import { FeaturedPassage } from './FeaturedPassage';
 
 export function NoteBody({ note }: { note: NoteWithBook }) {
     const { t } = useTranslation();
+    const isTablet = useIsTablet();
     const navigation = useNavigation();
     const { formatDate } = useFormatters();
     return (
-        <Box gap="m" paddingTop="m" paddingHorizontal="s">
+        <Box gap="m" paddingTop={isTablet ? 'xxl' : 'm'} paddingHorizontal="s">
             {note.chapter && <Text variant="label">{note.chapter}</Text>}
             {note.highlight !== '' && (
                 <FeaturedPassage text={note.highlight} variant="passageDetail" selectable />

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { BookCover } from '@/components/BookCover';
 import { Box } from '@/components/Box';
 import { Card } from '@/components/Card';
-import { MarkedText } from '@/components/MarkedText';
+import { isRightToLeft, MarkedText } from '@/components/MarkedText';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { useFormatters } from '@/hooks/useFormatters';
@@ -48,6 +48,7 @@ export const NoteCard = memo(function NoteCard({
     const { t } = useTranslation();
     const navigation = useNavigation();
     const { formatDate } = useFormatters();
+    const passage = getPassage(note);
     const annotation = getSecondaryText(note);
     const barColor = note.color === null || note.color === 'gray' ? 'neutral' : note.color;
     return (
@@ -78,14 +79,10 @@ export const NoteCard = memo(function NoteCard({
                         </Box>
                     </Box>
                 )}
-                <Box flexDirection="row" gap="sm">
+                <Box flexDirection={isRightToLeft(passage) ? 'row-reverse' : 'row'} gap="sm">
                     <Box width={COLOR_BAR_WIDTH} backgroundColor={barColor} />
                     <MarkedText
-                        {...markField(
-                            getPassage(note),
-                            note.highlight ? 'highlight' : 'note',
-                            searchQuery,
-                        )}
+                        {...markField(passage, note.highlight ? 'highlight' : 'note', searchQuery)}
                         variant="passage"
                         numberOfLines={8}
                         flex={1}

@@ -13,6 +13,7 @@ import { Touchable } from '@/components/Touchable';
 import { ExistingLibraryButton } from '@/features/account/components/ExistingLibraryButton';
 import { useOpenMyLibrary } from '@/features/sample/hooks/useOpenMyLibrary';
 import { useOpenSampleLibrary } from '@/features/sample/hooks/useOpenSampleLibrary';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 import type { ScreenProps } from '@/navigation/routes';
 import { SAMPLE_BOOK_PREVIEWS } from '@/services/sample/sampleLibrary';
@@ -21,19 +22,20 @@ export function OnboardingScreen({ navigation }: ScreenProps<'Onboarding'>) {
     const { t } = useTranslation();
     const openMyLibrary = useOpenMyLibrary();
     const openSampleLibrary = useOpenSampleLibrary();
-    const isShortWindow = useIsShortWindow();
+    const isLargeText = useIsLargeText();
+    const isCompact = useIsShortWindow() || isLargeText;
     return (
         <ScrollScreen>
             <Box
                 flexGrow={1}
                 justifyContent="center"
-                gap={isShortWindow ? 'sm' : 'm'}
-                paddingVertical={isShortWindow ? 'sm' : 'l'}
+                gap={isCompact ? 'sm' : 'm'}
+                paddingVertical={isCompact ? 'sm' : 'l'}
             >
-                <CoverFan books={SAMPLE_BOOK_PREVIEWS} size={isShortWindow ? 'card' : 'hero'} />
+                <CoverFan books={SAMPLE_BOOK_PREVIEWS} size={isCompact ? 'card' : 'hero'} />
                 <Text
                     role="heading"
-                    variant={isShortWindow ? 'headline' : 'display'}
+                    variant={isCompact ? 'displaySmall' : 'display'}
                     textAlign="center"
                     maxFontSizeMultiplier={1.4}
                 >
@@ -45,8 +47,14 @@ export function OnboardingScreen({ navigation }: ScreenProps<'Onboarding'>) {
                     {t('onboarding.summary')}
                 </Text>
                 <Touchable role="link" onPress={() => navigation.navigate('Compatibility')}>
-                    <Card flexDirection="row" alignItems="center" gap="sm" padding="m">
-                        <IconTile icon={Tablet} />
+                    <Card
+                        flexDirection="row"
+                        alignItems="center"
+                        gap="sm"
+                        paddingHorizontal="m"
+                        paddingVertical={isCompact ? 'sm' : 'm'}
+                    >
+                        {!isLargeText && <IconTile icon={Tablet} />}
                         <Text variant="caption" flex={1}>
                             {t('onboarding.requirement')}{' '}
                             <Text variant="captionStrong" color="accent">

@@ -11,6 +11,7 @@ import { Box } from '@/components/Box';
 import { IconTile } from '@/components/IconTile';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 import type { PlusFeature } from '@/services/entitlement/permissions';
 
@@ -26,10 +27,13 @@ function Benefit({ feature, icon }: (typeof BENEFITS)[number]) {
     const { t } = useTranslation();
     const navigation = useNavigation();
     const isShortWindow = useIsShortWindow();
+    const isLargeText = useIsLargeText();
     const linksToCompatibility = feature === 'wireless';
     const content = (
         <Box flexDirection="row" alignItems="center" gap={isShortWindow ? 'sm' : 'm'}>
-            <IconTile icon={icon} size={isShortWindow ? 'regular' : 'large'} color="accent" />
+            {!isLargeText && (
+                <IconTile icon={icon} size={isShortWindow ? 'regular' : 'large'} color="accent" />
+            )}
             <Box flex={1}>
                 <Text variant="bodyStrong">{t(`plus.benefits.${feature}.title`)}</Text>
                 <Text variant="caption">

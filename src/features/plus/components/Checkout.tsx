@@ -9,7 +9,7 @@ import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 
-import { useCheckout } from '../hooks/useCheckout';
+import type { useCheckout } from '../hooks/useCheckout';
 import { useOffer } from '../hooks/useOffer';
 import { OfferTerms } from './OfferTerms';
 
@@ -35,11 +35,11 @@ function Notice({ message, isError }: { message: string; isError: boolean }) {
 }
 
 /** The paywall's footer: the offer, purchase, restore and the outcome of the last attempt. */
-export function Checkout() {
+export function Checkout({ checkout }: { checkout: ReturnType<typeof useCheckout> }) {
     const { t } = useTranslation();
     const navigation = useNavigation();
     const { offerState, isFetching, retry } = useOffer();
-    const { purchase, restore, pendingAction, notice } = useCheckout();
+    const { purchase, restore, pendingAction, notice } = checkout;
 
     const restoreButton: ButtonProps = {
         label: t('plus.restore'),

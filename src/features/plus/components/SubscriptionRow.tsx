@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useTranslation } from 'react-i18next';
 
-import { IconTile } from '@/components/IconTile';
 import { Row } from '@/components/Row';
 
 import { useStatusDescription } from '../hooks/useStatusDescription';
@@ -12,7 +11,9 @@ export function SubscriptionRow() {
     const navigation = useNavigation();
     return (
         <Row
-            leading={<IconTile icon={Sparkles} size="large" color="accent" />}
+            icon={Sparkles}
+            iconColor="accent"
+            iconSize="large"
             label={t('plus.name')}
             description={useStatusDescription()}
             onPress={() => navigation.navigate('Paywall')}

@@ -1,4 +1,5 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 
 import { createReviewRepository } from '@/services/review/reviewRepository';
 import {
@@ -74,6 +75,16 @@ test.each([
 
     expect(await screen.findByText(text)).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Start free trial' })).toBeEnabled();
+});
+
+test('a failure stays on screen when the text size changes', async () => {
+    await openFromLockedAction('failed');
+    await press('Start free trial');
+    await screen.findByText(/^The purchase didn’t go through/);
+
+    await act(() => Dimensions.set({ window: { ...Dimensions.get('window'), fontScale: 2 } }));
+
+    expect(screen.getByText(/^The purchase didn’t go through/)).toBeOnTheScreen();
 });
 
 test.each(['Continue', 'Close'])('after a purchase, %s resumes the locked action', async (name) => {

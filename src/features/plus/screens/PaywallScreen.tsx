@@ -10,17 +10,17 @@ import { ScrollScreen } from '@/components/ScrollScreen';
 import { Text } from '@/components/Text';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
+import { useIsTablet } from '@/hooks/useIsTablet';
 import type { ScreenProps } from '@/navigation/routes';
 import { isSubscribed } from '@/services/entitlement/permissions';
+import { sizes } from '@/theme/theme';
 
 import { BenefitList } from '../components/BenefitList';
 import { Checkout } from '../components/Checkout';
+import { useCheckout } from '../hooks/useCheckout';
 import { usePendingAction } from '../hooks/usePendingAction';
 import { useStatusDescription } from '../hooks/useStatusDescription';
 import { useSubscriptionStatus } from '../hooks/useSubscriptionStatus';
-
-/** In a narrower window, the first line of the headline wraps at the display size. */
-const MIN_DISPLAY_WIDTH = 360;
 
 function SubscriberFooter({ label, onPress }: { label: string; onPress: () => void }) {
     const { t } = useTranslation();
@@ -46,9 +46,12 @@ export function PaywallScreen({ route, navigation }: ScreenProps<'Paywall'>) {
     const { t } = useTranslation();
     const hasPlus = isSubscribed(useSubscriptionStatus());
     const [hadPlusOnOpen] = useState(hasPlus);
-    const isNarrow = useWindowDimensions().width < MIN_DISPLAY_WIDTH;
+    const isNarrow = useWindowDimensions().width < sizes.narrowBreakpoint;
     // With large text, a fixed footer would leave no room for the benefits.
     const isLargeText = useIsLargeText();
+    const isTablet = useIsTablet();
+    // The footer remounts when the text size changes, which must not reset a purchase.
+    const checkout = useCheckout();
     usePendingAction();
 
     const subscriberHeadline = hadPlusOnOpen ? 'member' : 'welcome';
@@ -59,7 +62,7 @@ export function PaywallScreen({ route, navigation }: ScreenProps<'Paywall'>) {
             onPress={() => navigation.goBack()}
         />
     ) : (
-        <Checkout />
+        <Checkout checkout={checkout} />
     );
     return (
         <ScrollScreen
@@ -67,13 +70,20 @@ export function PaywallScreen({ route, navigation }: ScreenProps<'Paywall'>) {
             footer={!isLargeText && footer}
             contentKey={headline}
         >
-            <Box paddingHorizontal={isNarrow ? 'none' : 's'}>
+            <Box
+                flexGrow={1}
+                justifyContent={isTablet ? 'center' : 'flex-start'}
+                width="100%"
+                maxWidth={isTablet ? sizes.narrowColumn : undefined}
+                alignSelf="center"
+                paddingHorizontal={isNarrow ? 'none' : 's'}
+            >
                 <Text variant="label" color="accent" marginBottom="s">
                     {t('plus.name')}
                 </Text>
                 <Text
                     role="heading"
-                    variant={isNarrow || isLargeText ? 'headline' : 'display'}
+                    variant={isNarrow || isLargeText ? 'displaySmall' : 'display'}
                     maxFontSizeMultiplier={1.4}
                     marginBottom={isNarrow ? 'm' : 'l'}
                 >

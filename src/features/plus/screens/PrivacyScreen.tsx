@@ -13,6 +13,7 @@ import { PageHeader } from '@/components/PageHeader';
 import { RowGroup } from '@/components/RowGroup';
 import { ScrollScreen } from '@/components/ScrollScreen';
 import { Text } from '@/components/Text';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 
 const TOPICS = [
     { key: 'device', icon: Smartphone },
@@ -25,6 +26,7 @@ const TOPICS = [
 
 export function PrivacyScreen() {
     const { t } = useTranslation();
+    const isLargeText = useIsLargeText();
     return (
         <ScrollScreen bar={<NavigationBar />}>
             <PageHeader title={t('plus.privacy.title')} subtitle={t('plus.privacy.subtitle')} />
@@ -34,7 +36,7 @@ export function PrivacyScreen() {
             <RowGroup>
                 {TOPICS.map(({ key, icon }) => (
                     <Box key={key} flexDirection="row" gap="sm" padding="m">
-                        <IconTile icon={icon} />
+                        {!isLargeText && <IconTile icon={icon} />}
                         <Box flex={1} gap="xxs">
                             <Text role="heading" variant="bodyStrong">
                                 {t(`plus.privacy.${key}.title`)}

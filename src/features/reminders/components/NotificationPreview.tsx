@@ -4,6 +4,7 @@ import { Text } from '@/components/Text';
 import { Wallpaper } from '@/features/widgets/components/Wallpaper';
 import { getPassage } from '@/services/notes/noteText';
 import { truncateText } from '@/services/schedules/truncateText';
+import { sizes } from '@/theme/theme';
 import type { NoteWithBook } from '@/types/library';
 
 const PREVIEW_COLUMN_COUNT = 56;
@@ -14,6 +15,7 @@ export function NotificationPreview({ note }: { note: NoteWithBook }) {
         <Wallpaper>
             <Box
                 width="100%"
+                maxWidth={sizes.narrowColumn}
                 flexDirection="row"
                 alignItems="center"
                 gap="sm"

@@ -1,7 +1,6 @@
 import Check from 'lucide-react-native/icons/check';
 import { useTranslation } from 'react-i18next';
 
-import { IconTile } from '@/components/IconTile';
 import { Row } from '@/components/Row';
 
 import { useFormatDueTime } from '../hooks/useFormatDueTime';
@@ -11,7 +10,8 @@ export function NothingDueRow({ nextDueAt, onPress }: { nextDueAt: number; onPre
     const formatDueTime = useFormatDueTime();
     return (
         <Row
-            leading={<IconTile icon={Check} color="positive" />}
+            icon={Check}
+            iconColor="positive"
             label={t('review.nothingDue')}
             description={t('review.nextDue', { time: formatDueTime(nextDueAt) })}
             onPress={onPress}

@@ -2,6 +2,7 @@ import { Box, type BoxProps } from '@/components/Box';
 import { Card } from '@/components/Card';
 import { MarkedText } from '@/components/MarkedText';
 import { Text } from '@/components/Text';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 
 const MAX_LINE_COUNT = 4;
 /** More characters than `MAX_LINE_COUNT` lines hold, so longer text is not laid out. */
@@ -15,6 +16,7 @@ interface PassageCardProps extends BoxProps {
 }
 
 export function PassageCard({ passage, bookTitle, status, isDue, ...boxProps }: PassageCardProps) {
+    const isLargeText = useIsLargeText();
     return (
         <Card padding="m" gap="s" justifyContent="space-between" {...boxProps}>
             <MarkedText
@@ -22,8 +24,12 @@ export function PassageCard({ passage, bookTitle, status, isDue, ...boxProps }: 
                 variant="passage"
                 numberOfLines={MAX_LINE_COUNT}
             />
-            <Box flexDirection="row" gap="m">
-                <Text variant="small" flex={1} numberOfLines={1}>
+            <Box
+                flexDirection={isLargeText ? 'column' : 'row'}
+                justifyContent="space-between"
+                columnGap="m"
+            >
+                <Text variant="small" flexShrink={1} numberOfLines={1}>
                     {bookTitle}
                 </Text>
                 <Text

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 
 import { Box } from '@/components/Box';
-import { Button, MAX_PILL_FONT_SCALE } from '@/components/Button';
+import { Button, MAX_COMPACT_FONT_SCALE } from '@/components/Button';
 import { IconButton } from '@/components/IconButton';
 import type { Note } from '@/types/library';
 
@@ -29,7 +29,7 @@ interface ReviewButtonProps {
 /** Adds `note` to review, and from then on pauses and resumes it. */
 export function ReviewButton({ note, alignment, isInSession = false }: ReviewButtonProps) {
     const { t } = useTranslation();
-    const fontScale = Math.min(useWindowDimensions().fontScale, MAX_PILL_FONT_SCALE);
+    const fontScale = Math.min(useWindowDimensions().fontScale, MAX_COMPACT_FONT_SCALE);
     const [availableWidth, setAvailableWidth] = useState(Infinity);
     const { data: item, isPending } = useReviewItem(note.id);
     const addToReview = useAddToReview();

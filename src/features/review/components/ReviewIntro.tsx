@@ -14,8 +14,8 @@ import { shadows, spacing } from '@/theme/tokens';
 
 import { PassageCard } from './PassageCard';
 
-const FRONT_CARD_STYLE = { transform: [{ rotate: '-2deg' }], boxShadow: shadows.card };
-const BACK_CARD_STYLE = { transform: [{ rotate: '3deg' }] };
+const FRONT_CARD_STYLE = { transform: [{ rotate: '-1.5deg' }], boxShadow: shadows.card };
+const BACK_CARD_STYLE = { transform: [{ rotate: '2deg' }] };
 
 async function readExampleNote(library: Library) {
     const random = createSeededRandom('reviewIntro');
@@ -39,6 +39,7 @@ function ExampleCards({ status }: { status: string }) {
                 bottom={0}
                 left={0}
                 right={0}
+                backgroundColor="surfaceBase"
                 style={BACK_CARD_STYLE}
             />
             <PassageCard

@@ -60,6 +60,7 @@ export function SessionCard({ entry: { item, note: initialNote }, hasNextCard }:
                         right={spacing.m}
                         bottom={0}
                         height="50%"
+                        backgroundColor="surfaceBase"
                         borderRadius="sheet"
                     />
                 )}

@@ -11,6 +11,7 @@ import { PageHeader } from '@/components/PageHeader';
 import { PillGroup } from '@/components/PillGroup';
 import { QueryView } from '@/components/QueryView';
 import { ScrollScreen } from '@/components/ScrollScreen';
+import { Skeleton } from '@/components/Skeleton';
 import { StepList } from '@/components/StepList';
 import { Text } from '@/components/Text';
 import { useDailyPick } from '@/features/home/hooks/useDailyPick';
@@ -67,10 +68,14 @@ export function WidgetsScreen() {
                         onChange={setSize}
                     />
                 </HorizontalScrollView>
-                <QueryView query={pickQuery}>
-                    {(note) => <WidgetPreview size={size} note={note} />}
+                <QueryView query={pickQuery} loadingState={<Skeleton cardCount={2} />}>
+                    {(note) => (
+                        <>
+                            <WidgetPreview size={size} note={note} />
+                            <SizeCaption size={size} />
+                        </>
+                    )}
                 </QueryView>
-                <SizeCaption size={size} />
             </Box>
             <StepList
                 label={t('widgets.howToAdd')}

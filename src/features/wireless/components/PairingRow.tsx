@@ -3,7 +3,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button';
-import { IconTile } from '@/components/IconTile';
 import { Row } from '@/components/Row';
 import { Sheet } from '@/components/Sheet';
 import { Text } from '@/components/Text';
@@ -29,7 +28,8 @@ export function PairingRow({ api, pairing }: { api: Api; pairing: Schemas['Pairi
     return (
         <>
             <Row
-                leading={<IconTile icon={Tablet} size="large" />}
+                icon={Tablet}
+                iconSize="large"
                 label={readerModel}
                 description={description}
                 onPress={() => setIsOpen(true)}
