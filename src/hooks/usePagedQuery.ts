@@ -1,5 +1,6 @@
 import {
     type InfiniteData,
+    infiniteQueryOptions,
     keepPreviousData,
     type QueryKey,
     useInfiniteQuery,
@@ -13,22 +14,30 @@ import { useLibrary } from './useLibrary';
 
 export type PagedQuery<Item> = UseInfiniteQueryResult<Item[]>;
 
-function flattenPages<Item>({ pages }: InfiniteData<Page<Item>>): Item[] {
+export function flattenPages<Item>({ pages }: InfiniteData<Page<Item>>): Item[] {
     return pages.flatMap((page) => page.items);
 }
 
-/** `useLibraryQuery` for a `PagedList`. After `key` changes, the old items stay until new ones load. */
+/** After `key` changes, the old pages stay until the new first page loads. */
+export function buildPagedQueryOptions<LoadedPage extends Page<unknown>>(
+    library: Library,
+    key: QueryKey,
+    readPage: (library: Library, cursor: string | null) => Promise<LoadedPage>,
+) {
+    return infiniteQueryOptions({
+        queryKey: [library.id, ...key],
+        queryFn: ({ pageParam }) => readPage(library, pageParam),
+        initialPageParam: null as string | null,
+        getNextPageParam: (page: LoadedPage) => page.nextCursor,
+        placeholderData: keepPreviousData,
+    });
+}
+
+/** `useLibraryQuery` for a `PagedList`. */
 export function usePagedQuery<Item>(
     key: QueryKey,
     readPage: (library: Library, cursor: string | null) => Promise<Page<Item>>,
 ): PagedQuery<Item> {
-    const library = useLibrary();
-    return useInfiniteQuery({
-        queryKey: [library.id, ...key],
-        queryFn: ({ pageParam }) => readPage(library, pageParam),
-        initialPageParam: null as string | null,
-        getNextPageParam: (page) => page.nextCursor,
-        placeholderData: keepPreviousData,
-        select: flattenPages<Item>,
-    });
+    const options = buildPagedQueryOptions(useLibrary(), key, readPage);
+    return useInfiniteQuery({ ...options, select: flattenPages<Item> });
 }

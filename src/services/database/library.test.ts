@@ -66,7 +66,8 @@ describe('clear', () => {
             notes: [buildNote({ highlight: 'Different text' })],
         });
 
-        expect(await library.search.countNotes({ text: 'map', scope: 'all' })).toBe(0);
+        const page = await library.search.searchNotes({ text: 'map', scope: 'all' }, null);
+        expect(page.matchCount).toBe(0);
         expect(await library.search.searchBooks({ text: 'salt', scope: 'all' })).toEqual([]);
     });
 });

@@ -4,7 +4,7 @@ import type { NoteFilter, Page } from '@/types/query';
 import { buildFilterCondition } from './noteFilter';
 import { createPage, PAGE_SIZE, parseCursor } from './paging';
 import { NOTE_WITH_BOOK_COLUMNS, toNoteWithBook, type NoteWithBookRow } from './rows';
-import { selectFirst } from './sqlDatabase';
+import { selectFirst, type SqlExecutor } from './sqlDatabase';
 import { setFlag, type RepositoryContext } from './userEdits';
 
 interface NotePosition {
@@ -26,24 +26,27 @@ const SIBLING_NOTES = 'notes WHERE book_row_id = note.book_row_id AND NOT delete
 const READING_ORDER = 'location_key, created_at, row_id';
 const NOTE_SORT_KEY = '(note.location_key, note.created_at, note.row_id)';
 
-export function createNoteRepository({ database, applyUserEdit }: RepositoryContext) {
-    /** Returns the visible notes among `ids`, in the order of `ids`. */
-    async function getNotes(ids: readonly string[]): Promise<NoteWithBook[]> {
-        const rows = await database.selectAll<NoteWithBookRow>(
-            `SELECT ${NOTE_WITH_BOOK_COLUMNS}
-            FROM (SELECT key AS id_index, value AS id FROM json_each(?))
-            CROSS JOIN visible_notes USING (id)
-            ORDER BY id_index`,
-            [JSON.stringify(ids)],
-        );
-        return rows.map(toNoteWithBook);
-    }
+/** Returns the visible notes among `ids`, in the order of `ids`. */
+export async function readVisibleNotes(
+    executor: SqlExecutor,
+    ids: readonly string[],
+): Promise<NoteWithBook[]> {
+    const rows = await executor.selectAll<NoteWithBookRow>(
+        `SELECT ${NOTE_WITH_BOOK_COLUMNS}
+        FROM (SELECT key AS id_index, value AS id FROM json_each(?))
+        CROSS JOIN visible_notes USING (id)
+        ORDER BY id_index`,
+        [JSON.stringify(ids)],
+    );
+    return rows.map(toNoteWithBook);
+}
 
+export function createNoteRepository({ database, applyUserEdit }: RepositoryContext) {
     return {
-        getNotes,
+        getNotes: (ids: readonly string[]) => readVisibleNotes(database, ids),
 
         async getNote(id: string): Promise<NoteWithBook | null> {
-            const [note] = await getNotes([id]);
+            const [note] = await readVisibleNotes(database, [id]);
             return note ?? null;
         },
 

@@ -1,4 +1,3 @@
-import { keepPreviousData } from '@tanstack/react-query';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useTranslation } from 'react-i18next';
 
@@ -13,41 +12,11 @@ import {
     NoFilterMatches,
 } from '@/features/curation/components/FilterBar';
 import { NoteCard } from '@/features/note/components/NoteCard';
-import { useLibraryQuery } from '@/hooks/useLibraryQuery';
-import { usePagedQuery } from '@/hooks/usePagedQuery';
 import { MAX_SEARCH_COUNT } from '@/services/database/search/searchRepository';
 import type { NoteFilter, SearchQuery } from '@/types/query';
 
+import { useSearchResults } from '../hooks/useSearchResults';
 import { MatchingBooks } from './MatchingBooks';
-
-function ResultsHeader({ query }: { query: SearchQuery }) {
-    const { t } = useTranslation();
-    const { data } = useLibraryQuery(
-        ['searchSummary', query],
-        async ({ search }) => ({
-            books: await search.searchBooks(query),
-            noteCount: await search.countNotes(query),
-        }),
-        { placeholderData: keepPreviousData },
-    );
-    if (!data) return null;
-    return (
-        <>
-            {data.books.length > 0 && (
-                <Box marginTop="s">
-                    <MatchingBooks key={query.text} books={data.books} query={query} />
-                </Box>
-            )}
-            {data.noteCount > 0 && (
-                <SectionLabel>
-                    {data.noteCount > MAX_SEARCH_COUNT
-                        ? t('search.manyNotes', { limit: MAX_SEARCH_COUNT })
-                        : t('common.noteCount', { count: data.noteCount })}
-                </SectionLabel>
-            )}
-        </>
-    );
-}
 
 interface SearchResultsProps {
     query: SearchQuery;
@@ -57,9 +26,7 @@ interface SearchResultsProps {
 
 export function SearchResults({ query, onChangeFilter, onSearchEverywhere }: SearchResultsProps) {
     const { t } = useTranslation();
-    const notesQuery = usePagedQuery(['search', query], ({ search }, cursor) =>
-        search.searchNotes(query, cursor),
-    );
+    const { notesQuery, noteCount, books } = useSearchResults(query);
     const emptyState = isFilterActive(query.filter) ? (
         <NoFilterMatches onClear={() => onChangeFilter({})} />
     ) : (
@@ -85,7 +52,18 @@ export function SearchResults({ query, onChangeFilter, onSearchEverywhere }: Sea
             header={
                 <>
                     <FilterBar filter={query.filter} onChange={onChangeFilter} />
-                    <ResultsHeader query={query} />
+                    {books.length > 0 && (
+                        <Box marginTop="s">
+                            <MatchingBooks key={query.text} books={books} query={query} />
+                        </Box>
+                    )}
+                    {noteCount > 0 && (
+                        <SectionLabel>
+                            {noteCount > MAX_SEARCH_COUNT
+                                ? t('search.manyNotes', { limit: MAX_SEARCH_COUNT })
+                                : t('common.noteCount', { count: noteCount })}
+                        </SectionLabel>
+                    )}
                 </>
             }
             emptyState={emptyState}

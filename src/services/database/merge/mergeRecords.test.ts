@@ -18,7 +18,7 @@ function getTotalChanges({ database }: Library) {
 }
 
 function countMatches(library: Library, text: string) {
-    return library.search.countNotes({ text, scope: 'all' });
+    return library.search.searchNotes({ text, scope: 'all' }, null).then((page) => page.matchCount);
 }
 
 describe('mergeNotes', () => {

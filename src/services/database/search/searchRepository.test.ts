@@ -135,7 +135,7 @@ describe('searchNotes', () => {
         const page = await library.search.searchNotes(query, null);
 
         expect(page.items.map((note) => note.sourceNoteId)).toEqual(['note-2']);
-        expect(await library.search.countNotes(query)).toBe(1);
+        expect(page.matchCount).toBe(1);
     });
 
     it('accepts any typed text', async () => {
@@ -153,9 +153,8 @@ describe('searchNotes', () => {
         await fc.assert(
             fc.asyncProperty(textArbitrary, async (text) => {
                 const matches = await searchAllPages(library, text);
-                expect(await library.search.countNotes({ text, scope: 'all' })).toBe(
-                    matches.length,
-                );
+                const firstPage = await library.search.searchNotes({ text, scope: 'all' }, null);
+                expect(firstPage.matchCount).toBe(matches.length);
             }),
             { seed: 1, numRuns: 300 },
         );
@@ -205,13 +204,13 @@ describe('searchNotes', () => {
     });
 });
 
-describe('countNotes', () => {
+describe('matchCount', () => {
     it('stops one above MAX_SEARCH_COUNT', async () => {
         const library = await createTestLibrary({ books, notes: buildNotes(MAX_SEARCH_COUNT + 5) });
 
-        const count = await library.search.countNotes({ text: 'passage', scope: 'all' });
+        const page = await library.search.searchNotes({ text: 'passage', scope: 'all' }, null);
 
-        expect(count).toBe(MAX_SEARCH_COUNT + 1);
+        expect(page.matchCount).toBe(MAX_SEARCH_COUNT + 1);
     });
 });
 

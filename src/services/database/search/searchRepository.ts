@@ -2,24 +2,28 @@ import type { BookSummary, NoteWithBook } from '@/types/library';
 import type { Page, SearchQuery, SearchScope } from '@/types/query';
 
 import { buildFilterCondition } from '../noteFilter';
+import { readVisibleNotes } from '../noteRepository';
 import { createPage, PAGE_SIZE, parseCursor } from '../paging';
-import {
-    BOOK_SUMMARY_COLUMNS,
-    NOTE_WITH_BOOK_COLUMNS,
-    toBookSummary,
-    toNoteWithBook,
-    type BookSummaryRow,
-    type NoteWithBookRow,
-} from '../rows';
-import { countRows } from '../sqlDatabase';
+import { BOOK_SUMMARY_COLUMNS, toBookSummary, type BookSummaryRow } from '../rows';
+import { selectBatch } from '../sqlDatabase';
 import type { RepositoryContext } from '../userEdits';
 import { parseQueryPhrases } from './normalizeText';
 import { buildNoteRowIdExpression } from './searchIndex';
 
-/** `countNotes` stops one above this value. */
 export const MAX_SEARCH_COUNT = 1_000;
 
 const MAX_BOOK_RESULTS = 20;
+
+export interface SearchPage extends Page<NoteWithBook> {
+    /** On the first page only. Stops one above `MAX_SEARCH_COUNT`. */
+    matchCount: number | null;
+}
+
+interface Match {
+    id: string;
+    match_rank: number;
+    rowid_text: string;
+}
 
 const COLUMNS_BY_SCOPE: Record<SearchScope, string | null> = {
     all: null,
@@ -56,45 +60,43 @@ function buildRankExpressions(query: SearchQuery): string[] {
 }
 
 export function createSearchRepository({ database }: RepositoryContext) {
-    return {
-        /** Lists the matches by rank, and within a rank newest first. */
-        async searchNotes(query: SearchQuery, cursor: string | null): Promise<Page<NoteWithBook>> {
-            const filter = buildFilterCondition(query.filter);
-            const [cursorRank = 0, cursorRowid] = parseCursor(cursor);
-            const rows: (NoteWithBookRow & { match_rank: number; rowid_text: string })[] = [];
+    /** Lists the matches after `cursor` by rank, and within a rank newest first. */
+    async function listMatches(query: SearchQuery, cursor: string | null, limit: number) {
+        const filter = buildFilterCondition(query.filter);
+        const [cursorRank = 0, cursorRowid] = parseCursor(cursor);
+        const matches: Match[] = [];
 
-            for (const [rank, expression] of buildRankExpressions(query).entries()) {
-                if (rank < Number(cursorRank) || rows.length > PAGE_SIZE) {
-                    continue;
-                }
-                const bound = rank === cursorRank && cursorRowid ? [cursorRowid] : [];
-                const rankRows = await database.selectAll<(typeof rows)[number]>(
-                    `SELECT ${NOTE_WITH_BOOK_COLUMNS}, ${rank} AS match_rank,
-                        CAST(index_rowid AS TEXT) AS rowid_text
-                    FROM ${MATCHING_NOTES} WHERE ${filter.sql}
-                        ${bound.length === 0 ? '' : 'AND index_rowid < CAST(? AS INTEGER)'}
-                    ORDER BY index_rowid DESC LIMIT ${PAGE_SIZE + 1 - rows.length}`,
-                    [expression, ...filter.parameters, ...bound],
-                );
-                rows.push(...rankRows);
-            }
-            return createPage(rows, {
-                toItem: toNoteWithBook,
-                getSortKey: (row) => [row.match_rank, row.rowid_text],
-            });
-        },
-
-        async countNotes(query: SearchQuery): Promise<number> {
-            const expression = buildMatchExpression(query);
-            if (expression === null) {
-                return 0;
-            }
-            const filter = buildFilterCondition(query.filter);
-            return countRows(
+        for (const [rank, expression] of buildRankExpressions(query).entries()) {
+            if (rank < Number(cursorRank) || matches.length === limit) continue;
+            const bound = rank === cursorRank && cursorRowid ? [cursorRowid] : [];
+            const rankMatches = await selectBatch<Match>(
                 database,
-                `SELECT 1 FROM ${MATCHING_NOTES} WHERE ${filter.sql} LIMIT ${MAX_SEARCH_COUNT + 1}`,
-                [expression, ...filter.parameters],
+                'id, match_rank, rowid_text',
+                `(SELECT id, ${rank} AS match_rank, CAST(index_rowid AS TEXT) AS rowid_text
+                FROM ${MATCHING_NOTES} WHERE ${filter.sql}
+                    ${bound.length === 0 ? '' : 'AND index_rowid < CAST(? AS INTEGER)'}
+                ORDER BY index_rowid DESC LIMIT ${limit - matches.length})`,
+                [expression, ...filter.parameters, ...bound],
             );
+            matches.push(...rankMatches);
+        }
+        return matches;
+    }
+
+    return {
+        async searchNotes(query: SearchQuery, cursor: string | null): Promise<SearchPage> {
+            // Starting a prefix query costs more than reading its matches, so one query also counts.
+            const limit = (cursor === null ? MAX_SEARCH_COUNT : PAGE_SIZE) + 1;
+            const matches = await listMatches(query, cursor, limit);
+            const { items: ids, nextCursor } = createPage(matches, {
+                toItem: (match) => match.id,
+                getSortKey: (match) => [match.match_rank, match.rowid_text],
+            });
+            return {
+                items: await readVisibleNotes(database, ids),
+                nextCursor,
+                matchCount: cursor === null ? matches.length : null,
+            };
         },
 
         /** Lists the most recently highlighted books whose title or author matches. */
