@@ -7,7 +7,7 @@ import {
     toBook,
     toNote,
 } from '@/services/database/rows';
-import { countRows, type SqlExecutor } from '@/services/database/sqlDatabase';
+import { countRows, selectBatch, type SqlExecutor } from '@/services/database/sqlDatabase';
 import type { Book, Note } from '@/types/library';
 
 /** The server's limits are 1,000 records and 16 MiB of JSON, in which a byte can take six. */
@@ -61,16 +61,17 @@ export async function readPendingBatch<Entity, Row>(
     afterRowId: number,
 ): Promise<PendingRecord<Entity>[]> {
     const byteCount = textColumns.map((column) => `ifnull(octet_length(${column}), 0)`).join(' + ');
-    const rows = await executor.selectAll<Row & { row_id: number; revision: number }>(
-        `WITH candidates AS (
-            SELECT row_id, ${byteCount} AS byte_count FROM ${name}
-            WHERE is_pending AND row_id > ? ORDER BY row_id LIMIT ${MAX_BATCH_RECORDS}
-        ), totals AS (
-            SELECT row_id, byte_count, sum(byte_count) OVER (ORDER BY row_id) AS total_byte_count
-            FROM candidates
-        )
-        SELECT row_id, revision, ${columns} FROM ${name}
-        WHERE row_id IN (
+    const rows = await selectBatch<Row & { row_id: number; revision: number }>(
+        executor,
+        `row_id, revision, ${columns}`,
+        `${name} WHERE row_id IN (
+            WITH candidates AS (
+                SELECT row_id, ${byteCount} AS byte_count FROM ${name}
+                WHERE is_pending AND row_id > ? ORDER BY row_id LIMIT ${MAX_BATCH_RECORDS}
+            ), totals AS (
+                SELECT row_id, byte_count, sum(byte_count) OVER (ORDER BY row_id) AS total_byte_count
+                FROM candidates
+            )
             SELECT row_id FROM totals
             WHERE total_byte_count <= max(byte_count, ${MAX_BATCH_TEXT_BYTES})
         )
