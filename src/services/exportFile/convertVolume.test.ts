@@ -40,14 +40,14 @@ afterAll(() => rm(volumeDirectory, { recursive: true }));
 
 const importByCable = (services: ImportServices) =>
     importFromEReader(services, createNodeVolume(volumeDirectory));
-const convert = (services: ImportServices) =>
+const convertToText = (services: ImportServices) =>
     joinChunks(convertVolume(createNodeVolume(volumeDirectory), services));
 
 it('gives the records and the result of a cable import', async () => {
     const [cable, file] = [await createExportServices(), await createExportServices()];
     const { added, skippedByType, warnings } = await importByCable(cable);
 
-    const run = await importExportFile(file, createPickedFile(await convert(file)));
+    const run = await importExportFile(file, createPickedFile(await convertToText(file)));
 
     expect([added, skippedByType, warnings]).toEqual([8, { handwritten: 4 }, ['unrelatedDamage']]);
     expect(run).toMatchObject({ added, skippedByType, warnings });
@@ -55,7 +55,7 @@ it('gives the records and the result of a cable import', async () => {
 });
 
 it('writes no account token or serial number', async () => {
-    expect(await convert(await createExportServices())).not.toContain(SECRET_MARKER);
+    expect(await convertToText(await createExportServices())).not.toContain(SECRET_MARKER);
 });
 
 it.each(['before', 'after'])(

@@ -41,7 +41,7 @@ async function importText(text: string) {
 }
 
 const importFile = (overrides = {}) => importText(JSON.stringify(buildFile(overrides)));
-const failureOfKind = (kind: string) => ({ failure: { kind } });
+const buildFailure = (kind: string) => ({ failure: { kind } });
 
 describe('a refused file', () => {
     it('changes nothing when it does not match the schema', async () => {
@@ -50,7 +50,7 @@ describe('a refused file', () => {
 
         const result = importExportFile(services, createPickedFile('{"items": []}'));
 
-        await expect(result).rejects.toMatchObject(failureOfKind('invalidFile'));
+        await expect(result).rejects.toMatchObject(buildFailure('invalidFile'));
         expect(await exportToText(services, 'json')).toBe(backupBefore);
         expect(await services.library.importRuns.listRuns()).toEqual([]);
     });
@@ -65,12 +65,12 @@ describe('a refused file', () => {
         ['at schemaVersion 0', JSON.stringify(buildFile({ schemaVersion: 0 }))],
         ['without one valid note', JSON.stringify(buildFile({ notes: [{}, 7] }))],
     ])('is invalid when it is %s', async (_, text) => {
-        await expect(importText(text)).rejects.toMatchObject(failureOfKind('invalidFile'));
+        await expect(importText(text)).rejects.toMatchObject(buildFailure('invalidFile'));
     });
 
     it('is reported as newer whatever the rest of a later schema looks like', async () => {
         await expect(importText('{"schemaVersion": 2}')).rejects.toMatchObject(
-            failureOfKind('newerSchema'),
+            buildFailure('newerSchema'),
         );
     });
 
@@ -79,7 +79,7 @@ describe('a refused file', () => {
         const file = { ...createPickedFile('{}'), byteCount: MAX_EXPORT_FILE_BYTES + 1, readText };
 
         await expect(importExportFile(await createExportServices(), file)).rejects.toMatchObject(
-            failureOfKind('fileTooLarge'),
+            buildFailure('fileTooLarge'),
         );
         expect(readText).not.toHaveBeenCalled();
     });
@@ -89,7 +89,7 @@ describe('a refused file', () => {
         const file = { ...createPickedFile('SQLite format 3\0…', 'renamed.json'), deleteCopy };
 
         await expect(importExportFile(await createExportServices(), file)).rejects.toMatchObject(
-            failureOfKind('databaseFilePicked'),
+            buildFailure('databaseFilePicked'),
         );
         expect(deleteCopy).toHaveBeenCalledTimes(1);
     });
@@ -101,7 +101,7 @@ describe('a refused file', () => {
         };
 
         await expect(importExportFile(await createExportServices(), file)).rejects.toMatchObject(
-            failureOfKind('unreadableFile'),
+            buildFailure('unreadableFile'),
         );
     });
 });
@@ -258,6 +258,6 @@ it('leaves the library empty when it is cancelled', async () => {
         onProgress: () => controller.abort(),
     });
 
-    await expect(result).rejects.toMatchObject(failureOfKind('cancelled'));
+    await expect(result).rejects.toMatchObject(buildFailure('cancelled'));
     expect(await readRecords(services.library)).toEqual({ books: [], notes: [] });
 });

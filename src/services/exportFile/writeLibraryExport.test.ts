@@ -24,32 +24,40 @@ const birds = buildBook({ sourceBookId: 'birds', title: 'Birds', author: 'Ida Ma
 const removedBook = buildBook({ sourceBookId: 'removed', title: 'Removed', ...REMOVED });
 
 function createServices() {
-    const atIndex = (index: number) => ({ locationKey: `0000000${index}`, createdAt: 0 });
+    const buildPosition = (index: number) => ({ locationKey: `0000000${index}`, createdAt: 0 });
     return createExportServices({
         books: [birds, atlas, removedBook],
         notes: [
-            buildNoteOfBook(birds, 'b4', { ...atIndex(4), highlight: 'Endnote.', chapter: null }),
+            buildNoteOfBook(birds, 'b4', {
+                ...buildPosition(4),
+                highlight: 'Endnote.',
+                chapter: null,
+            }),
             buildNoteOfBook(birds, 'b3', {
-                ...atIndex(3),
+                ...buildPosition(3),
                 highlight: '',
                 annotation: 'Only mine.',
                 chapter: 'Two',
             }),
             buildNoteOfBook(birds, 'b2', {
-                ...atIndex(2),
+                ...buildPosition(2),
                 highlight: 'Gone.',
                 ...FAVORITE,
                 ...REMOVED,
             }),
             buildNoteOfBook(birds, 'b1', {
-                ...atIndex(1),
+                ...buildPosition(1),
                 ...FAVORITE,
                 highlight: 'First line\nsecond line\n\nNew paragraph.',
                 annotation: 'So true.',
                 chapter: 'One',
                 createdAt: MARCH_14_NOON,
             }),
-            buildNoteOfBook(atlas, 'a1', { ...atIndex(1), highlight: 'North.', chapter: null }),
+            buildNoteOfBook(atlas, 'a1', {
+                ...buildPosition(1),
+                highlight: 'North.',
+                chapter: null,
+            }),
             buildNoteOfBook(removedBook, 'r1', { highlight: 'Gone too.' }),
         ],
     });

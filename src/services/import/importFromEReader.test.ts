@@ -155,8 +155,10 @@ describe('re-import', () => {
         await importFromEReader(services, volume);
         const countChanges = async () =>
             (
-                await services.library.database.selectAll<{ n: number }>('SELECT total_changes() n')
-            )[0]!.n;
+                await services.library.database.selectAll<{ changeCount: number }>(
+                    'SELECT total_changes() AS changeCount',
+                )
+            )[0]!.changeCount;
         const changeCountBefore = await countChanges();
 
         await importFromEReader(services, volume);
