@@ -9,7 +9,7 @@ use serde_json::json;
 use ureq::Agent;
 use ureq::http::{Request, header, request::Builder};
 
-use crate::batch::Batch;
+use crate::batch::{BatchSummary, CompressedBatch};
 use crate::transport::{classify_transport_error, create_agent};
 use crate::volume::{Configuration, DeviceInfo};
 use crate::{SCHEMA_VERSION, SyncError};
@@ -68,7 +68,7 @@ impl ApiClient {
     pub fn compare_hashes(
         &self,
         device: &DeviceInfo,
-        batches: &[Batch],
+        batches: &[BatchSummary],
     ) -> Result<MissingItems, SyncError> {
         let hashes: Vec<_> = batches
             .iter()
@@ -78,15 +78,15 @@ impl ApiClient {
             })
             .collect();
         let body = json!({ "schemaVersion": SCHEMA_VERSION, "device": device, "batches": hashes });
-        let request = Request::post(self.get_url("batch-hashes"))
+        let request = Request::post(self.build_url("batch-hashes"))
             .header(header::CONTENT_TYPE, "application/json");
         let response_body = self.send_with_retry(request, body.to_string().as_bytes())?;
         serde_json::from_slice(&response_body)
             .map_err(|_| SyncError::UnexpectedResponse { status: 200 })
     }
 
-    pub fn upload_batch(&self, batch: &Batch) -> Result<(), SyncError> {
-        let request = Request::put(self.get_url(&format!("batches/{}", batch.book_id)))
+    pub fn upload_batch(&self, batch: &CompressedBatch) -> Result<(), SyncError> {
+        let request = Request::put(self.build_url(&format!("batches/{}", batch.book_id)))
             .header(header::CONTENT_TYPE, "application/json")
             .header(header::CONTENT_ENCODING, "gzip");
         self.send_with_retry(request, &batch.gzip_body)?;
@@ -94,13 +94,13 @@ impl ApiClient {
     }
 
     pub fn upload_cover(&self, cover_hash: &str, jpeg: &[u8]) -> Result<(), SyncError> {
-        let request = Request::put(self.get_url(&format!("covers/{cover_hash}")))
+        let request = Request::put(self.build_url(&format!("covers/{cover_hash}")))
             .header(header::CONTENT_TYPE, "image/jpeg");
         self.send_with_retry(request, jpeg)?;
         Ok(())
     }
 
-    fn get_url(&self, route: &str) -> String {
+    fn build_url(&self, route: &str) -> String {
         format!(
             "{}/wireless/{route}",
             self.configuration.api_url.trim_end_matches('/')
@@ -120,11 +120,8 @@ impl ApiClient {
         while let Some(timeout) = self.deadline.checked_duration_since(Instant::now()) {
             match self.send_request(request.clone(), timeout) {
                 Err(error @ (SyncError::Connection(_) | SyncError::ServerUnavailable { .. })) => {
-                    if first_failure_time
-                        .get_or_insert_with(Instant::now)
-                        .elapsed()
-                        >= self.timeouts.retry
-                    {
+                    let retry_start_time = first_failure_time.get_or_insert_with(Instant::now);
+                    if retry_start_time.elapsed() >= self.timeouts.retry {
                         return Err(error);
                     }
                     thread::sleep(self.timeouts.retry_delay);

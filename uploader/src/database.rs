@@ -1,11 +1,14 @@
 //! Read-only access to the live `KoboReader.sqlite`. A SQLite authorizer enforces the column
 //! allow-list, so no query can reach account tokens, DRM keys or the text around a highlight.
 
-use std::{collections::BTreeMap, path::Path, time::Duration};
+use std::{borrow::Cow, collections::BTreeMap, path::Path, time::Duration};
 
 use rusqlite::hooks::{AuthAction, AuthContext, Authorization};
-use rusqlite::{Connection, ErrorCode, OpenFlags, Result, types::ValueRef};
-use serde_json::Value;
+use rusqlite::{Connection, ErrorCode, OpenFlags, Result, Row, types::ValueRef};
+use serde::{Serialize, Serializer};
+use serde_json::{Value, json};
+
+use crate::SyncError;
 
 const DATABASE_PATH: &str = ".kobo/KoboReader.sqlite";
 const BUSY_TIMEOUT: Duration = Duration::from_secs(10);
@@ -37,13 +40,47 @@ const CHAPTER_COLUMNS: &[&str] = &[
     "VolumeIndex",
 ];
 
-/// Values by column name. The sorted keys make a row's JSON, and so a batch's hash, reproducible.
-pub type Row = BTreeMap<&'static str, Value>;
+/// Serializes as an object whose keys are the column names, without copying the row's text.
+pub struct RowView<'a> {
+    columns: &'a [&'static str],
+    row: &'a Row<'a>,
+}
 
-#[derive(Default)]
+impl Serialize for RowView<'_> {
+    fn serialize<S: Serializer>(&self, serializer: S) -> Result<S::Ok, S::Error> {
+        let values =
+            (0..self.columns.len()).map(|index| ColumnValue::from(self.row.get_ref_unwrap(index)));
+        serializer.collect_map(self.columns.iter().zip(values))
+    }
+}
+
+#[derive(Serialize)]
+#[serde(untagged)]
+enum ColumnValue<'a> {
+    Null,
+    Integer(i64),
+    Real(f64),
+    Text(Cow<'a, str>),
+}
+
+impl<'a> From<ValueRef<'a>> for ColumnValue<'a> {
+    fn from(value: ValueRef<'a>) -> Self {
+        match value {
+            ValueRef::Null => Self::Null,
+            ValueRef::Integer(number) => Self::Integer(number),
+            ValueRef::Real(number) => Self::Real(number),
+            // `from_utf8` validates several times faster than `from_utf8_lossy`.
+            ValueRef::Text(bytes) | ValueRef::Blob(bytes) => Self::Text(
+                str::from_utf8(bytes).map_or_else(|_| String::from_utf8_lossy(bytes), Cow::from),
+            ),
+        }
+    }
+}
+
 pub struct BookContent {
-    pub book_row: Option<Row>,
-    pub content_rows: Vec<Row>,
+    /// Null if the `content` table has no row for the book.
+    pub book_row: Value,
+    pub content_rows: Vec<Value>,
 }
 
 /// One read transaction, which ends when the value is dropped.
@@ -80,9 +117,9 @@ impl DatabaseSnapshot {
         let mut rows = statement.query([])?;
         let mut row_ids_by_volume_id = BTreeMap::<String, Vec<i64>>::new();
         while let Some(row) = rows.next()? {
-            if let Value::String(volume_id) = convert_value(row.get_ref(1)?) {
+            if let ColumnValue::Text(volume_id) = row.get_ref(1)?.into() {
                 row_ids_by_volume_id
-                    .entry(volume_id)
+                    .entry(volume_id.into_owned())
                     .or_default()
                     .push(row.get(0)?);
             }
@@ -90,22 +127,28 @@ impl DatabaseSnapshot {
         Ok(row_ids_by_volume_id)
     }
 
-    /// Reads one row per iteration, so memory use does not depend on the size of a book.
-    pub fn read_bookmark_rows(&self, row_ids: &[i64]) -> Result<impl Iterator<Item = Result<Row>>> {
+    /// Holds one row at a time, so memory use does not depend on the size of a book.
+    pub fn for_each_bookmark_row(
+        &self,
+        row_ids: &[i64],
+        mut visit_row: impl FnMut(RowView<'_>) -> Result<(), SyncError>,
+    ) -> Result<(), SyncError> {
         let columns = &self.bookmark_columns;
         let query = format!("SELECT {} FROM Bookmark WHERE rowid = ?", columns.join(","));
-        let mut statement = self.connection.prepare(&query)?;
-        Ok(row_ids
-            .iter()
-            .map(move |row_id| statement.query_row([row_id], |row| convert_row(columns, row))))
+        let mut statement = self.connection.prepare_cached(&query)?;
+        for row_id in row_ids {
+            statement.query_row([row_id], |row| Ok(visit_row(RowView { columns, row })))??;
+        }
+        Ok(())
     }
 
-    /// A corrupt or missing `content` table costs a book its title and chapters, not its notes.
+    /// Returns no rows, and no error, if the `content` table is corrupt or missing.
     pub fn read_book_content(&self, volume_id: &str) -> Result<BookContent> {
         Ok(BookContent {
             book_row: self
                 .read_content_rows(&self.book_columns, "ContentID", volume_id)?
-                .pop(),
+                .pop()
+                .unwrap_or_default(),
             content_rows: self.read_content_rows(&self.chapter_columns, "BookID", volume_id)?,
         })
     }
@@ -115,7 +158,7 @@ impl DatabaseSnapshot {
         columns: &[&'static str],
         key_column: &str,
         volume_id: &str,
-    ) -> Result<Vec<Row>> {
+    ) -> Result<Vec<Value>> {
         if columns.is_empty() {
             return Ok(Vec::new());
         }
@@ -125,9 +168,9 @@ impl DatabaseSnapshot {
                 "SELECT {} FROM content {index_clause} WHERE {key_column} = ? ORDER BY rowid",
                 columns.join(",")
             );
-            let mut statement = self.connection.prepare(&query)?;
-            let rows: Result<Vec<Row>> = statement
-                .query_map([volume_id], |row| convert_row(columns, row))?
+            let mut statement = self.connection.prepare_cached(&query)?;
+            let rows: Result<Vec<Value>> = statement
+                .query_map([volume_id], |row| Ok(json!(RowView { columns, row })))?
                 .collect();
             if !rows.as_ref().is_err_and(is_corruption) {
                 return rows;
@@ -168,7 +211,8 @@ fn authorize_action(context: AuthContext<'_>) -> Authorization {
     }
 }
 
-/// Older firmware lacks some allow-listed columns, such as `Type` and `Color`.
+/// Older firmware lacks some allow-listed columns, such as `Type` and `Color`. The result is
+/// sorted, so that a batch's hash does not depend on the order of the allow-list.
 fn list_present_columns(
     connection: &Connection,
     table_name: &str,
@@ -180,24 +224,8 @@ fn list_present_columns(
         .collect::<Result<_>>()?;
     let mut columns = allowed_columns.to_vec();
     columns.retain(|column| present_columns.iter().any(|present| present == column));
+    columns.sort_unstable();
     Ok(columns)
-}
-
-fn convert_row(columns: &[&'static str], row: &rusqlite::Row<'_>) -> Result<Row> {
-    columns
-        .iter()
-        .enumerate()
-        .map(|(index, column)| Ok((*column, convert_value(row.get_ref(index)?))))
-        .collect()
-}
-
-fn convert_value(value: ValueRef<'_>) -> Value {
-    match value {
-        ValueRef::Integer(number) => number.into(),
-        ValueRef::Real(number) => number.into(),
-        ValueRef::Text(bytes) | ValueRef::Blob(bytes) => String::from_utf8_lossy(bytes).into(),
-        ValueRef::Null => Value::Null,
-    }
 }
 
 #[cfg(test)]

@@ -1,4 +1,5 @@
-//! One sync: read the database, close it, then send what the server lacks.
+//! One sync: hash every book, then send what the server lacks. The database is closed during each
+//! request.
 //!
 //! The uploader keeps no cursor. The server's hashes say what is missing, so an interrupted sync
 //! resumes by itself and the eReader's clock plays no part.
@@ -7,7 +8,7 @@ use std::collections::HashSet;
 use std::path::Path;
 use std::sync::atomic::{AtomicUsize, Ordering};
 
-use crate::batch::{Batch, encode_library};
+use crate::batch::{BatchSummary, CompressedBatch, compress_batches, summarize_library};
 use crate::client::{ApiClient, MissingItems};
 use crate::concurrency::upload_concurrently;
 use crate::volume::{DeviceInfo, read_configuration, read_device_info};
@@ -27,11 +28,12 @@ pub struct SyncSummary {
 pub fn sync_volume(volume_directory: &Path, timeouts: Timeouts) -> Result<SyncSummary, SyncError> {
     let client = ApiClient::new(read_configuration(volume_directory)?, timeouts)?;
     let device = read_device_info(volume_directory)?;
-    let library = encode_library(volume_directory)?;
+    let library = summarize_library(volume_directory)?;
     let missing_items = fetch_missing_items(&client, &device, &library.batches)?;
 
-    let mut missing_batches: Vec<&Batch> = library.batches.iter().collect();
-    missing_batches.retain(|batch| missing_items.missing_book_ids.contains(&batch.book_id));
+    let mut missing_summaries: Vec<_> = library.batches.iter().collect();
+    missing_summaries.retain(|batch| missing_items.missing_book_ids.contains(&batch.book_id));
+    let missing_batches = compress_batches(volume_directory, &missing_summaries)?;
     let refused_book_count = upload_batches(&client, &missing_batches)?;
 
     // The notes have arrived, so a cover failure does not fail the sync. The next sync retries.
@@ -53,7 +55,7 @@ pub fn sync_volume(volume_directory: &Path, timeouts: Timeouts) -> Result<SyncSu
 fn fetch_missing_items(
     client: &ApiClient,
     device: &DeviceInfo,
-    batches: &[Batch],
+    batches: &[BatchSummary],
 ) -> Result<MissingItems, SyncError> {
     let mut pages = batches.chunks(MAX_HASH_COUNT);
     // An eReader without notes sends an empty page, which confirms the pairing in the app.
@@ -69,7 +71,7 @@ fn fetch_missing_items(
 }
 
 /// Returns the number of batches that the server refused as too large.
-fn upload_batches(client: &ApiClient, batches: &[&Batch]) -> Result<usize, SyncError> {
+fn upload_batches(client: &ApiClient, batches: &[CompressedBatch]) -> Result<usize, SyncError> {
     let refused_count = AtomicUsize::new(0);
     upload_concurrently(batches, |batch| match client.upload_batch(batch) {
         Err(SyncError::RequestTooLarge) => {
@@ -83,7 +85,7 @@ fn upload_batches(client: &ApiClient, batches: &[&Batch]) -> Result<usize, SyncE
 
 fn upload_covers(
     client: &ApiClient,
-    batches: &[Batch],
+    batches: &[BatchSummary],
     mut missing_hashes: HashSet<String>,
 ) -> Result<(), SyncError> {
     let covers = batches.iter().filter_map(|batch| batch.cover.as_ref());

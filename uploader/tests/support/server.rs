@@ -109,7 +109,12 @@ impl TestServer {
         self.state.lock().unwrap().interceptor = Some(Arc::new(interceptor));
     }
 
-    /// Returns the requests since the last call whose path contains `path_part`, and forgets all.
+    /// Makes every batch and cover missing again.
+    pub fn clear_uploads(&self) {
+        self.state.lock().unwrap().upload_hashes.clear();
+    }
+
+    /// Returns the requests since the last call whose path contains `path_part`, and clears the log.
     pub fn take_requests(&self, path_part: &str) -> Vec<Request> {
         let mut requests = std::mem::take(&mut self.state.lock().unwrap().requests);
         requests.retain(|request| request.path.contains(path_part));

@@ -14,6 +14,7 @@ pub const DEVICE_TOKEN: &str = "test-device-token";
 /// Every value that must stay on the eReader contains this marker.
 pub const PRIVATE_MARKER: &str = "PRIVATE";
 
+const DATABASE_PATH: &str = "volume/.kobo/KoboReader.sqlite";
 const VERSION: &str =
     "PRIVATE-SERIAL,4.9.77,4.46.23836,4.9.77,4.9.77,00000000-0000-0000-0000-000000000390\n";
 const SCHEMA: &str = "
@@ -55,8 +56,7 @@ impl TestVolume {
             &server.root_certificate_pem,
         )
         .unwrap();
-        let database =
-            Connection::open(directory.path().join("volume/.kobo/KoboReader.sqlite")).unwrap();
+        let database = Connection::open(directory.path().join(DATABASE_PATH)).unwrap();
         database.execute_batch(SCHEMA).unwrap();
         let volume = Self {
             database,
@@ -64,12 +64,16 @@ impl TestVolume {
         };
         volume.write_file(".kobo/version", VERSION);
         volume.write_file("Book.kepub.epub", "PRIVATE-BOOK-FILE");
-        volume.configure(&server.url);
+        volume.write_configuration(&server.url);
         volume
     }
 
     pub fn get_path(&self) -> PathBuf {
         self.directory.path().join("volume")
+    }
+
+    pub fn get_database_path(&self) -> PathBuf {
+        self.directory.path().join(DATABASE_PATH)
     }
 
     pub fn get_temporary_directory(&self) -> &Path {
@@ -82,7 +86,7 @@ impl TestVolume {
         fs::write(path, contents).unwrap();
     }
 
-    pub fn configure(&self, api_url: &str) {
+    fn write_configuration(&self, api_url: &str) {
         let configuration = json!({ "apiUrl": api_url, "deviceToken": DEVICE_TOKEN });
         self.write_file(".adds/linekept/config.json", configuration.to_string());
     }

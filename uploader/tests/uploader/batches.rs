@@ -1,3 +1,4 @@
+use rusqlite::Connection;
 use serde_json::json;
 
 use crate::support::compute_sha256_hex;
@@ -18,6 +19,15 @@ fn take_paths(server: &TestServer) -> Vec<String> {
         .into_iter()
         .map(|request| request.path)
         .collect()
+}
+
+fn execute_before_each_response(server: &TestServer, volume: &TestVolume, sql: &'static str) {
+    let database_path = volume.get_database_path();
+    server.intercept(move |_| {
+        let connection = Connection::open(&database_path).unwrap();
+        connection.execute_batch(sql).unwrap();
+        None
+    });
 }
 
 #[test]
@@ -99,6 +109,16 @@ fn second_sync_uploads_no_rows_when_only_reading_progress_changed() {
 }
 
 #[test]
+fn unchanged_book_is_sent_again_after_the_cloud_library_is_deleted() {
+    let (server, volume) = create_fixture();
+    volume.sync();
+
+    server.clear_uploads();
+
+    assert_eq!(volume.sync(), SENT_ONE_BOOK);
+}
+
+#[test]
 fn edit_uploads_only_its_book() {
     let (server, volume) = create_fixture();
     volume.add_book("book-2", &["Second highlight"]);
@@ -114,6 +134,41 @@ fn edit_uploads_only_its_book() {
     assert_eq!(
         take_paths(&server),
         ["/wireless/batch-hashes", &get_batch_path("book-2")]
+    );
+}
+
+#[test]
+fn book_edited_during_a_sync_is_sent_in_its_new_state_once() {
+    let (server, volume) = create_fixture();
+    execute_before_each_response(&server, &volume, "UPDATE Bookmark SET Text = 'Edited'");
+
+    volume.sync();
+
+    assert_eq!(take_batch(&server)["bookmarkRows"][0]["Text"], "Edited");
+    assert_eq!(volume.sync(), "No new notes since the last sync.");
+}
+
+#[test]
+fn book_whose_notes_are_deleted_during_a_sync_is_not_sent() {
+    let (server, volume) = create_fixture();
+    execute_before_each_response(&server, &volume, "DELETE FROM Bookmark");
+
+    assert_eq!(volume.sync(), "No new notes since the last sync.");
+
+    assert_eq!(take_paths(&server), ["/wireless/batch-hashes"]);
+}
+
+/// A different encoding would make every eReader upload its whole library again.
+#[test]
+fn batch_hash_is_the_same_in_every_release() {
+    let (server, volume) = create_fixture();
+
+    volume.sync();
+
+    let body = server.take_requests("/batch-hashes")[0].parse_json();
+    assert_eq!(
+        body["batches"][0]["batchHash"],
+        "08d7173d2608b0fd6d6e38874ae303419f912ce754cecae13547fd8837b7a8e9"
     );
 }
 

@@ -57,7 +57,7 @@ fn cover_is_uploaded_once_across_books_and_syncs() {
 }
 
 #[test]
-fn cover_over_8_mib_is_left_out() {
+fn cover_over_8_mib_is_omitted() {
     let (server, volume) = create_fixture();
     add_cover(&volume, "N3_FULL", &[JPEG, &vec![0; 8 << 20]].concat());
 

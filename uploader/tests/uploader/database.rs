@@ -20,7 +20,7 @@ fn corrupt_root_page(volume: &TestVolume, name: &str) {
         .database
         .execute_batch("PRAGMA wal_checkpoint(TRUNCATE)")
         .unwrap();
-    let path = volume.get_path().join(".kobo/KoboReader.sqlite");
+    let path = volume.get_database_path();
     let file = fs::OpenOptions::new().write(true).open(path).unwrap();
     file.write_all_at(&[0; 1024], u64::from(page_number - 1) * 1024)
         .unwrap();
@@ -131,7 +131,7 @@ fn corrupt_bookmark_table_sends_nothing() {
 #[test]
 fn missing_database_is_not_created() {
     let (_server, volume) = create_fixture();
-    let database_path = volume.get_path().join(".kobo/KoboReader.sqlite");
+    let database_path = volume.get_database_path();
     fs::remove_file(&database_path).unwrap();
 
     assert_eq!(volume.sync(), UNREADABLE);

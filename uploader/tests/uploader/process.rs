@@ -33,14 +33,14 @@ impl Drop for BlockedSync {
 }
 
 #[test]
-fn status_before_any_sync_says_so() {
+fn status_before_any_sync_reports_no_sync() {
     let (_server, volume) = create_fixture();
 
     assert_eq!(volume.read_status(), "Not synced since the last restart.");
 }
 
 #[test]
-fn second_sync_yields_to_the_running_one() {
+fn second_sync_exits_while_the_first_holds_the_lock() {
     let (server, volume) = create_fixture();
     let _sync = BlockedSync::start(&server, &volume, volume.create_command());
 

@@ -46,7 +46,7 @@ fn temporary_failures_are_retried() {
 }
 
 #[test]
-fn lasting_connection_failure_points_to_wifi() {
+fn persistent_connection_failure_reports_wifi() {
     let server = TestServer::start_without_tls();
     let volume = create_volume(&server);
     server.intercept(|_| Some(Fault::LostResponse));
