@@ -31,5 +31,5 @@ async fn main() -> anyhow::Result<()> {
     )?;
     let listener = TcpListener::bind(("127.0.0.1", 0)).await?;
     println!("listening address={}", listener.local_addr()?);
-    Ok(axum::serve(listener, router).await?)
+    Ok(s3::serve_s3(listener, router).await?)
 }

@@ -14,7 +14,6 @@ pub mod wireless;
 
 use std::{fs, net::SocketAddr, path::PathBuf, process::Output, time::Duration};
 
-use axum::Router;
 use serde_json::{Value, json};
 use tempfile::TempDir;
 use tokio::net::TcpListener;
@@ -58,7 +57,9 @@ impl TestApp {
         let smtp_proxy = Proxy::start(smtp.address).await;
         let s3_directory = TempDir::new().unwrap();
         let s3_router = s3::build_s3_router(s3_directory.path(), BUCKET, "test", "test").unwrap();
-        let s3_proxy = Proxy::start(serve_router(s3_router).await).await;
+        let (s3_listener, s3_address) = bind_listener().await;
+        tokio::spawn(s3::serve_s3(s3_listener, s3_router));
+        let s3_proxy = Proxy::start(s3_address).await;
 
         let mut environment = vec![
             ("LISTEN_ADDRESS", "127.0.0.1:0".to_owned()),
@@ -197,10 +198,4 @@ async fn bind_listener() -> (TcpListener, SocketAddr) {
     let listener = TcpListener::bind("127.0.0.1:0").await.unwrap();
     let address = listener.local_addr().unwrap();
     (listener, address)
-}
-
-async fn serve_router(router: Router) -> SocketAddr {
-    let (listener, address) = bind_listener().await;
-    tokio::spawn(axum::serve(listener, router).into_future());
-    address
 }

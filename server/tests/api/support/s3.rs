@@ -1,7 +1,8 @@
-use std::path::Path;
+use std::{io, path::Path};
 
-use axum::{Router, error_handling::HandleError, http::StatusCode};
+use axum::{Router, error_handling::HandleError, http::StatusCode, serve::ListenerExt};
 use s3s::{auth::SimpleAuth, service::S3ServiceBuilder};
+use tokio::net::TcpListener;
 
 /// An S3 API with signature checks that stores an object as `data_directory/bucket/key`.
 pub fn build_s3_router(
@@ -17,4 +18,10 @@ pub fn build_s3_router(
     builder.set_auth(SimpleAuth::from_single(access_key_id, secret_access_key));
     let service = HandleError::new(builder.build(), async |_| StatusCode::INTERNAL_SERVER_ERROR);
     Ok(Router::new().fallback_service(service))
+}
+
+/// Without `TCP_NODELAY`, each download waits 40 ms for a delayed ACK of its headers.
+pub async fn serve_s3(listener: TcpListener, router: Router) -> io::Result<()> {
+    let listener = listener.tap_io(|stream| drop(stream.set_nodelay(true)));
+    axum::serve(listener, router).await
 }
