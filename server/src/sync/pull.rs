@@ -1,6 +1,6 @@
-use axum::{Json, extract::State};
-use serde::{Deserialize, Serialize};
-use serde_json::value::RawValue;
+use axum::{extract::State, http::header, response::IntoResponse};
+use serde::Deserialize;
+use serde_json::json;
 use sqlx::MySqlConnection;
 use utoipa::ToSchema;
 
@@ -23,14 +23,13 @@ pub struct PullRequest {
     since: Option<Cursor>,
 }
 
-#[derive(Serialize, ToSchema)]
-#[serde(rename_all = "camelCase")]
+#[derive(ToSchema)]
+#[schema(rename_all = "camelCase")]
+#[expect(dead_code, reason = "describes the JSON that `pull_changes` writes")]
 pub struct PullResponse {
-    #[schema(value_type = Vec<Book>)]
-    books: Vec<Box<RawValue>>,
+    books: Vec<Book>,
     /// A note can arrive on an earlier page than its book.
-    #[schema(value_type = Vec<Note>)]
-    notes: Vec<Box<RawValue>>,
+    notes: Vec<Note>,
     #[schema(value_type = String)]
     cursor: Cursor,
     has_more: bool,
@@ -48,7 +47,7 @@ pub async fn pull_changes(
     State(state): State<AppState>,
     Subscriber(user): Subscriber,
     JsonBody(request): JsonBody<PullRequest>,
-) -> ApiResult<Json<PullResponse>> {
+) -> ApiResult<impl IntoResponse> {
     let account_key = user.account_key;
     let (mut snapshot, account) = begin_snapshot(&state.pool, account_key).await?;
     let generation = account.library_generation;
@@ -62,36 +61,31 @@ pub async fn pull_changes(
         Some(_) => return Err(ApiError::LibraryGenerationMismatch),
     };
 
-    let (mut books, mut notes, mut last_version) = (Vec::new(), Vec::new(), after_version);
-    if after_version < account.version {
-        last_version = find_page_end(&mut snapshot, &account, after_version).await?;
-        books = store::load_json_by_version::<Book>(
-            &mut snapshot,
-            account_key,
-            after_version,
-            last_version,
-        )
+    let last_version = find_page_end(&mut snapshot, &account, after_version).await?;
+    let versions = after_version + 1..=last_version;
+
+    let mut body = br#"{"books":"#.to_vec();
+    store::write_records_by_version::<Book>(&mut snapshot, account_key, &versions, &mut body)
         .await?;
-        notes = store::load_json_by_version::<Note>(
-            &mut snapshot,
-            account_key,
-            after_version,
-            last_version,
-        )
+    body.extend(br#","notes":"#);
+    store::write_records_by_version::<Note>(&mut snapshot, account_key, &versions, &mut body)
         .await?;
-    }
     snapshot.commit().await?;
-    Ok(Json(PullResponse {
-        books,
-        notes,
-        cursor: Cursor {
-            generation,
-            position: last_version,
-        },
-        has_more: last_version < account.version,
-        library_generation: generation,
-        server_time: now_ms(),
-    }))
+
+    let cursor = Cursor {
+        position: last_version,
+        ..latest
+    };
+    for (name, value) in [
+        ("cursor", json!(cursor)),
+        ("hasMore", json!(last_version < account.version)),
+        ("libraryGeneration", json!(generation)),
+        ("serverTime", json!(now_ms())),
+    ] {
+        body.extend(format!(r#","{name}":{value}"#).as_bytes());
+    }
+    body.push(b'}');
+    Ok(([(header::CONTENT_TYPE, "application/json")], body))
 }
 
 /// Returns the version of the last record on the page that follows `after_version`.
@@ -100,6 +94,9 @@ async fn find_page_end(
     account: &Account,
     after_version: u64,
 ) -> sqlx::Result<u64> {
+    if after_version == account.version {
+        return Ok(after_version);
+    }
     let account_key = account.account_key;
     let mut sizes =
         store::list_record_sizes::<Book>(connection, account_key, after_version).await?;

@@ -3,10 +3,10 @@
 //! Each distinct row count is another prepared statement in MySQL's memory, so only a few row
 //! counts are cached.
 
-use std::collections::HashMap;
+use std::{collections::HashMap, ops::RangeInclusive};
 
 use futures_util::TryStreamExt;
-use serde_json::value::{RawValue, to_raw_value};
+use serde::{Serializer, ser::SerializeSeq};
 use sqlx::{MySql, MySqlConnection, QueryBuilder};
 
 use super::record::Record;
@@ -65,25 +65,26 @@ pub async fn load_records_by_id<R: Record>(
     Ok(records)
 }
 
-/// Returns the JSON of the records with `after_version < version <= last_version`, in version
-/// order. Each row is serialized as it arrives, while MySQL is still reading the following ones.
-pub async fn load_json_by_version<R: Record>(
+/// Appends the records with a version in `versions` to `json` as an array, in version order. Each
+/// row is serialized as it arrives, while MySQL is still reading the following ones.
+pub async fn write_records_by_version<R: Record>(
     connection: &mut MySqlConnection,
     account_key: AccountKey,
-    after_version: u64,
-    last_version: u64,
-) -> sqlx::Result<Vec<Box<RawValue>>> {
-    let mut builder = start_select::<R>("version_index", account_key);
-    builder.push(" AND version > ").push_bind(after_version);
-    builder.push(" AND version <= ").push_bind(last_version);
-    builder
-        .push(" ORDER BY version")
-        .build()
-        .try_map(|row| {
-            to_raw_value(&R::from_row(&row)?).map_err(|error| sqlx::Error::Decode(error.into()))
-        })
-        .fetch_all(connection)
-        .await
+    versions: &RangeInclusive<u64>,
+    json: &mut Vec<u8>,
+) -> ApiResult<()> {
+    let mut serializer = serde_json::Serializer::new(json);
+    let mut array = serializer.serialize_seq(None)?;
+    if !versions.is_empty() {
+        let mut builder = start_select::<R>("version_index", account_key);
+        builder.push(" AND version >= ").push_bind(versions.start());
+        builder.push(" AND version <= ").push_bind(versions.end());
+        let mut rows = builder.push(" ORDER BY version").build().fetch(connection);
+        while let Some(row) = rows.try_next().await? {
+            array.serialize_element(&R::from_row(&row)?)?;
+        }
+    }
+    Ok(array.end()?)
 }
 
 /// Returns `(version, byte_count)` of up to one page of records with `version > after_version`.

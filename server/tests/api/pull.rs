@@ -17,6 +17,19 @@ async fn push_in_pages(client: &Client, notes: &[Value]) {
 }
 
 #[tokio::test]
+async fn page_has_the_fields_of_its_openapi_schema() {
+    let app = TestApp::start().await;
+    let document: Value = serde_json::from_str(include_str!("../../openapi.json")).unwrap();
+    let properties = &document["components"]["schemas"]["PullResponse"]["properties"];
+    let list_keys = |value: &Value| Vec::from_iter(value.as_object().unwrap().keys().cloned());
+
+    let response = app.sign_in("ada").pull(&Value::Null).await;
+
+    assert_eq!(list_keys(&response.expect_json()), list_keys(properties));
+    assert_eq!(response.headers["content-type"], "application/json");
+}
+
+#[tokio::test]
 async fn library_is_split_at_the_page_size() {
     let app = TestApp::start().await;
     for (note_count, expected_page_count) in [(0, 1), (1, 1), (PAGE_SIZE, 1), (PAGE_SIZE + 1, 2)] {
