@@ -56,4 +56,9 @@ const nativeProjects = ['ios', 'android'].map((platform) => ({
     },
 }));
 
-module.exports = { projects: [nodeProject, ...nativeProjects], testTimeout: 60_000 };
+module.exports = {
+    projects: [nodeProject, ...nativeProjects],
+    testTimeout: 60_000,
+    // After the component tests a worker holds gigabytes, and needs over the default 500 ms to exit.
+    workerGracefulExitTimeout: 5_000,
+};
