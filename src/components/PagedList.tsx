@@ -8,7 +8,7 @@ import type { PagedQuery } from '@/hooks/usePagedQuery';
 import { spacing } from '@/theme/tokens';
 
 import { Column } from './Column';
-import { ErrorState } from './ErrorState';
+import { QueryErrorState } from './QueryErrorState';
 import { Skeleton } from './Skeleton';
 
 interface PagedListProps<Item> {
@@ -42,7 +42,7 @@ export function PagedList<Item>({
     useEffect(() => listRef.current?.scrollToTop(), [scrollResetKey]);
 
     function renderFooter() {
-        if (query.isError) return <ErrorState onRetry={query.refetch} />;
+        if (query.isError) return <QueryErrorState />;
         if (query.isPending) return loadingState;
         if (query.hasNextPage) return <Skeleton cardCount={1} />;
         return items.length === 0 ? emptyState : null;

@@ -1,7 +1,7 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 
-import { ErrorState } from './ErrorState';
+import { QueryErrorState } from './QueryErrorState';
 import { Skeleton } from './Skeleton';
 
 interface QueryViewProps<Data> {
@@ -17,6 +17,6 @@ export function QueryView<Data>({
     children,
 }: QueryViewProps<Data>) {
     if (query.isPending) return loadingState;
-    if (query.isError) return <ErrorState onRetry={query.refetch} />;
+    if (query.isError) return <QueryErrorState />;
     return children(query.data);
 }

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { BookCover } from '@/components/BookCover';
 import { Button } from '@/components/Button';
-import { ErrorState } from '@/components/ErrorState';
+import { QueryErrorState } from '@/components/QueryErrorState';
 import { Row } from '@/components/Row';
 import { RowGroup } from '@/components/RowGroup';
 import { Skeleton } from '@/components/Skeleton';
@@ -16,7 +16,7 @@ export function BookChooser({ onSelect }: { onSelect: (book: BookPreview) => voi
         library.books.listBooks({ order: 'recent', cursor }),
     );
 
-    if (booksQuery.isError) return <ErrorState onRetry={booksQuery.refetch} />;
+    if (booksQuery.isError) return <QueryErrorState />;
     if (!booksQuery.data) return <Skeleton cardCount={2} />;
     return (
         <>

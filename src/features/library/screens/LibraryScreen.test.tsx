@@ -52,3 +52,16 @@ test('a tablet shows the selected book beside the list', async () => {
     expect(await screen.findByRole('heading', { name: 'Apples' })).toBeOnTheScreen();
     expect(screen.getByRole('heading', { name: 'My Library' })).toBeOnTheScreen();
 });
+
+test('"Try again" on a book reloads its header as well as its notes', async () => {
+    const { library } = await renderApp(records);
+    await openTab('Library');
+    jest.spyOn(library.books, 'getBook').mockRejectedValueOnce(new Error('disk I/O error'));
+    jest.spyOn(library.notes, 'listByBook').mockRejectedValueOnce(new Error('disk I/O error'));
+    await press(/Apples/);
+
+    await press('Try again');
+
+    expect(await screen.findByRole('heading', { name: 'Apples' })).toBeOnTheScreen();
+    expect(await screen.findByText('First')).toBeOnTheScreen();
+});
