@@ -34,12 +34,13 @@ test('picks', async ({ page }) => {
     await openPreview(page, { records });
     await press(page, 'Show another');
     await captureScreen(page, 'home-another');
+    await captureScreen(page, 'home-on-this-day', page.getByText('On this day'));
     await openTab(page, 'Library');
     for (const { title } of records.books) {
         await press(page, new RegExp(`^${title}`));
         await openMoreMenu(page);
         await press(page, 'Leave out of picks', 'switch');
-        await captureScreen(page, 'book-menu');
+        if (title === 'Crossings') await captureScreen(page, 'book-menu');
         await press(page, 'Close');
         await press(page, 'Back');
     }

@@ -10,18 +10,26 @@ async function openPaywall(page: Page, stores?: Record<string, object>) {
     await press(page, /^Linekept Plus/);
 }
 
+/** With large text, the checkout follows the last benefit instead of being a fixed footer. */
+function captureCheckout(page: Page, name: string): Promise<void> {
+    return captureScreen(page, name, page.getByText('Medium, large and lock screen.'));
+}
+
 test('purchase', async ({ page }) => {
     await openPaywall(page);
     await captureScreen(page, 'paywall');
-    await captureScreen(page, 'paywall-scrolled', page.getByText('Every widget size'));
+    await captureCheckout(page, 'paywall-scrolled');
     await press(page, 'Privacy');
     await captureScreen(page, 'privacy');
     await press(page, 'Back');
-    for (const outcome of ['cancelled', 'failed', 'success']) {
+    for (const outcome of ['cancelled', 'failed']) {
         await chooseInMenu(page, 'Purchase outcome', outcome);
         await press(page, 'Start free trial');
-        await captureScreen(page, `paywall-${outcome}`);
+        await captureCheckout(page, `paywall-${outcome}`);
     }
+    await chooseInMenu(page, 'Purchase outcome', 'success');
+    await press(page, 'Start free trial');
+    await captureScreen(page, 'paywall-success');
     await press(page, 'Continue');
     await captureScreen(page, 'settings-trial');
     await press(page, /^Linekept Plus/);
@@ -33,7 +41,7 @@ test('after a lapse', async ({ page }) => {
     await expect(page.getByText('$2.99 a month')).toBeVisible();
     await press(page, 'Restore purchase');
     await expect(page.getByText('No active subscription was found.')).toBeVisible();
-    await captureScreen(page, 'paywall-lapsed');
+    await captureCheckout(page, 'paywall-lapsed');
     await press(page, 'Close');
     await captureScreen(page, 'settings-lapsed');
 });
@@ -43,6 +51,6 @@ const OUTCOMES_BY_NAME = { loading: 'pending', 'no-offer': 'noOffer', offline: '
 for (const [name, outcome] of Object.entries(OUTCOMES_BY_NAME)) {
     test(`offer: ${name}`, async ({ page }) => {
         await openPaywall(page, { 'development.billing': { outcome } });
-        await captureScreen(page, `paywall-${name}`);
+        await captureCheckout(page, `paywall-${name}`);
     });
 }

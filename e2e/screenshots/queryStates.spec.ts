@@ -1,43 +1,106 @@
-import { expect, test } from '@playwright/test';
+import { expect, type Page, test } from '@playwright/test';
 
 import { buildSampleRecords } from '@/services/sample/sampleLibrary';
 
-import { buildEntitlementStores } from '../support/plus';
+import { addToReview, buildEntitlementStores } from '../support/plus';
 import { chooseInMenu, openPreview, openTab, press } from '../support/preview';
 import { captureScreen } from '../support/screenshots';
 
 const records = buildSampleRecords(Date.now());
 const READ_OUTCOMES_BY_STATE = { loading: 'slow', error: 'failing' } as const;
 
+/** Runs in the page. A slow read ends on a timer, which must not fire before the last variant. */
+function disableLongTimers(): void {
+    const maxDelayMs = 10_000;
+    const startTimer = window.setTimeout;
+    Object.assign(window, {
+        setTimeout: (handler: TimerHandler, delayMs = 0, ...values: unknown[]) =>
+            delayMs > maxDelayMs ? 0 : startTimer(handler, delayMs, ...values),
+    });
+}
+
 for (const [state, outcome] of Object.entries(READ_OUTCOMES_BY_STATE)) {
+    const applyReadOutcome = (page: Page) =>
+        page.evaluate((value) => window.linekept.setReadOutcome(value), outcome);
+
+    async function captureState(page: Page, screenName: string) {
+        const indicator =
+            state === 'loading'
+                ? page.getByRole('progressbar', { name: 'Loading' })
+                : page.getByRole('heading', { name: 'This didn’t load' });
+        await expect(indicator.first()).toBeVisible();
+        await captureScreen(page, `${screenName}-${state}`);
+    }
+
     test.describe(state, () => {
         test.beforeEach(async ({ page }) => {
+            await page.addInitScript(disableLongTimers);
             await openPreview(page, { records, stores: buildEntitlementStores('subscriber') });
             await expect(page.getByTestId('featured-card')).toBeVisible();
-            await page.evaluate((value) => window.linekept.setReadOutcome(value), outcome);
-            // Moving the clock remounts the app, which empties its query cache.
-            await chooseInMenu(page, /^Clock/, '+1 day');
         });
 
         test('tabs', async ({ page }) => {
+            await applyReadOutcome(page);
+            // Moving the clock remounts the app, which empties its query cache.
+            await chooseInMenu(page, /^Clock/, '+1 day');
             for (const tabName of ['Home', 'Library', 'Favorites', 'Review']) {
                 await openTab(page, tabName);
-                await captureScreen(page, `${tabName.toLowerCase()}-${state}`);
+                await captureState(page, tabName.toLowerCase());
             }
         });
 
+        test('screens under Library', async ({ page }) => {
+            await openTab(page, 'Library');
+            await expect(page.getByRole('button', { name: 'Insights' })).toBeVisible();
+            await applyReadOutcome(page);
+            await press(page, /^The Tide Clerk/);
+            await captureState(page, 'book');
+            await press(page, 'Back');
+            await press(page, 'Insights');
+            await captureState(page, 'insights');
+            await press(page, 'Back');
+            await press(page, /^Search titles/);
+            await page.getByRole('searchbox').fill('look');
+            await captureState(page, 'search');
+        });
+
         test('screens under Settings', async ({ page }) => {
+            await applyReadOutcome(page);
+            await chooseInMenu(page, /^Clock/, '+1 day');
             await openTab(page, 'Settings');
-            for (const rowName of ['Widgets', 'Duplicates', 'Removed']) {
-                await press(page, new RegExp(`^${rowName}`));
-                await captureScreen(page, `${rowName.toLowerCase()}-${state}`);
+            for (const [screenName, rowName] of Object.entries({
+                widgets: 'Widgets',
+                'pick-settings': 'What gets picked',
+                duplicates: 'Duplicates',
+                removed: 'Removed',
+            })) {
+                await press(page, rowName);
+                await captureState(page, screenName);
                 await press(page, 'Back');
             }
         });
 
         test('note', async ({ page }) => {
+            await applyReadOutcome(page);
             await page.evaluate(() => window.linekept.openLink('linekept://note/unread'));
-            await captureScreen(page, `note-${state}`);
+            await captureState(page, 'note');
+        });
+
+        test('book chooser', async ({ page }) => {
+            await openTab(page, 'Review');
+            await expect(page.getByRole('button', { name: 'Add notes to review' })).toBeVisible();
+            await applyReadOutcome(page);
+            await press(page, 'Add notes to review');
+            await captureState(page, 'review-add');
+        });
+
+        test('review round', async ({ page }) => {
+            await openTab(page, 'Review');
+            await addToReview(page, 'All favorites');
+            await expect(page.getByTestId('swipe-row').first()).toBeVisible();
+            await applyReadOutcome(page);
+            await press(page, /^Review \d+ notes/);
+            await captureState(page, 'review-card');
         });
     });
 }

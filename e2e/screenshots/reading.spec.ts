@@ -45,6 +45,11 @@ test('first launch and the sample library', async ({ page }) => {
     await captureScreen(page, 'sample-home');
     await openTab(page, 'Library');
     await captureScreen(page, 'sample-library');
+    await press(page, /^The Tide Clerk/);
+    await press(page, /^I was hired/);
+    await captureScreen(page, 'sample-note');
+    await press(page, 'Back');
+    await press(page, 'Back');
     await openTab(page, 'Review');
     await captureScreen(page, 'sample-review');
     await press(page, 'Leave the sample library');
@@ -65,6 +70,9 @@ test('settings', async ({ page }) => {
     await captureScreen(page, 'settings-scrolled', page.getByText('Delete library'));
     await press(page, /^Appearance/);
     await captureScreen(page, 'settings-appearance');
+    await press(page, 'Close');
+    await press(page, /^Language/);
+    await captureScreen(page, 'settings-language');
 });
 
 test('hard content', async ({ page }) => {
@@ -81,10 +89,30 @@ test('hard content', async ({ page }) => {
     await press(page, /^A long paragraph/);
     await press(page, 'Share');
     await captureScreen(page, 'hard-share');
+    await expect(page.getByRole('dialog').getByRole('button', { name: 'Copy' })).toBeInViewport();
     await press(page, 'Close');
     for (const name of ['long', 'annotation-only', 'chinese', 'arabic']) {
         await captureScreen(page, `hard-note-${name}`);
         await press(page, 'Next note');
     }
     await captureScreen(page, 'hard-note-emoji');
+});
+
+test('hard content in lists', async ({ page }) => {
+    const { books, notes } = hardContentRecords;
+    const favoriteNotes = notes.map((note) => ({ ...note, favorite: true, favoriteChangedAt: 1 }));
+    await openPreview(page, { records: { books, notes: favoriteNotes } });
+    await openTab(page, 'Favorites');
+    await captureScreen(page, 'hard-favorites');
+    await press(page, 'Has my note', 'checkbox');
+    await captureScreen(page, 'hard-favorites-annotated');
+    await press(page, 'Blue', 'checkbox');
+    await captureScreen(page, 'favorites-filtered-empty');
+    await openTab(page, 'Library');
+    await press(page, 'Insights');
+    await captureScreen(page, 'hard-insights', page.getByLabel(/^A Complete.*highlights$/));
+    await press(page, 'Back');
+    await press(page, /^Search titles/);
+    await page.getByRole('searchbox').fill('long');
+    await captureScreen(page, 'hard-search');
 });

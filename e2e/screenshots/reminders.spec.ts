@@ -46,6 +46,11 @@ test('reminders without the permission', async ({ page }) => {
     await captureScreen(page, 'reminders-denied');
 });
 
+test('reminders without exact alarms', async ({ page }) => {
+    await openReminders(page, 'subscriber', settings, 'inexact');
+    await captureScreen(page, 'reminders-inexact');
+});
+
 test('the offer after the first import', async ({ page }) => {
     await openReminderOffer(page);
     await press(page, 'Add the widget');

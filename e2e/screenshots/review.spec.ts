@@ -42,7 +42,7 @@ test('session', async ({ page }) => {
     await addToReview(page, 'All favorites');
     await addToReview(page, 'The Tide Clerk');
     await openTab(page, 'Home');
-    await captureScreen(page, 'home-due');
+    await captureScreen(page, 'home-due', page.getByText(/^\d+ notes to review$/));
     await press(page, 'Start');
     await finishRound(page, 10);
     await captureScreen(page, 'review-round-end');

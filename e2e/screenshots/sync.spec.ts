@@ -8,9 +8,12 @@ import { buildEntitlementStores } from '../support/plus';
 import { chooseInMenu, openPreview, openTab, press } from '../support/preview';
 import { captureScreen } from '../support/screenshots';
 
-const FAKE_SERVER = /^Fake server/;
-const fakeBackend = { 'development.backend': { kind: 'fake' }, reminders: { wasOffered: true } };
-const subscriber = { ...fakeBackend, ...buildEntitlementStores('subscriber') };
+const FAKE_SERVER_SECTION = /^Fake server/;
+const fakeBackendStores = {
+    'development.backend': { kind: 'fake' },
+    reminders: { wasOffered: true },
+};
+const subscriberStores = { ...fakeBackendStores, ...buildEntitlementStores('subscriber') };
 
 async function captureWhenShown(page: Page, text: string | RegExp, name: string) {
     await expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
@@ -18,7 +21,7 @@ async function captureWhenShown(page: Page, text: string | RegExp, name: string)
 }
 
 async function openSyncedSettings(page: Page) {
-    await openPreview(page, { stores: subscriber, records: buildSampleRecords(Date.now()) });
+    await openPreview(page, { stores: subscriberStores, records: buildSampleRecords(Date.now()) });
     await openTab(page, 'Settings');
     await press(page, 'Cloud sync', 'switch');
     await expect(page.getByText(/^Up to date/)).toBeVisible();
@@ -26,8 +29,7 @@ async function openSyncedSettings(page: Page) {
 }
 
 test('an existing library', async ({ page }) => {
-    await openPreview(page, { stores: fakeBackend, isFirstLaunch: true });
-    await captureScreen(page, 'onboarding');
+    await openPreview(page, { stores: fakeBackendStores, isFirstLaunch: true });
     await press(page, 'I already have a library');
     await captureWhenShown(page, 'Welcome back', 'onboarding-existing-library');
 });
@@ -44,18 +46,17 @@ test('account and deletion', async ({ page }) => {
     await press(page, 'Delete here and in the cloud');
     await captureWhenShown(page, /Nothing was deleted/, 'delete-library-offline');
     await press(page, 'Cancel');
-    await page.getByText(/Changes will sync later/).scrollIntoViewIfNeeded();
-    await captureScreen(page, 'settings-offline');
+    await captureScreen(page, 'settings-offline', page.getByText(/Changes will sync later/));
 });
 
 test('conflicts and interruptions', async ({ page }) => {
     await openSyncedSettings(page);
-    await chooseInMenu(page, FAKE_SERVER, 'Delete the cloud library');
+    await chooseInMenu(page, FAKE_SERVER_SECTION, 'Delete the cloud library');
     await captureWhenShown(page, 'Your cloud library was deleted', 'sync-cloud-deleted');
     await press(page, /^Upload this library/);
     await expect(page.getByText(/^Up to date/)).toBeVisible();
-    await chooseInMenu(page, FAKE_SERVER, 'Use another login next');
-    await chooseInMenu(page, FAKE_SERVER, 'Expire the sign-in');
+    await chooseInMenu(page, FAKE_SERVER_SECTION, 'Use another login next');
+    await chooseInMenu(page, FAKE_SERVER_SECTION, 'Expire the sign-in');
     await openTab(page, 'Home');
     await captureWhenShown(page, 'Sign in again to keep syncing.', 'home-sign-in-again');
     await press(page, 'Sign in');
@@ -74,7 +75,7 @@ test('first sync', async ({ page, backend }) => {
     const records = { books: [buildBook()], notes: buildNotes(2_400) };
     await openSignedInPreview(page, backend, accountId, { records });
     let pushCount = 0;
-    // The books and the first batch of notes get through.
+    // The books and the first batch of notes reach the server; later pushes stay pending.
     await page.route('**/sync/push', (route) => (++pushCount <= 2 ? route.continue() : undefined));
     await press(page, 'Cloud sync', 'switch');
     await captureWhenShown(page, /^Uploading/, 'settings-uploading');
@@ -92,7 +93,7 @@ test('a build without a server', async ({ page }) => {
 
 test('wireless', async ({ page }) => {
     await page.clock.install();
-    await openPreview(page, { stores: fakeBackend });
+    await openPreview(page, { stores: fakeBackendStores });
     await openWireless(page);
     await captureWhenShown(page, 'See Linekept Plus', 'wireless-locked');
     await chooseInMenu(page, 'Subscription', 'subscriber');
@@ -103,19 +104,19 @@ test('wireless', async ({ page }) => {
     await captureWhenShown(page, 'Your pairing code', 'wireless-code');
     await page.clock.fastForward('11:00');
     await captureWhenShown(page, /^This code has expired/, 'wireless-code-expired');
-    await chooseInMenu(page, FAKE_SERVER, 'Pair an eReader');
+    await chooseInMenu(page, FAKE_SERVER_SECTION, 'Pair an eReader');
     await captureWhenShown(page, 'Waiting for the first sync', 'wireless-waiting');
-    await chooseInMenu(page, FAKE_SERVER, 'Sync the eReader');
+    await chooseInMenu(page, FAKE_SERVER_SECTION, 'Sync the eReader');
     await press(page, 'Refresh');
     await captureWhenShown(page, /notes added$/, 'wireless-result');
 });
 
 test('wireless failures', async ({ page }) => {
-    await openPreview(page, { stores: subscriber });
+    await openPreview(page, { stores: subscriberStores });
     await openWireless(page);
     await press(page, 'Sign in');
-    await chooseInMenu(page, FAKE_SERVER, 'Pair an eReader');
-    await chooseInMenu(page, FAKE_SERVER, 'Sync the eReader');
+    await chooseInMenu(page, FAKE_SERVER_SECTION, 'Pair an eReader');
+    await chooseInMenu(page, FAKE_SERVER_SECTION, 'Sync the eReader');
     await captureWhenShown(page, /^Last sync/, 'wireless-paired');
     await press(page, /^Kobo Libra Colour/);
     await captureWhenShown(page, /^Once unpaired/, 'wireless-unpair');
