@@ -36,13 +36,7 @@ export function EmptyState({ title, message, icon, illustration, children }: Emp
             <Box alignItems="center" marginBottom="l">
                 {illustration ?? (icon && <IconTile icon={icon} size="extraLarge" />)}
             </Box>
-            <Text
-                role="heading"
-                variant="headline"
-                textAlign="center"
-                paddingHorizontal={isLargeText ? 'none' : 'm'}
-                maxFontSizeMultiplier={1.6}
-            >
+            <Text role="heading" variant="headline" textAlign="center" maxFontSizeMultiplier={1.6}>
                 {title}
             </Text>
             <Text color="contentSecondary" textAlign="center" marginTop="s">

@@ -85,8 +85,8 @@ function PresentedSheet({
             // An accessible container would hide its controls from VoiceOver.
             accessible={false}
             accessibilityRole="none"
-            // The library's `topInset` prop keeps its first value, which offsets the sheet after a
-            // rotation. The gap is needed because it also does not move a sheet that fills the window.
+            // After a rotation, the library repositions neither a sheet whose `topInset` prop
+            // changed nor one that fills the window. This limit avoids both cases.
             maxDynamicContentSize={height - topInset - spacing.l}
             backdropComponent={Backdrop}
             style={{ marginHorizontal: Math.max(0, (width - sizes.column) / 2) }}

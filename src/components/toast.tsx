@@ -54,18 +54,20 @@ function renderNotice({
         <Column aria-hidden={!isVisible} maxWidth={sizes.narrowColumn}>
             <Box
                 role="alert"
+                // Its width and shape set the toast apart from a primary button, which has its color.
+                alignSelf="center"
+                maxWidth="100%"
+                borderRadius="sheet"
                 flexDirection="row"
                 alignItems="center"
-                gap="sm"
-                minHeight={sizes.button}
+                gap="m"
+                minHeight={sizes.touchTarget}
                 paddingHorizontal="m"
-                borderRadius="card"
-                // The border sets the toast apart from a primary button, which has its color.
                 borderWidth={sizes.border}
                 borderColor="surfaceBase"
                 backgroundColor="action"
             >
-                <Text variant="captionStrong" color="onAction" flex={1} paddingVertical="sm">
+                <Text variant="captionStrong" color="onAction" flexShrink={1} paddingVertical="sm">
                     {text1}
                 </Text>
                 {action && (

@@ -78,14 +78,14 @@ export function PaywallScreen({ route, navigation }: ScreenProps<'Paywall'>) {
                 alignSelf="center"
                 paddingHorizontal={isNarrow ? 'none' : 's'}
             >
-                <Text variant="label" color="accent" marginBottom="s">
+                <Text variant="label" color="accent" marginBottom={isNarrow ? 'none' : 's'}>
                     {t('plus.name')}
                 </Text>
                 <Text
                     role="heading"
                     variant={isNarrow || isLargeText ? 'displaySmall' : 'display'}
                     maxFontSizeMultiplier={1.4}
-                    marginBottom={isNarrow ? 'm' : 'l'}
+                    marginBottom={isNarrow ? 'sm' : 'l'}
                 >
                     {t(`plus.headline.${headline}.plain`)}
                     {'\n'}

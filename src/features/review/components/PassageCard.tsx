@@ -35,6 +35,7 @@ export function PassageCard({ passage, bookTitle, status, isDue, ...boxProps }: 
                 <Text
                     variant={isDue ? 'smallStrong' : 'small'}
                     color={isDue ? 'accent' : 'contentMuted'}
+                    flexShrink={0}
                 >
                     {status}
                 </Text>

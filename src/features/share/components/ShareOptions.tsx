@@ -15,14 +15,15 @@ import { Toggle } from '@/components/Toggle';
 import { useCopyText } from '@/hooks/useCopyText';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { formatNoteAsText, getSecondaryText } from '@/services/notes/noteText';
+import { spacing } from '@/theme/tokens';
 import type { NoteWithBook } from '@/types/library';
 
 import { useShareNote } from '../hooks/useShareNote';
 import { CARD_STYLES, type CardStyle, ShareCard } from './ShareCard';
 
 /** The height of the rest of the sheet, and of the gap above it, with regular and large text. */
-const CONTROLS_HEIGHT = 300;
-const LARGE_TEXT_CONTROLS_HEIGHT = 450;
+const CONTROLS_HEIGHT = 296;
+const LARGE_TEXT_CONTROLS_HEIGHT = 420;
 const MIN_PREVIEW_HEIGHT = 200;
 
 /** A taller card scrolls inside its preview, so that the buttons stay on screen. */
@@ -30,7 +31,8 @@ function useMaxPreviewHeight(): number {
     const { height } = useWindowDimensions();
     const { top, bottom } = useSafeAreaInsets();
     const controlsHeight = useIsLargeText() ? LARGE_TEXT_CONTROLS_HEIGHT : CONTROLS_HEIGHT;
-    return Math.max(MIN_PREVIEW_HEIGHT, height - top - bottom - controlsHeight);
+    const availableHeight = height - top - Math.max(bottom, spacing.m) - controlsHeight;
+    return Math.max(MIN_PREVIEW_HEIGHT, availableHeight);
 }
 
 export function ShareOptions({ note }: { note: NoteWithBook }) {
