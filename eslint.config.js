@@ -92,7 +92,7 @@ module.exports = defineConfig([
         rules: { '@typescript-eslint/no-explicit-any': 'error' },
     },
     {
-        files: ['*.config.js', 'dev/*.config.js'],
+        files: ['*.config.js', 'dev/*.config.js', 'plugins/*.js'],
         languageOptions: { globals: { __dirname: 'readonly' } },
     },
     {

@@ -26,7 +26,7 @@ function readOutput(path: string): string {
 // Prebuild only writes project files, so it needs neither platform's SDK.
 beforeAll(async () => {
     projectDirectory = mkdtempSync(join(tmpdir(), 'linekept-prebuild-'));
-    for (const path of ['app.json', 'package.json', 'assets']) {
+    for (const path of ['app.json', 'package.json', 'assets', 'plugins']) {
         cpSync(path, join(projectDirectory, path), { recursive: true });
     }
     symlinkSync(resolve('node_modules'), join(projectDirectory, 'node_modules'), 'junction');
@@ -87,6 +87,21 @@ describe('the Android project', () => {
         'android:scheme="linekept"',
     ])('declares %s', (declaration) => {
         expect(readOutput(`${ANDROID_MAIN}/AndroidManifest.xml`)).toContain(declaration);
+    });
+
+    test.each(['small', 'medium', 'large'])('redraws the %s widget hourly', (size) => {
+        expect(readOutput(`${ANDROID_MAIN}/res/xml/${size}_pick_widget_info.xml`)).toContain(
+            'updatePeriodMillis="3600000"',
+        );
+    });
+
+    test("translates every widget's name and description", () => {
+        const listStringNames = (path: string) =>
+            readOutput(`${ANDROID_MAIN}/res/${path}`).match(/(?<=<string name=")\w+/g);
+
+        expect(listStringNames('values-b+zh+Hant/strings.xml')).toEqual(
+            listStringNames('values/expo_widgets.xml'),
+        );
     });
 
     test('asks for no permission that the app does not use', () => {

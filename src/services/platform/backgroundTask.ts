@@ -5,7 +5,6 @@ import { clearTimeZoneCache } from './clearTimeZoneCache';
 
 const TASK_NAME = 'refresh-schedules';
 
-/** On Android, this bounds how long after midnight the widgets can show yesterday's pick. */
 const MINIMUM_INTERVAL_MINUTES = 60;
 
 /**
