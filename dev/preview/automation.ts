@@ -1,7 +1,7 @@
 import { Dimensions, type ScaledSize } from 'react-native';
 
 import type { Language } from '@/i18n';
-import { mergeBooks, mergeNotes } from '@/services/database/merge/mergeRecords';
+import { mergeRecords } from '@/services/database/merge/mergeRecords';
 import { useSettingsStore } from '@/stores/useSettingsStore';
 import type { Book, Note } from '@/types/library';
 
@@ -17,16 +17,17 @@ Dimensions.addEventListener('change', (dimensions: { window: ScaledSize }) => {
 
 /** What browser tests and screenshots can do besides using the screens. */
 export const automation = {
-    async seedLibrary({ books, notes }: { books: Book[]; notes: Note[] }): Promise<void> {
+    async seedLibrary(records: { books: Book[]; notes: Note[] }): Promise<void> {
         const library = await previewServices.getLibrary();
-        await library.database.runTransaction(async (transaction) => {
-            await mergeBooks(transaction, books, 'file');
-            await mergeNotes(transaction, notes, 'file');
-        });
+        await library.database.runTransaction((transaction) =>
+            mergeRecords(transaction, records, 'file'),
+        );
         library.notifyChange({ origin: 'import' });
     },
     readLibrary: async () => readRecords(await previewServices.getLibrary()),
     saveLibrary: async () => (await openPreviewLibrary()).saveLibrary(),
+    /** Each save copies the whole database, a cost that a benchmark of the app must leave out. */
+    stopAutoSave: async () => (await openPreviewLibrary()).stopAutoSave(),
     setReadOutcome: (outcome: ReadOutcome) => useReadOutcomeStore.setState({ outcome }),
     setLanguage: (language: Language | 'system') => void useSettingsStore.setState({ language }),
     /** Sets the `fontScale` that `useWindowDimensions` reports. It resizes no text. */

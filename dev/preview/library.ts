@@ -28,7 +28,9 @@ async function applyReadOutcome(): Promise<void> {
 export const openPreviewLibrary = memoizeAsync(async () => {
     const [sqlite, bytes] = await Promise.all([loadSqlite(), get<Uint8Array>(STORAGE_KEY)]);
     const wasmConnection = openWasmConnection(sqlite, bytes && { database: bytes });
+    performance.mark('library loaded');
     let isSaveScheduled = false;
+    let isAutoSaveOn = true;
 
     async function saveLibrary(): Promise<void> {
         // A transaction of its own waits for the writer's, so only committed rows are saved.
@@ -43,7 +45,7 @@ export const openPreviewLibrary = memoizeAsync(async () => {
         ...wasmConnection,
         async execute(sql, parameters) {
             const changedRowCount = await wasmConnection.execute(sql, parameters);
-            if (changedRowCount > 0 && !isSaveScheduled) {
+            if (changedRowCount > 0 && isAutoSaveOn && !isSaveScheduled) {
                 isSaveScheduled = true;
                 setTimeout(saveLibrary);
             }
@@ -60,5 +62,5 @@ export const openPreviewLibrary = memoizeAsync(async () => {
         clock: developmentClock,
         isReadOnly: false,
     });
-    return { library, saveLibrary };
+    return { library, saveLibrary, stopAutoSave: () => void (isAutoSaveOn = false) };
 });

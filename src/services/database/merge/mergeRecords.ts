@@ -107,6 +107,18 @@ export async function mergeNotes(
     };
 }
 
+/** Merges books, then notes, inside the caller's transaction. */
+export async function mergeRecords(
+    transaction: SqlExecutor,
+    { books = [], notes = [] }: { books?: readonly Book[]; notes?: readonly Note[] },
+    mode: MergeMode,
+): Promise<{ books: MergeCounts; notes: NoteMergeResult }> {
+    return {
+        books: await mergeBooks(transaction, books, mode),
+        notes: await mergeNotes(transaction, notes, mode),
+    };
+}
+
 function getIds(records: readonly { id: string }[]): string[] {
     return records.map((record) => record.id);
 }
