@@ -3,15 +3,10 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
 import type { Library } from '@/services/database/library';
-import type { ImportServices } from '@/services/import/runImport';
 import type { Book, Note } from '@/types/library';
 import { createKoboFixture, type KoboFixture } from '@dev/kobo/koboFixture';
 import { writeKoboVolume, type VolumeOptions } from '@dev/kobo/writeKoboVolume';
-import { createMemoryCoverStore } from '@dev/node/memoryCoverStore';
-import { nodeHasher } from '@dev/node/nodeHasher';
 import { createNodeVolume } from '@dev/node/nodeVolume';
-
-import { createTestClock, createTestLibrary } from './library';
 
 const temporaryDirectories: string[] = [];
 
@@ -31,12 +26,6 @@ export async function createTestVolume(fixture: KoboFixture, options?: VolumeOpt
     const cacheDirectory = createTemporaryDirectory();
     await writeKoboVolume(rootDirectory, fixture, options);
     return { ...createNodeVolume(rootDirectory, cacheDirectory), rootDirectory, cacheDirectory };
-}
-
-export async function createImportServices(): Promise<ImportServices> {
-    const clock = createTestClock();
-    const library = await createTestLibrary({ clock });
-    return { library, clock, coverStore: createMemoryCoverStore(), hasher: nodeHasher };
 }
 
 /** Three books with 40 text notes and 2 handwritten markups. */

@@ -4,22 +4,11 @@ import type { ExportFormat } from '@/services/exportFile/exportFileName';
 import { writeLibraryExport, type ExportScope } from '@/services/exportFile/writeLibraryExport';
 import type { ImportServices } from '@/services/import/runImport';
 import type { Book, Note } from '@/types/library';
-import { createMemoryCoverStore } from '@dev/node/memoryCoverStore';
-import { nodeHasher } from '@dev/node/nodeHasher';
 
 import { joinChunks } from './files';
-import { createTestClock, createTestLibrary } from './library';
 import { buildNote, createTestId } from './libraryFactories';
 
 const { t } = createI18n('en');
-
-export async function createExportServices(
-    records: { books?: Book[]; notes?: Note[] } = {},
-): Promise<ImportServices> {
-    const clock = createTestClock();
-    const library = await createTestLibrary({ ...records, clock });
-    return { library, clock, hasher: nodeHasher, coverStore: createMemoryCoverStore() };
-}
 
 /** Builds a note with the id that a file import expects. */
 export function buildNoteOfBook(book: Book, sourceNoteId: string, overrides?: Partial<Note>): Note {

@@ -1,5 +1,5 @@
 import { openLibrary, type Library } from '@/services/database/library';
-import { mergeBooks, mergeNotes } from '@/services/database/merge/mergeRecords';
+import { mergeRecords } from '@/services/database/merge/mergeRecords';
 import type { MergeMode } from '@/services/database/merge/mergeRules';
 import type { Clock } from '@/services/system';
 import type { Book, Note } from '@/types/library';
@@ -29,13 +29,12 @@ export function createTestClock(initialTime = Date.UTC(2027, 0, 10, 12)) {
 /** Merges the records in one transaction, without notifying subscribers. */
 export function mergeIntoLibrary(
     library: Library,
-    { books = [], notes = [] }: LibraryRecords,
+    records: LibraryRecords,
     mode: MergeMode = 'file',
 ) {
-    return library.database.runTransaction(async (transaction) => ({
-        books: await mergeBooks(transaction, books, mode),
-        notes: await mergeNotes(transaction, notes, mode),
-    }));
+    return library.database.runTransaction((transaction) =>
+        mergeRecords(transaction, records, mode),
+    );
 }
 
 /** Opens an in-memory library that holds the given records. */

@@ -13,7 +13,8 @@ import {
 import { writeKoboVolume } from '@dev/kobo/writeKoboVolume';
 import { nodeHasher } from '@dev/node/nodeHasher';
 import { createNodeVolume } from '@dev/node/nodeVolume';
-import { createExportServices, exportToText, readRecords } from '@dev/testing/exportFile';
+import { exportToText, readRecords } from '@dev/testing/exportFile';
+import { createImportServices } from '@dev/testing/importServices';
 import { createPickedFile, joinChunks } from '@dev/testing/files';
 
 import { convertVolume } from './convertVolume';
@@ -44,7 +45,7 @@ const convertToText = (services: ImportServices) =>
     joinChunks(convertVolume(createNodeVolume(volumeDirectory), services));
 
 it('gives the records and the result of a cable import', async () => {
-    const [cable, file] = [await createExportServices(), await createExportServices()];
+    const [cable, file] = [await createImportServices(), await createImportServices()];
     const { added, skippedByType, warnings } = await importByCable(cable);
 
     const run = await importExportFile(file, createPickedFile(await convertToText(file)));
@@ -55,19 +56,19 @@ it('gives the records and the result of a cable import', async () => {
 });
 
 it('writes no account token or serial number', async () => {
-    expect(await convertToText(await createExportServices())).not.toContain(SECRET_MARKER);
+    expect(await convertToText(await createImportServices())).not.toContain(SECRET_MARKER);
 });
 
 it.each(['before', 'after'])(
     'restores favorites, removals and covers from a backup imported %s a cable import',
     async (order) => {
-        const original = await createExportServices();
+        const original = await createImportServices();
         await importByCable(original);
         const noteIds = (await readRecords(original.library)).notes.map(({ id }) => id);
         await original.library.notes.setFavorite(String(noteIds[0]), true);
         await original.library.notes.setRemoved(String(noteIds[1]), true);
         const backup = createPickedFile(await exportToText(original, 'json'));
-        const restored = await createExportServices();
+        const restored = await createImportServices();
 
         if (order === 'after') await importByCable(restored);
         await importExportFile(restored, backup);

@@ -2,7 +2,8 @@ import { readFileSync } from 'node:fs';
 
 import { createSeededRandom } from '@/services/dailyPick/seededRandom';
 import { toImportFailure } from '@/services/import/importError';
-import { createExportServices, exportToText, readRecords } from '@dev/testing/exportFile';
+import { exportToText, readRecords } from '@dev/testing/exportFile';
+import { createImportServices } from '@dev/testing/importServices';
 import { createPickedFile } from '@dev/testing/files';
 
 import { importExportFile } from './importExportFile';
@@ -27,7 +28,7 @@ function* generateMutations() {
 }
 
 it('refuses a truncated file and changes nothing', async () => {
-    const services = await createExportServices();
+    const services = await createImportServices();
 
     for (let byteCount = 0; byteCount < intactBytes.length - 1; byteCount += 37) {
         const file = createPickedFile(intactBytes.subarray(0, byteCount));
@@ -40,7 +41,7 @@ it('refuses a truncated file and changes nothing', async () => {
 
 it('refuses a mutated file, or imports or counts each of its notes', async () => {
     for (const file of generateMutations()) {
-        const services = await createExportServices();
+        const services = await createImportServices();
 
         const result = await importExportFile(services, file).catch(toImportFailure);
 
@@ -55,7 +56,7 @@ it('refuses a mutated file, or imports or counts each of its notes', async () =>
 
 it('can back up and restore whatever a mutated file added', async () => {
     for (const file of generateMutations()) {
-        const [services, restored] = [await createExportServices(), await createExportServices()];
+        const [services, restored] = [await createImportServices(), await createImportServices()];
         await importExportFile(services, file).catch(toImportFailure);
 
         await importExportFile(restored, createPickedFile(await exportToText(services, 'json')));

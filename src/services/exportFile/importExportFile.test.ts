@@ -6,12 +6,8 @@ import {
     MAX_METADATA_LENGTH,
     MAX_PASSAGE_BYTES,
 } from '@/services/import/limits';
-import {
-    buildNoteOfBook,
-    createExportServices,
-    exportToText,
-    readRecords,
-} from '@dev/testing/exportFile';
+import { buildNoteOfBook, exportToText, readRecords } from '@dev/testing/exportFile';
+import { createImportServices } from '@dev/testing/importServices';
 import { createPickedFile } from '@dev/testing/files';
 import { buildBook, buildNote, buildNotes, createTestId } from '@dev/testing/libraryFactories';
 
@@ -35,7 +31,7 @@ function buildFile(overrides = {}) {
 }
 
 async function importText(text: string) {
-    const services = await createExportServices();
+    const services = await createImportServices();
     const run = await importExportFile(services, createPickedFile(text));
     return { run, ...(await readRecords(services.library)) };
 }
@@ -45,7 +41,7 @@ const buildFailure = (kind: string) => ({ failure: { kind } });
 
 describe('a refused file', () => {
     it('changes nothing when it does not match the schema', async () => {
-        const services = await createExportServices({ books: [buildBook()], notes: buildNotes(3) });
+        const services = await createImportServices({ books: [buildBook()], notes: buildNotes(3) });
         const backupBefore = await exportToText(services, 'json');
 
         const result = importExportFile(services, createPickedFile('{"items": []}'));
@@ -78,7 +74,7 @@ describe('a refused file', () => {
         const readText = jest.fn();
         const file = { ...createPickedFile('{}'), byteCount: MAX_EXPORT_FILE_BYTES + 1, readText };
 
-        await expect(importExportFile(await createExportServices(), file)).rejects.toMatchObject(
+        await expect(importExportFile(await createImportServices(), file)).rejects.toMatchObject(
             buildFailure('fileTooLarge'),
         );
         expect(readText).not.toHaveBeenCalled();
@@ -88,7 +84,7 @@ describe('a refused file', () => {
         const deleteCopy = jest.fn();
         const file = { ...createPickedFile('SQLite format 3\0…', 'renamed.json'), deleteCopy };
 
-        await expect(importExportFile(await createExportServices(), file)).rejects.toMatchObject(
+        await expect(importExportFile(await createImportServices(), file)).rejects.toMatchObject(
             buildFailure('databaseFilePicked'),
         );
         expect(deleteCopy).toHaveBeenCalledTimes(1);
@@ -100,7 +96,7 @@ describe('a refused file', () => {
             readHeader: () => Promise.reject(new Error('EIO')),
         };
 
-        await expect(importExportFile(await createExportServices(), file)).rejects.toMatchObject(
+        await expect(importExportFile(await createImportServices(), file)).rejects.toMatchObject(
             buildFailure('unreadableFile'),
         );
     });
@@ -232,7 +228,7 @@ it('reports the known counts and warnings that the file carries', async () => {
 });
 
 it('accepts the export of an empty library', async () => {
-    const { run } = await importText(await exportToText(await createExportServices(), 'json'));
+    const { run } = await importText(await exportToText(await createImportServices(), 'json'));
 
     expect(run).toMatchObject({ status: 'done', added: 0 });
 });
@@ -250,7 +246,7 @@ it('adds a repeated record once', async () => {
 });
 
 it('leaves the library empty when it is cancelled', async () => {
-    const services = await createExportServices();
+    const services = await createImportServices();
     const controller = new AbortController();
 
     const result = importExportFile(services, createPickedFile(JSON.stringify(buildFile())), {

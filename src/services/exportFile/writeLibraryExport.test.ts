@@ -2,12 +2,8 @@ import * as fc from 'fast-check';
 
 import { createI18n } from '@/i18n';
 import { HIGHLIGHT_COLORS } from '@/types/library';
-import {
-    buildNoteOfBook,
-    createExportServices,
-    exportToText,
-    readRecords,
-} from '@dev/testing/exportFile';
+import { buildNoteOfBook, exportToText, readRecords } from '@dev/testing/exportFile';
+import { createImportServices } from '@dev/testing/importServices';
 import { createPickedFile, joinChunks } from '@dev/testing/files';
 import { buildBook, buildNote, buildNotes } from '@dev/testing/libraryFactories';
 
@@ -25,7 +21,7 @@ const removedBook = buildBook({ sourceBookId: 'removed', title: 'Removed', ...RE
 
 function createServices() {
     const buildPosition = (index: number) => ({ locationKey: `0000000${index}`, createdAt: 0 });
-    return createExportServices({
+    return createImportServices({
         books: [birds, atlas, removedBook],
         notes: [
             buildNoteOfBook(birds, 'b4', {
@@ -85,7 +81,7 @@ describe('Markdown', () => {
     });
 
     it('does not repeat a heading where a book spans pages', async () => {
-        const services = await createExportServices({
+        const services = await createImportServices({
             books: [buildBook()],
             notes: buildNotes(2001),
         });
@@ -113,7 +109,7 @@ describe('JSON', () => {
 
     it('has exactly the fields of schema version 1', async () => {
         const [book, note] = [buildBook(), buildNote()];
-        const services = await createExportServices({ books: [book], notes: [note] });
+        const services = await createImportServices({ books: [book], notes: [note] });
         const timestamp = '2026-03-14T09:00:00.000Z';
 
         expect(JSON.parse(await exportToText(services, 'json'))).toEqual({
@@ -152,7 +148,7 @@ describe('JSON', () => {
     });
 
     it('is written in chunks that each hold part of the notes', async () => {
-        const services = await createExportServices({
+        const services = await createImportServices({
             books: [buildBook()],
             notes: buildNotes(2500),
         });
@@ -193,11 +189,11 @@ describe('JSON', () => {
             bookFields,
             fc.array(noteFields, { minLength: 1 }),
             async (book, notes) => {
-                const original = await createExportServices({
+                const original = await createImportServices({
                     books: [buildBook(book)],
                     notes: buildNotes(notes.length, (index) => ({ ...notes[index] })),
                 });
-                const restored = await createExportServices();
+                const restored = await createImportServices();
 
                 await importExportFile(
                     restored,
@@ -214,7 +210,7 @@ describe('JSON', () => {
 });
 
 it('fails when the library changes between two chunks', async () => {
-    const services = await createExportServices({ books: [buildBook()], notes: buildNotes(1001) });
+    const services = await createImportServices({ books: [buildBook()], notes: buildNotes(1001) });
     const chunks = writeLibraryExport(services, { format: 'json', scope: { kind: 'all' }, t });
     await chunks.next();
 

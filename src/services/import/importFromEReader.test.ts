@@ -8,11 +8,11 @@ import { openNodeDatabase } from '@dev/node/nodeDatabase';
 import { createNodeVolume } from '@dev/node/nodeVolume';
 import {
     createFortyNoteFixture,
-    createImportServices,
     createTemporaryDirectory,
     createTestVolume,
     readRecords,
 } from '@dev/testing/eReader';
+import { createImportServices } from '@dev/testing/importServices';
 
 import { importFromEReader } from './importFromEReader';
 import { MAX_DATABASE_BYTES } from './limits';

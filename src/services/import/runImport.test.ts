@@ -1,5 +1,6 @@
 import type { ImportChunk, ImportProgress } from '@/types/import';
-import { createImportServices, readRecords } from '@dev/testing/eReader';
+import { readRecords } from '@dev/testing/eReader';
+import { createImportServices } from '@dev/testing/importServices';
 import { buildBook, buildNote, buildNotes } from '@dev/testing/libraryFactories';
 
 import { toImportFailure } from './importError';

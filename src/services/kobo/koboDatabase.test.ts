@@ -6,12 +6,8 @@ import { importFromEReader } from '@/services/import/importFromEReader';
 import { createLargeFixture } from '@dev/kobo/largeFixture';
 import { KOBO_PAGE_SIZE } from '@dev/kobo/writeKoboDatabase';
 import { getDatabasePath, overwritePage } from '@dev/kobo/writeKoboVolume';
-import {
-    createFortyNoteFixture,
-    createImportServices,
-    createTestVolume,
-    readRecords,
-} from '@dev/testing/eReader';
+import { createFortyNoteFixture, createTestVolume, readRecords } from '@dev/testing/eReader';
+import { createImportServices } from '@dev/testing/importServices';
 
 import type { EReaderVolume } from './eReaderVolume';
 

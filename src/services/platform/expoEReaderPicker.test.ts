@@ -5,10 +5,10 @@ import { importFromEReader } from '@/services/import/importFromEReader';
 import { createFakeJpeg } from '@dev/kobo/koboFixture';
 import {
     createFortyNoteFixture,
-    createImportServices,
     createTemporaryDirectory,
     createTestVolume,
 } from '@dev/testing/eReader';
+import { createImportServices } from '@dev/testing/importServices';
 import { AndroidVolumeRoot, Directory, File, Paths } from '@dev/testing/fakeExpoFileSystem';
 
 import { createExpoEReaderPicker } from './expoEReaderPicker';

@@ -1,6 +1,7 @@
 import { importFromEReader } from '@/services/import/importFromEReader';
 import { createKoboFixture } from '@dev/kobo/koboFixture';
-import { createImportServices, createTestVolume, readRecords } from '@dev/testing/eReader';
+import { createTestVolume, readRecords } from '@dev/testing/eReader';
+import { createImportServices } from '@dev/testing/importServices';
 
 import { createReviewRepository } from './reviewRepository';
 

@@ -1,7 +1,7 @@
 import { subDays } from 'date-fns/subDays';
 
 import { type Library, openLibrary } from '@/services/database/library';
-import { mergeBooks, mergeNotes } from '@/services/database/merge/mergeRecords';
+import { mergeRecords } from '@/services/database/merge/mergeRecords';
 import type { SqlConnection } from '@/services/database/sqlDatabase';
 import type { Clock } from '@/services/system';
 import type { Book, BookPreview, Note } from '@/types/library';
@@ -83,10 +83,9 @@ export async function createSampleLibrary(services: SampleServices): Promise<Lib
     const { clock } = services;
     const connection = await services.openMemoryConnection();
     const library = await openLibrary({ id: 'sample', connection, clock, isReadOnly: true });
-    const { books, notes } = buildSampleRecords(clock.getTime());
-    await library.database.runTransaction(async (transaction) => {
-        await mergeBooks(transaction, books, 'file');
-        await mergeNotes(transaction, notes, 'file');
-    });
+    const records = buildSampleRecords(clock.getTime());
+    await library.database.runTransaction((transaction) =>
+        mergeRecords(transaction, records, 'file'),
+    );
     return library;
 }

@@ -1,7 +1,7 @@
 import type { Api, Schemas } from '@/services/api/api';
 import { ApiError } from '@/services/api/apiError';
 import { fetchPages } from '@/services/api/fetchPages';
-import { mergeBooks, mergeNotes } from '@/services/database/merge/mergeRecords';
+import { mergeRecords } from '@/services/database/merge/mergeRecords';
 import { selectFirst } from '@/services/database/sqlDatabase';
 import { type ImportServices, runImport } from '@/services/import/runImport';
 import { mapKoboBook } from '@/services/kobo/mapKoboBook';
@@ -80,16 +80,13 @@ async function importBatches(context: RefreshContext) {
 /** Resolves to the number of notes that changed, so a repeated delivery counts as 0. */
 async function mergeFavorites(
     { library }: RefreshContext,
-    { books, notes }: Schemas['WirelessFavorites'],
+    favorites: Schemas['WirelessFavorites'],
 ): Promise<number> {
-    const { addedCount, updatedCount } = await library.database.runTransaction(
-        async (transaction) => {
-            await mergeBooks(transaction, books, 'wirelessFavorites');
-            return mergeNotes(transaction, notes, 'wirelessFavorites');
-        },
+    const { notes } = await library.database.runTransaction((transaction) =>
+        mergeRecords(transaction, favorites, 'wirelessFavorites'),
     );
     library.notifyChange({ origin: 'import' });
-    return addedCount + updatedCount;
+    return notes.addedCount + notes.updatedCount;
 }
 
 function ignoreApiError(error: unknown): void {
