@@ -4,7 +4,9 @@ import type { Credentials, TokenStore } from '@/services/account/session';
 export function createBrowserTokenStore(backendName: string): TokenStore {
     const key = `linekept.development.credentials.${backendName}`;
     return {
-        read: async () => JSON.parse(localStorage.getItem(key) ?? 'null') as Credentials | null,
-        write: async (credentials) => localStorage.setItem(key, JSON.stringify(credentials)),
+        readCredentials: async () =>
+            JSON.parse(localStorage.getItem(key) ?? 'null') as Credentials | null,
+        writeCredentials: async (credentials) =>
+            localStorage.setItem(key, JSON.stringify(credentials)),
     };
 }

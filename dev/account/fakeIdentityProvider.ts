@@ -16,7 +16,7 @@ export function createFakeIdentityProvider() {
     const provider = {
         /** Who signs in next; null closes the sign-in page. */
         loginId: DEFAULT_LOGIN_ID as string | null,
-        authorize: async (): Promise<Tokens | null> =>
+        requestAuthorization: async (): Promise<Tokens | null> =>
             provider.loginId === null ? null : issueTokens(provider.loginId),
         async refreshTokens(refreshToken: string) {
             if (invalidTokens.has(refreshToken)) return null;

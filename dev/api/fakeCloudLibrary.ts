@@ -77,7 +77,7 @@ export function createFakeCloudLibrary(generation: string, pageSize: number) {
             };
         },
 
-        push(request: Schemas['PushRequest'], serverTime: number): Schemas['PushResponse'] {
+        pushChanges(request: Schemas['PushRequest'], serverTime: number): Schemas['PushResponse'] {
             const rejected: Schemas['RejectedRecord'][] = [];
             function acceptRecord(record: Book | Note): boolean {
                 const isNote = 'highlight' in record;

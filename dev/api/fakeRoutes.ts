@@ -65,7 +65,7 @@ export async function routeRequest(
             const body: Schemas['PushRequest'] = await request.json();
             if (body.libraryGeneration !== library.generation) return createMismatchResponse();
             const previousVersion = library.getVersion();
-            const response = library.push(body, serverTime);
+            const response = library.pushChanges(body, serverTime);
             if (library.getVersion() > previousVersion) account.notifyChange();
             return createJsonResponse<'PushResponse'>(response);
         }

@@ -61,12 +61,12 @@ export async function startBackendServices(options: BackendOptions) {
         },
 
         async killServer(): Promise<void> {
-            await server?.stop('SIGKILL');
+            await server?.stopProgram('SIGKILL');
         },
 
         async stopPrograms(): Promise<void> {
-            await server?.stop('SIGTERM');
-            await s3?.stop('SIGTERM');
+            await server?.stopProgram('SIGTERM');
+            await s3?.stopProgram('SIGTERM');
         },
     };
 }

@@ -13,7 +13,7 @@ export type Environment = Record<string, string>;
 export interface RunningProgram {
     /** The address that the program printed once it was listening. */
     address: string;
-    stop(signal: NodeJS.Signals): Promise<void>;
+    stopProgram(signal: NodeJS.Signals): Promise<void>;
 }
 
 const SERVER_DIRECTORY = path.join(REPOSITORY_DIRECTORY, 'server');
@@ -69,7 +69,7 @@ export async function startRustProgram(
     child.stderr.removeAllListeners('data').pipe(process.stderr);
     return {
         address,
-        async stop(signal) {
+        async stopProgram(signal) {
             child.kill(signal);
             await closed;
         },

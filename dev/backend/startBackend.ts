@@ -54,7 +54,7 @@ function forkBackendProcess(options: ProcessOptions) {
             child.send(command);
             await waitForReply();
         },
-        async stop(): Promise<void> {
+        async stopBackend(): Promise<void> {
             if (child.connected) child.disconnect();
             await exited;
         },
@@ -129,6 +129,6 @@ export async function startBackend({
             await child.runCommand('startServer');
         },
 
-        stop: child.stop,
+        stopBackend: child.stopBackend,
     };
 }

@@ -10,14 +10,14 @@ const EXTENSION = '.jpg';
 export function createNodeCoverStore(directory: string): CoverStore {
     const getPath = (coverHash: string) => join(directory, coverHash + EXTENSION);
     return {
-        async save(coverHash, jpegBytes) {
+        async saveCover(coverHash, jpegBytes) {
             const path = getPath(coverHash);
             if (existsSync(path)) return;
             await mkdir(directory, { recursive: true });
             await writeFile(`${path}.partial`, jpegBytes);
             await rename(`${path}.partial`, path);
         },
-        read: async (coverHash) =>
+        readCover: async (coverHash) =>
             existsSync(getPath(coverHash)) ? readFile(getPath(coverHash)) : null,
         getUri: (coverHash) => pathToFileURL(getPath(coverHash)).href,
         async listHashes() {
@@ -26,9 +26,9 @@ export function createNodeCoverStore(directory: string): CoverStore {
                 .filter((name) => name.endsWith(EXTENSION))
                 .map((name) => basename(name, EXTENSION));
         },
-        async remove(coverHashes) {
+        async removeCovers(coverHashes) {
             for (const coverHash of coverHashes) await rm(getPath(coverHash), { force: true });
         },
-        clear: () => rm(directory, { recursive: true, force: true }),
+        clearCovers: () => rm(directory, { recursive: true, force: true }),
     };
 }

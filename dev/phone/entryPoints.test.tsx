@@ -17,7 +17,7 @@ import { useSettingsStore } from '@/stores/useSettingsStore';
 import { createKoboFixture } from '@dev/kobo/koboFixture';
 import { createTestVolume } from '@dev/testing/eReader';
 import { Directory, Paths } from '@dev/testing/fakeExpoFileSystem';
-import { openTab, press } from '@dev/testing/renderApp';
+import { openTab, pressControl } from '@dev/testing/renderApp';
 
 const PASSAGE = 'The sea keeps time.';
 
@@ -63,17 +63,17 @@ describe('the release entry without a server', () => {
         const { rootDirectory } = await createTestVolume(fixture);
         Directory.pickDirectoryAsync = async () => new Directory(rootDirectory);
         await render(createElement(entryPoint.component));
-        await press('Import my highlights');
-        await press(/^Cable/);
-        await press('Choose my eReader');
-        await press(/^See today/);
-        await press(reminderAnswer);
+        await pressControl('Import my highlights');
+        await pressControl(/^Cable/);
+        await pressControl('Choose my eReader');
+        await pressControl(/^See today/);
+        await pressControl(reminderAnswer);
     }
 
     test('opens the sample library', async () => {
         await render(createElement(entryPoint.component));
 
-        await press('Explore the sample library');
+        await pressControl('Explore the sample library');
 
         expect(await screen.findByTestId('featured-card')).toBeOnTheScreen();
     });
@@ -87,7 +87,7 @@ describe('the release entry without a server', () => {
 
     test('searches', async () => {
         await launchAndImport();
-        await press('Search');
+        await pressControl('Search');
 
         await fireEvent.changeText(await screen.findByRole('searchbox'), 'keeps');
 
@@ -97,9 +97,9 @@ describe('the release entry without a server', () => {
     test('exports to the share sheet', async () => {
         await launchAndImport();
         await openTab('Settings');
-        await press('Export');
+        await pressControl('Export');
 
-        await press('Export 1 note');
+        await pressControl('Export 1 note');
 
         await waitFor(() => expect(shareAsync).toHaveBeenCalled());
         const [fileUri] = jest.mocked(shareAsync).mock.lastCall!;
@@ -142,7 +142,7 @@ test('the development entry starts with its menu', async () => {
     await render(createElement(loadEntryPoint('../index').component));
     await screen.findByRole('button', { name: 'Import my highlights' });
 
-    await press('Development menu');
+    await pressControl('Development menu');
 
     expect(await screen.findByRole('heading', { name: 'Development' })).toBeOnTheScreen();
 });

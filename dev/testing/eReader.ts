@@ -45,7 +45,9 @@ export function createFortyNoteFixture(): KoboFixture {
 }
 
 /** Returns every stored record; the notes are in reading order within their book. */
-export async function readRecords(library: Library): Promise<{ books: Book[]; notes: Note[] }> {
+export async function readBackupRecords(
+    library: Library,
+): Promise<{ books: Book[]; notes: Note[] }> {
     const [books, notes] = await Promise.all([
         library.records.listBooks({ kind: 'backup' }, null),
         library.records.listNotes({ kind: 'backup' }, null),

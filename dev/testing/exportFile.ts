@@ -25,7 +25,7 @@ export function exportToText(
 }
 
 /** Reads the first page of books and of notes, removed ones included, without `source`. */
-export async function readRecords({ records }: Library) {
+export async function readRecordsWithoutSource({ records }: Library) {
     const books = await records.listBooks({ kind: 'backup' }, null);
     const notes = await records.listNotes({ kind: 'backup' }, null);
     return { books: books.items, notes: notes.items.map(({ source, ...note }) => note) };

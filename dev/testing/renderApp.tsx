@@ -34,10 +34,10 @@ export async function renderApp<Overrides extends Partial<AppServices> = object>
 }
 
 /** Waits for the control with this role and accessible name, then presses it. */
-export async function press(name: string | RegExp, role = 'button'): Promise<void> {
+export async function pressControl(name: string | RegExp, role = 'button'): Promise<void> {
     await userEvent.press(await screen.findByRole(role, { name }));
 }
 
 export function openTab(name: string): Promise<void> {
-    return press(name, 'tab');
+    return pressControl(name, 'tab');
 }

@@ -65,8 +65,8 @@ async function createSyncDevice(
         connectivity,
         random: () => 0,
         async clearLocalLibrary() {
-            await library.clear();
-            await coverStore.clear();
+            await library.clearData();
+            await coverStore.clearCovers();
         },
     });
 
@@ -82,7 +82,7 @@ async function createSyncDevice(
             getOutcome = typeof outcome === 'string' ? () => outcome : outcome;
         },
         /** One sync, without the engine's triggers and retries. */
-        sync: () =>
+        runSync: () =>
             syncLibrary({
                 ...services,
                 accountId: getAccountId(),
@@ -98,7 +98,7 @@ async function createSyncDevice(
 
 export function connectToBackend(backend: Backend, accountId: string, options: DeviceOptions = {}) {
     const identityProvider = {
-        authorize: () => backend.signIn(accountId),
+        requestAuthorization: () => backend.signIn(accountId),
         refreshTokens: () => backend.signIn(accountId),
         revokeToken: async () => {},
     };

@@ -101,7 +101,7 @@ export async function runSyncSimulation(
         const sentEdits = [...participant.knownEdits];
         const receivedEdits = [...uploadedEdits];
         try {
-            await participant.device.sync();
+            await participant.device.runSync();
             sentEdits.forEach((edit) => uploadedEdits.add(edit));
             receivedEdits.forEach((edit) => participant.knownEdits.add(edit));
         } catch (error) {
@@ -124,7 +124,7 @@ export async function runSyncSimulation(
     const devices = [...participants.map(({ device }) => device), await connectDevice({ clock })];
     for (const device of [...devices, ...devices]) {
         device.setOutcome('normal');
-        await device.sync();
+        await device.runSync();
     }
 
     const [records, ...otherRecords] = await Promise.all(

@@ -29,8 +29,8 @@ for (const order of ['the earlier change first', 'the later change first']) {
         const clock = createTestClock(tenOClock - millisecondsInMinute);
         const first = await connectToBackend(backend, accountId, { ...records, clock });
         const second = await connectToBackend(backend, accountId, { clock });
-        await first.sync();
-        await second.sync();
+        await first.runSync();
+        await second.runSync();
         await second.library.notes.setFavorite(note.id, true);
 
         clock.setTime(tenOClock);
@@ -38,7 +38,7 @@ for (const order of ['the earlier change first', 'the later change first']) {
         clock.setTime(tenOClock + 5 * millisecondsInMinute);
         await second.library.notes.setFavorite(note.id, false);
         const devices = order === 'the earlier change first' ? [first, second] : [second, first];
-        for (const device of [...devices, ...devices]) await device.sync();
+        for (const device of [...devices, ...devices]) await device.runSync();
 
         const expected = { favorite: false, favoriteChangedAt: clock.getTime() };
         expect(await first.readNote(note.id)).toMatchObject(expected);
@@ -76,8 +76,8 @@ test('the largest passages and unusual text arrive unchanged', async ({ backend 
     const { accountId, device } = await connectSubscriber(backend, { ...records, notes });
     const second = await connectToBackend(backend, accountId);
 
-    await device.sync();
-    await second.sync();
+    await device.runSync();
+    await second.runSync();
 
     expect(await second.readRecords()).toEqual(await device.readRecords());
 });
@@ -87,8 +87,8 @@ test('two accounts keep separate copies of one note id', async ({ backend }) => 
     const { device: second } = await connectSubscriber(backend);
     await first.library.notes.setFavorite(note.id, true);
 
-    await first.sync();
-    await second.sync();
+    await first.runSync();
+    await second.runSync();
 
     expect(await second.readNote(note.id)).toEqual(note);
 });
@@ -96,19 +96,19 @@ test('two accounts keep separate copies of one note id', async ({ backend }) => 
 test('a server event starts a sync, also after a server restart', async ({ backend }) => {
     const { accountId, device: first } = await connectSubscriber(backend);
     const second = await connectToBackend(backend, accountId);
-    second.engine.start(accountId);
+    second.engine.startSync(accountId);
     await second.engine.syncNow();
 
     await backend.restartServer();
-    await first.sync();
+    await first.runSync();
 
     await expect.poll(() => second.readNote(note.id)).toEqual(note);
-    second.engine.stop();
+    second.engine.stopSync();
 });
 
 test.describe('failures', () => {
     async function expectFailure(device: SyncDevice, kind: string) {
-        await expect(device.sync()).rejects.toMatchObject({ kind });
+        await expect(device.runSync()).rejects.toMatchObject({ kind });
     }
 
     test('a stopped server is offline', async ({ backend }) => {
@@ -140,21 +140,24 @@ test.describe('failures', () => {
 
         await backend.setTestAccount(accountId, buildClaims(accountId, 30));
 
-        expect(await device.sync()).toMatchObject({ state: 'synced', rejectedCount: 0 });
+        expect(await device.runSync()).toMatchObject({ state: 'synced', rejectedCount: 0 });
     });
 
     test('a deletion after a lapse reaches the other device as a conflict', async ({ backend }) => {
         const { accountId, device: first } = await connectSubscriber(backend);
         const second = await connectToBackend(backend, accountId);
-        await first.sync();
-        await second.sync();
+        await first.runSync();
+        await second.runSync();
         await second.library.notes.setFavorite(note.id, true);
         await backend.setTestAccount(accountId, buildClaims(accountId, -1));
         await first.cloud.refreshClaims(accountId);
 
         await first.engine.deleteLibrary(accountId);
 
-        expect(await second.sync()).toEqual({ state: 'conflict', conflict: 'cloudLibraryDeleted' });
+        expect(await second.runSync()).toEqual({
+            state: 'conflict',
+            conflict: 'cloudLibraryDeleted',
+        });
         expect((await second.cloud.createApi(accountId).pullChanges(null)).notes).toEqual([]);
         expect(await second.readNote(note.id)).toMatchObject({ favorite: true });
     });
@@ -168,10 +171,10 @@ test.describe('failures', () => {
                 notes: buildNotes(5),
             });
 
-            expect(await device.sync()).toMatchObject({ rejectedCount: 2, isStorageFull: true });
+            expect(await device.runSync()).toMatchObject({ rejectedCount: 2, isStorageFull: true });
             expect((await device.readRecords()).notes).toHaveLength(5);
         } finally {
-            await backend.stop();
+            await backend.stopBackend();
         }
     });
 });

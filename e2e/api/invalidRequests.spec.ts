@@ -86,7 +86,7 @@ async function setUpAccount(backend: Backend) {
     const { accountId, accessToken } = await backend.createSubscriber();
     const records = { books: [buildBook()], notes: [buildNote()] };
     const phone = await connectToBackend(backend, accountId, records);
-    await phone.sync();
+    await phone.runSync();
     const api = phone.cloud.createApi(accountId);
     const response = await fetch(`${backend.apiUrl}/wireless/pair`, {
         method: 'POST',
@@ -168,7 +168,7 @@ for (const operation of operations) {
 
         expect(unexpectedResponses).toEqual([]);
         await phone.refreshWireless();
-        expect(await phone.sync()).toMatchObject({ state: 'synced' });
+        expect(await phone.runSync()).toMatchObject({ state: 'synced' });
         expect(await phone.readNote(buildNote().id)).toEqual(buildNote());
     });
 }

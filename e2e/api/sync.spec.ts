@@ -22,7 +22,7 @@ test.beforeAll(async () => {
     backend = await startBackend();
 });
 
-test.afterAll(() => backend.stop());
+test.afterAll(() => backend.stopBackend());
 
 async function connectDevice(accountId: string) {
     const { accessToken } = await backend.signIn(accountId);

@@ -18,8 +18,8 @@ for (const [name, { books }] of Object.entries(UNUSUAL_FIXTURES)) {
         await (await pairEReaderWithAccount(backend.apiUrl, api)).uploadBooks(books);
 
         const { run } = await phone.refreshWireless();
-        await phone.sync();
-        await secondPhone.sync();
+        await phone.runSync();
+        await secondPhone.runSync();
 
         expect(run?.added).toBe(1);
         expect(await secondPhone.readRecords()).toEqual(await phone.readRecords());
@@ -33,5 +33,5 @@ test('notes that exceed the body limit together are all pushed', async ({ backen
     );
     const phone = await connectToBackend(backend, accountId, { books: [buildBook()], notes });
 
-    expect(await phone.sync()).toMatchObject({ state: 'synced', rejectedCount: 0 });
+    expect(await phone.runSync()).toMatchObject({ state: 'synced', rejectedCount: 0 });
 });

@@ -48,7 +48,7 @@ test('a second phone gets every note, and sync leaves both equal', async ({ back
     const secondPhone = await connectToBackend(backend, accountId);
 
     await expectEveryNote(secondPhone);
-    for (const device of [phone, secondPhone, phone]) await device.sync();
+    for (const device of [phone, secondPhone, phone]) await device.runSync();
 
     expect(await secondPhone.readRecords()).toEqual(await phone.readRecords());
 });

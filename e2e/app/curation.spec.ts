@@ -3,41 +3,41 @@ import { expect, test } from '@playwright/test';
 import { buildCurationRecords } from '@dev/testing/curationRecords';
 
 import { importFerryBook, openMoreMenu, removeFromMenu } from '../support/curation';
-import { openPreview, openTab, press, reopenPreview } from '../support/preview';
+import { openPreview, openTab, pressControl, reopenPreview } from '../support/preview';
 
 test.describe('with a library', () => {
     test.beforeEach(({ page }) => openPreview(page, { records: buildCurationRecords(Date.now()) }));
 
     test('a removed note comes back with Undo', async ({ page }) => {
         await openTab(page, 'Favorites');
-        await press(page, /Windfall/);
+        await pressControl(page, /Windfall/);
         await removeFromMenu(page, 'note');
         await expect(page.getByRole('button', { name: /Windfall/ })).toBeHidden();
 
-        await press(page, 'Undo');
+        await pressControl(page, 'Undo');
 
         await expect(page.getByRole('button', { name: /Windfall/ })).toBeVisible();
     });
 
     test('a removed book is restored from Settings after a restart', async ({ page }) => {
         await openTab(page, 'Library');
-        await press(page, /^Crossings/);
+        await pressControl(page, /^Crossings/);
         await removeFromMenu(page, 'book');
         await expect(page.getByText('1 book · 2 notes')).toBeVisible();
         await reopenPreview(page);
 
         await openTab(page, 'Settings');
-        await press(page, 'Removed');
-        await press(page, 'Restore Crossings');
+        await pressControl(page, 'Removed');
+        await pressControl(page, 'Restore Crossings');
 
         await expect(page.getByRole('heading', { name: 'Nothing removed' })).toBeVisible();
     });
 
     test('a book that is left out is not picked', async ({ page }) => {
         await openTab(page, 'Library');
-        await press(page, /^Pear Country/);
+        await pressControl(page, /^Pear Country/);
         await openMoreMenu(page);
-        await press(page, 'Leave out of picks', 'switch');
+        await pressControl(page, 'Leave out of picks', 'switch');
         await expect(page.getByRole('switch', { name: 'Leave out of picks' })).toBeChecked();
 
         await reopenPreview(page);
@@ -50,7 +50,7 @@ test.describe('with a library', () => {
         await expect(card).toContainText('Today’s pick');
         const pickText = await card.textContent();
 
-        await press(page, 'Show another');
+        await pressControl(page, 'Show another');
         await expect(card).toContainText('From your library');
         await reopenPreview(page);
 
@@ -60,7 +60,7 @@ test.describe('with a library', () => {
     test('a color filter narrows Favorites', async ({ page }) => {
         await openTab(page, 'Favorites');
 
-        await press(page, 'Green', 'checkbox');
+        await pressControl(page, 'Green', 'checkbox');
 
         await expect(page.getByTestId('note-card').filter({ visible: true })).toHaveText([
             /A graft/,
@@ -68,14 +68,14 @@ test.describe('with a library', () => {
     });
 
     test('a search that led to a note is offered again', async ({ page }) => {
-        await press(page, 'Search');
+        await pressControl(page, 'Search');
         await page.getByRole('searchbox').fill('windfall');
         await page.getByTestId('note-card').getByText('is still fruit').click();
         await expect(page.getByText('2 of 2')).toBeVisible();
         await reopenPreview(page);
 
-        await press(page, 'Search');
-        await press(page, 'windfall');
+        await pressControl(page, 'Search');
+        await pressControl(page, 'windfall');
 
         await expect(page.getByTestId('note-card')).toHaveText([/Windfall/]);
     });
@@ -84,23 +84,23 @@ test.describe('with a library', () => {
 test.describe('after an import', () => {
     test.beforeEach(async ({ page }, testInfo) => {
         await openPreview(page);
-        await press(page, 'Import my highlights');
+        await pressControl(page, 'Import my highlights');
         await importFerryBook(page, testInfo, 'first');
-        await press(page, 'Open My Library');
-        await press(page, /^The Early Ferry/);
+        await pressControl(page, 'Open My Library');
+        await pressControl(page, /^The Early Ferry/);
     });
 
     test('one tap keeps resized highlights and their favorite', async ({ page }, testInfo) => {
         await page.getByRole('button', { name: 'Add to favorites' }).first().click();
-        await press(page, 'Back');
-        await press(page, 'Import');
+        await pressControl(page, 'Back');
+        await pressControl(page, 'Import');
         await importFerryBook(page, testInfo, 'resized');
 
-        await press(page, /^2 duplicates found/);
-        await press(page, 'Keep the latest in 2 pairs');
+        await pressControl(page, /^2 duplicates found/);
+        await pressControl(page, 'Keep the latest in 2 pairs');
 
-        await press(page, 'Done');
-        await press(page, 'Open My Library');
+        await pressControl(page, 'Done');
+        await pressControl(page, 'Open My Library');
         await expect(page.getByText('1 book · 2 notes')).toBeVisible();
         await openTab(page, 'Favorites');
         await expect(page.getByRole('button', { name: /Nobody on the quay/ })).toBeVisible();
@@ -108,12 +108,12 @@ test.describe('after an import', () => {
 
     test('the result restores a removed book that gained notes', async ({ page }, testInfo) => {
         await removeFromMenu(page, 'book');
-        await press(page, 'Import my highlights');
+        await pressControl(page, 'Import my highlights');
         await importFerryBook(page, testInfo, 'resized');
 
-        await press(page, 'Restore The Early Ferry');
+        await pressControl(page, 'Restore The Early Ferry');
 
-        await press(page, 'Open My Library');
+        await pressControl(page, 'Open My Library');
         await expect(page.getByText('1 book · 4 notes')).toBeVisible();
     });
 });

@@ -3,7 +3,7 @@ import { expect, type Page } from '@playwright/test';
 import { buildSampleRecords } from '@/services/sample/sampleLibrary';
 
 import { importDirectory, importFile } from '../support/import';
-import { openPreview, openTab, press } from '../support/preview';
+import { openPreview, openTab, pressControl } from '../support/preview';
 import {
     downloadFile,
     dropPaths,
@@ -15,15 +15,15 @@ import {
 /** Opens an empty app, runs `importSource` from Choose Import, and ends in My Library. */
 async function importIntoEmptyApp(page: Page, importSource: () => Promise<void>) {
     await openPreview(page);
-    await press(page, 'Import my highlights');
+    await pressControl(page, 'Import my highlights');
     await importSource();
     await expect(page.getByRole('heading', { name: '40 notes added' })).toBeVisible();
 }
 
 async function exportBackup(page: Page) {
     await openTab(page, 'Settings');
-    await press(page, 'Export');
-    await press(page, /^JSON/, 'radio');
+    await pressControl(page, 'Export');
+    await pressControl(page, /^JSON/, 'radio');
     return downloadFile(page, 'Export 40 notes');
 }
 
@@ -40,12 +40,12 @@ test('a file from the export page gives the records that Cable gives', async ({
 
     await importIntoEmptyApp(page, () => importFile(page, exportFile.path));
     await expect(page.getByText('2 skipped (handwritten)')).toBeVisible();
-    await press(page, 'Open My Library');
+    await pressControl(page, 'Open My Library');
     const fileRecords = parseWithoutReadTimes((await exportBackup(page)).text);
 
     const cablePage = await browser.newPage();
     await importIntoEmptyApp(cablePage, () => importDirectory(cablePage, directory));
-    await press(cablePage, 'Open My Library');
+    await pressControl(cablePage, 'Open My Library');
     const cableRecords = parseWithoutReadTimes((await exportBackup(cablePage)).text);
     await cablePage.close();
 
@@ -59,8 +59,8 @@ test('a file from the export page gives the records that Cable gives', async ({
 test('exports one book as Markdown and closes the sheet', async ({ page }) => {
     await openPreview(page, { records: buildSampleRecords(Date.now()) });
     await openTab(page, 'Library');
-    await press(page, /^The Tide Clerk/);
-    await press(page, 'Export');
+    await pressControl(page, /^The Tide Clerk/);
+    await pressControl(page, 'Export');
 
     const { name, text } = await downloadFile(page, 'Export 10 notes');
 

@@ -4,20 +4,20 @@ import { createKoboFixture } from '@dev/kobo/koboFixture';
 import { writeKoboVolume } from '@dev/kobo/writeKoboVolume';
 
 import { chooseFiles, createJsonFile, importDirectory, importVolume } from '../support/import';
-import { openPreview, openTab, press, reopenPreview } from '../support/preview';
+import { openPreview, openTab, pressControl, reopenPreview } from '../support/preview';
 
 const getHeading = (page: Page, name: string | RegExp) => page.getByRole('heading', { name });
 
 test.beforeEach(async ({ page }) => {
     await openPreview(page, { stores: { reminders: { wasOffered: true } } });
-    await press(page, 'Import my highlights');
+    await pressControl(page, 'Import my highlights');
 });
 
 test('a cable import leads to today’s pick', async ({ page }) => {
     await importVolume(page, 'Sample eReader');
     await expect(page.getByText('2 skipped (handwritten)')).toBeVisible();
 
-    await press(page, 'See today’s pick');
+    await pressControl(page, 'See today’s pick');
 
     await expect(page.getByRole('button', { name: 'Add to favorites' })).toBeAttached();
 });
@@ -29,16 +29,16 @@ test('a re-import updates edited text and keeps the favorite', async ({ page }, 
     Object.assign(row, { Text: 'The second wording.', DateModified: '2026-04-01T00:00:00Z' });
     await writeKoboVolume(testInfo.outputPath('second'), fixture);
     await importDirectory(page, testInfo.outputPath('first'));
-    await press(page, 'Open My Library');
-    await press(page, /^Book 1/);
-    await press(page, 'Add to favorites');
-    await press(page, 'Back');
+    await pressControl(page, 'Open My Library');
+    await pressControl(page, /^Book 1/);
+    await pressControl(page, 'Add to favorites');
+    await pressControl(page, 'Back');
 
-    await press(page, 'Import');
+    await pressControl(page, 'Import');
     await importDirectory(page, testInfo.outputPath('second'));
 
     await expect(getHeading(page, '1 note updated')).toBeVisible();
-    await press(page, 'Open My Library');
+    await pressControl(page, 'Open My Library');
     await openTab(page, 'Favorites');
     await expect(page.getByRole('button', { name: /The second wording/ })).toBeVisible();
 });
@@ -62,12 +62,12 @@ test('cancelling midway leaves the library empty', async ({ page }) => {
     await importVolume(page, 'Slow cable');
     await expect(page.getByLabel(/^Books: [1-9]/)).toBeVisible();
 
-    await press(page, 'Cancel');
+    await pressControl(page, 'Cancel');
 
     await expect(getHeading(page, 'Cable')).toBeVisible();
-    await press(page, 'Back');
+    await pressControl(page, 'Back');
     await expect(page.getByRole('button', { name: /Import cancelled/ })).toBeVisible();
-    await press(page, 'Back');
+    await pressControl(page, 'Back');
     await expect(page.getByRole('button', { name: 'Import my highlights' })).toBeVisible();
 });
 
@@ -75,14 +75,14 @@ test('dismissing the picker offers help, and a retry from there imports', async 
     await importVolume(page, 'Cancel');
     await expect(getHeading(page, 'Don’t see your eReader?')).toBeVisible();
 
-    await press(page, 'Try again');
-    await press(page, 'Sample eReader');
+    await pressControl(page, 'Try again');
+    await pressControl(page, 'Sample eReader');
 
     await expect(getHeading(page, /notes added/)).toBeVisible();
 });
 
 test('an invalid file is rejected', async ({ page }) => {
-    await press(page, /^File/);
+    await pressControl(page, /^File/);
 
     await chooseFiles(page, 'Choose the file', createJsonFile('{"items": []}'));
 
@@ -92,7 +92,7 @@ test('an invalid file is rejected', async ({ page }) => {
 test('the compatibility page opens offline', async ({ page, context }) => {
     await context.setOffline(true);
 
-    await press(page, 'Which eReaders work?');
+    await pressControl(page, 'Which eReaders work?');
 
     const frame = page.getByTitle('Which eReaders work?').contentFrame();
     await expect(frame.getByRole('heading', { name: 'What has been tested' })).toBeVisible();

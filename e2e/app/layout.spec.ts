@@ -2,7 +2,7 @@ import { expect, test } from '@playwright/test';
 
 import { buildSampleRecords } from '@/services/sample/sampleLibrary';
 
-import { openPreview, openTab, press } from '../support/preview';
+import { openPreview, openTab, pressControl } from '../support/preview';
 
 test.beforeEach(async ({ page }) => {
     await openPreview(page, { records: buildSampleRecords(Date.now()) });
@@ -10,7 +10,7 @@ test.beforeEach(async ({ page }) => {
 });
 
 test('an open sheet stays on screen when the phone rotates', async ({ page }) => {
-    await press(page, 'Export');
+    await pressControl(page, 'Export');
     await expect(page.getByRole('dialog')).toBeInViewport({ ratio: 0.99 });
 
     await page.setViewportSize({ width: 844, height: 390 });
@@ -21,7 +21,7 @@ test('an open sheet stays on screen when the phone rotates', async ({ page }) =>
 test('the Undo button of a hidden toast is disabled', async ({ page }) => {
     await page.getByRole('button', { name: 'Remove from favorites' }).first().click();
 
-    await press(page, 'Undo');
+    await pressControl(page, 'Undo');
 
     await expect(page.getByRole('button', { name: 'Undo', includeHidden: true })).toBeDisabled();
 });
@@ -40,7 +40,7 @@ test('a toast never covers a tab while it slides in', async ({ page }) => {
     });
 
     await page.getByRole('button', { name: 'Remove from favorites' }).first().click();
-    await press(page, 'Undo');
+    await pressControl(page, 'Undo');
 
     expect(await hitTest.jsonValue()).toEqual({ coveredFrameCount: 0 });
 });

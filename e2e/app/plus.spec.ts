@@ -3,13 +3,19 @@ import { expect, test } from '@playwright/test';
 import { buildSampleRecords } from '@/services/sample/sampleLibrary';
 
 import { addToReview, buildEntitlementStores, buyPlus } from '../support/plus';
-import { chooseInMenu, openPreview, openTab, press, reopenPreview } from '../support/preview';
+import {
+    chooseInMenu,
+    openPreview,
+    openTab,
+    pressControl,
+    reopenPreview,
+} from '../support/preview';
 
 const records = buildSampleRecords(Date.now());
 
 test('buying from a locked action completes that action', async ({ page }) => {
     await openPreview(page, { records });
-    await press(page, 'Add to review');
+    await pressControl(page, 'Add to review');
     await expect(page.getByText('1 month free, then $2.99 a month')).toBeVisible();
 
     await buyPlus(page);
@@ -22,10 +28,10 @@ test('a locked action survives a visit to compatibility and a failed purchase', 
     page,
 }) => {
     await openPreview(page, { records, stores: { 'development.billing': { outcome: 'failed' } } });
-    await press(page, 'Add to review');
-    await press(page, /Check mine$/, 'link');
-    await press(page, 'Back');
-    await press(page, 'Start free trial');
+    await pressControl(page, 'Add to review');
+    await pressControl(page, /Check mine$/, 'link');
+    await pressControl(page, 'Back');
+    await pressControl(page, 'Start free trial');
     await expect(page.getByText(/^The purchase didn’t go through/)).toBeVisible();
 
     await chooseInMenu(page, 'Purchase outcome', 'success');
@@ -37,7 +43,7 @@ test('a locked action survives a visit to compatibility and a failed purchase', 
 test('a purchase is kept when the app reopens offline', async ({ page }) => {
     await openPreview(page);
     await openTab(page, 'Review');
-    await press(page, 'See Linekept Plus');
+    await pressControl(page, 'See Linekept Plus');
     await buyPlus(page);
     await chooseInMenu(page, 'Purchase outcome', 'offline');
 
@@ -65,21 +71,21 @@ test('after a lapse, search and export work, and subscribing again resumes revie
     await addToReview(page, 'The Tide Clerk');
     await chooseInMenu(page, /^Clock/, '+30 days');
 
-    await press(page, 'Search');
+    await pressControl(page, 'Search');
     await page.getByRole('searchbox').fill('Imogen');
     await expect(page.getByTestId('note-card').first()).toContainText('The Tide Clerk');
-    await press(page, 'Back');
+    await pressControl(page, 'Back');
 
     await openTab(page, 'Settings');
     await expect(page.getByText(/^Ended .* Your notes are still here/)).toBeVisible();
-    await press(page, 'Export');
+    await pressControl(page, 'Export');
     const download = page.waitForEvent('download');
-    await press(page, `Export ${records.notes.length} notes`);
+    await pressControl(page, `Export ${records.notes.length} notes`);
     expect((await download).suggestedFilename()).toMatch(/\.md$/);
     await expect(page.getByRole('dialog')).toBeHidden();
 
     await openTab(page, 'Review');
-    await press(page, 'Subscribe again');
+    await pressControl(page, 'Subscribe again');
     await buyPlus(page);
     await expect(page.getByText('10 due · 10 active')).toBeVisible();
 });

@@ -4,7 +4,13 @@ import { readFile } from 'node:fs/promises';
 import { buildSampleRecords } from '@/services/sample/sampleLibrary';
 import { buildBook, buildNotes } from '@dev/testing/libraryFactories';
 
-import { chooseInMenu, openPreview, openTab, press, reopenPreview } from '../support/preview';
+import {
+    chooseInMenu,
+    openPreview,
+    openTab,
+    pressControl,
+    reopenPreview,
+} from '../support/preview';
 
 const records = buildSampleRecords(Date.now());
 
@@ -34,7 +40,7 @@ test('searching for an author works offline', async ({ page, context }) => {
     await openPreview(page, { records });
     await context.setOffline(true);
 
-    await press(page, 'Search');
+    await pressControl(page, 'Search');
     await page.getByRole('searchbox').fill('lucia berrocal');
 
     await expect(page.getByRole('heading', { name: '10 notes' })).toBeVisible();
@@ -44,9 +50,9 @@ test('searching for an author works offline', async ({ page, context }) => {
 test('a favorite made in Note Detail is in Favorites after a restart', async ({ page }) => {
     await openPreview(page, { records });
     await openTab(page, 'Library');
-    await press(page, /^The Tide Clerk/);
-    await press(page, /^A harbor at low tide/);
-    await press(page, 'Add to favorites');
+    await pressControl(page, /^The Tide Clerk/);
+    await pressControl(page, /^A harbor at low tide/);
+    await pressControl(page, 'Add to favorites');
     await expect(page.getByRole('button', { name: 'Remove from favorites' })).toBeVisible();
 
     await reopenPreview(page);
@@ -64,7 +70,7 @@ test('Library sorts by title', async ({ page }) => {
     const getTopDifference = async () => (await getTop(/^Bread/)) - (await getTop(/^Night Train/));
     await expect.poll(getTopDifference).toBeGreaterThan(0);
 
-    await press(page, 'Title', 'radio');
+    await pressControl(page, 'Title', 'radio');
 
     await expect.poll(getTopDifference).toBeLessThan(0);
 });
@@ -76,7 +82,7 @@ test('a long book loads its later pages while scrolling', async ({ page }) => {
     }));
     await openPreview(page, { records: { books: [buildBook({ title: 'Long' })], notes } });
     await openTab(page, 'Library');
-    await press(page, /^Long/);
+    await pressControl(page, /^Long/);
     await page.getByRole('button', { name: /^Passage 0\./ }).hover();
 
     await expect(async () => {
@@ -89,10 +95,10 @@ test('a long book loads its later pages while scrolling', async ({ page }) => {
 
 test('Share image produces a PNG', async ({ page }) => {
     await openPreview(page, { records });
-    await press(page, 'Share');
+    await pressControl(page, 'Share');
 
     const download = page.waitForEvent('download');
-    await press(page, 'Share image');
+    await pressControl(page, 'Share image');
 
     const bytes = await readFile(await (await download).path());
     expect(bytes.subarray(1, 4).toString()).toBe('PNG');

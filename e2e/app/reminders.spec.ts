@@ -3,7 +3,7 @@ import { expect, type Page, test } from '@playwright/test';
 import { buildSlot } from '@dev/testing/reminders';
 
 import { buyPlus } from '../support/plus';
-import { chooseInMenu, press, reopenPreview } from '../support/preview';
+import { chooseInMenu, pressControl, reopenPreview } from '../support/preview';
 import { listScheduled, openReminderOffer, openReminders, pickTime } from '../support/reminders';
 
 const listTimes = async (page: Page) => (await listScheduled(page)).map(({ time }) => time);
@@ -13,11 +13,11 @@ test('a second reminder shows a free user the paywall, and continues after buyin
 }) => {
     await openReminders(page, 'free', { slots: [buildSlot('08:00')] });
 
-    await press(page, /^Add a reminder/);
+    await pressControl(page, /^Add a reminder/);
 
     await expect(page.getByRole('button', { name: 'Restore purchase' })).toBeVisible();
     await buyPlus(page);
-    await press(page, 'Save');
+    await pressControl(page, 'Save');
     await expect(page.getByText('2 of 5 reminders')).toBeVisible();
 });
 
@@ -25,13 +25,13 @@ test('a window of 21:00-23:00 with quiet hours fires before 22:00 or at 07:00', 
     page,
 }) => {
     await openReminders(page, 'subscriber');
-    await press(page, 'Quiet hours', 'switch');
-    await press(page, 'Add a reminder');
-    await press(page, 'Random time', 'radio');
+    await pressControl(page, 'Quiet hours', 'switch');
+    await pressControl(page, 'Add a reminder');
+    await pressControl(page, 'Random time', 'radio');
     await pickTime(page, 'From', '21:00');
     await pickTime(page, 'Until', '23:00');
 
-    await press(page, 'Save');
+    await pressControl(page, 'Save');
 
     await expect.poll(async () => (await listTimes(page)).length).toBeGreaterThanOrEqual(6);
     expect((await listTimes(page)).filter((time) => !/^(21:\d\d|07:00)$/.test(time))).toEqual([]);
@@ -72,12 +72,12 @@ test('the offer after the first import returns from the widget help and sets the
 }) => {
     await openReminderOffer(page);
     await pickTime(page, 'Remind me at', '07:30');
-    await press(page, 'Add the widget');
+    await pressControl(page, 'Add the widget');
     await expect(page.getByText('How to add it')).toBeVisible();
     await expect(page.getByRole('dialog')).toBeHidden();
-    await press(page, 'Back');
+    await pressControl(page, 'Back');
 
-    await press(page, 'Turn on the reminder');
+    await pressControl(page, 'Turn on the reminder');
 
     await expect.poll(() => listTimes(page)).toEqual(Array(7).fill('07:30'));
     await expect(page.getByRole('dialog')).toBeHidden();
@@ -85,7 +85,7 @@ test('the offer after the first import returns from the widget help and sets the
 
 test('a double tap on Save adds one reminder', async ({ page }) => {
     await openReminders(page, 'subscriber');
-    await press(page, 'Add a reminder');
+    await pressControl(page, 'Add a reminder');
 
     await page.getByRole('button', { name: 'Save' }).dblclick();
 
@@ -95,13 +95,13 @@ test('a double tap on Save adds one reminder', async ({ page }) => {
 
 test('a draft returns with its options after buying from the sheet', async ({ page }) => {
     await openReminders(page, 'free');
-    await press(page, 'Add a reminder');
+    await pressControl(page, 'Add a reminder');
     await pickTime(page, 'Remind me at', '19:00');
-    await press(page, /^Random times/);
+    await pressControl(page, /^Random times/);
 
     await buyPlus(page);
 
-    await press(page, 'Random time', 'radio');
+    await pressControl(page, 'Random time', 'radio');
     await expect(page.getByLabel('Until', { exact: true })).toHaveValue('21:00');
 });
 

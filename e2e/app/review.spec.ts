@@ -3,7 +3,13 @@ import { expect, test } from '@playwright/test';
 import { buildBook, buildNotes } from '@dev/testing/libraryFactories';
 
 import { addToReview, buildEntitlementStores, finishRound, swipeRow } from '../support/plus';
-import { chooseInMenu, openPreview, openTab, press, reopenPreview } from '../support/preview';
+import {
+    chooseInMenu,
+    openPreview,
+    openTab,
+    pressControl,
+    reopenPreview,
+} from '../support/preview';
 
 const records = { books: [buildBook({ title: 'Tides' })], notes: buildNotes(12) };
 
@@ -14,24 +20,24 @@ test.beforeEach(async ({ page }) => {
 });
 
 test('finishes a review in rounds, and the notes return the next day', async ({ page }) => {
-    await press(page, 'Review 10 notes');
+    await pressControl(page, 'Review 10 notes');
     await finishRound(page, 10);
-    await press(page, 'Review 2 more');
+    await pressControl(page, 'Review 2 more');
     await finishRound(page, 2);
     await expect(page.getByRole('heading', { name: 'You’re all caught up' })).toBeVisible();
-    await press(page, 'Done');
+    await pressControl(page, 'Done');
     await expect(page.getByText('12 active', { exact: true })).toBeVisible();
 
     await chooseInMenu(page, /^Clock/, '+1 day');
 
     await expect(page.getByText('12 notes to review')).toBeVisible();
-    await press(page, 'Start');
+    await pressControl(page, 'Start');
     await expect(page.getByText('Comes back in 2 days')).toBeVisible();
 });
 
 test('a swipe pauses a note, which stays paused after reopening', async ({ page }) => {
     await swipeRow(page.getByRole('button', { name: /numbered 0/ }));
-    await press(page, 'Pause');
+    await pressControl(page, 'Pause');
     await expect(page.getByText('11 due · 11 active · 1 paused')).toBeVisible();
 
     await reopenPreview(page);
@@ -41,10 +47,10 @@ test('a swipe pauses a note, which stays paused after reopening', async ({ page 
 
 test('a swipe removes a note, and Undo brings it back', async ({ page }) => {
     await swipeRow(page.getByRole('button', { name: /numbered 0/ }));
-    await press(page, 'Remove');
+    await pressControl(page, 'Remove');
     await expect(page.getByText('11 due · 11 active')).toBeVisible();
 
-    await press(page, 'Undo');
+    await pressControl(page, 'Undo');
 
     await expect(page.getByText('12 due · 12 active')).toBeVisible();
 });
@@ -58,7 +64,7 @@ test('swiping a second row closes the first', async ({ page }) => {
 });
 
 test('a row opens its note', async ({ page }) => {
-    await press(page, /numbered 1 /);
+    await pressControl(page, /numbered 1 /);
 
     await expect(page.getByText('2 of 12')).toBeVisible();
 });

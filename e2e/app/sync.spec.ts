@@ -20,7 +20,7 @@ import {
 } from '../support/cloud';
 import { importDirectory } from '../support/import';
 import { buyPlus } from '../support/plus';
-import { chooseInMenu, openTab, press, reopenPreview } from '../support/preview';
+import { chooseInMenu, openTab, pressControl, reopenPreview } from '../support/preview';
 
 const note = buildNote();
 const records = { books: [buildBook()], notes: [note] };
@@ -30,13 +30,13 @@ const COVER_WIDTH = 60;
 test.describe.configure({ timeout: 240_000 });
 
 async function turnOnSync(page: Page) {
-    await press(page, 'Cloud sync', 'switch');
+    await pressControl(page, 'Cloud sync', 'switch');
     await expect(page.getByText(/^Up to date/)).toBeVisible();
 }
 
 async function favoritePick(page: Page) {
     await openTab(page, 'Home');
-    await press(page, 'Add to favorites');
+    await pressControl(page, 'Add to favorites');
 }
 
 async function readCloudNotes(backend: Backend, accountId: string) {
@@ -47,7 +47,7 @@ async function readCloudNotes(backend: Backend, accountId: string) {
 async function restoreOnNewDevice(browser: Browser, backend: Backend, accountId: string) {
     const page = await browser.newPage();
     await openConnectedPreview(page, backend, { isFirstLaunch: true });
-    await press(page, 'I already have a library');
+    await pressControl(page, 'I already have a library');
     await signInWith(page, /^Sign in and sync/, accountId);
     return page;
 }
@@ -67,9 +67,9 @@ test('a cover and a favorite reach a second device', async ({
     fixture.addBook({ coverJpeg }).addBookmark(note.highlight);
     await writeKoboVolume(testInfo.outputPath('volume'), fixture);
 
-    await press(page, 'Import');
+    await pressControl(page, 'Import');
     await importDirectory(page, testInfo.outputPath('volume'));
-    await press(page, 'See today’s pick');
+    await pressControl(page, 'See today’s pick');
     await favoritePick(page);
 
     await expect(secondPage.getByRole('button', { name: 'Remove from favorites' })).toBeVisible();
@@ -90,7 +90,7 @@ test('sync stops at a lapse and resumes at a renewal', async ({ page, backend })
     const pausedRow = page.getByRole('button', { name: /Sync is paused. Renew Linekept Plus/ });
     await expect(pausedRow).toBeVisible();
     await expect(readCloudNotes(backend, accountId)).rejects.toThrow('subscriptionRequired');
-    await otherDevice.sync();
+    await otherDevice.runSync();
     expect(await otherDevice.readNote(note.id)).toMatchObject({ favorite: false });
 
     await pausedRow.click();
@@ -121,8 +121,8 @@ test('a purchase before sign-in reaches the login, which survives a relaunch', a
     await backend.setTestAccount(accountId, buildClaims(accountId));
     await openConnectedPreview(page, backend, { records });
     await openTab(page, 'Settings');
-    await press(page, 'Cloud sync', 'switch');
-    await press(page, 'Start free trial');
+    await pressControl(page, 'Cloud sync', 'switch');
+    await pressControl(page, 'Start free trial');
     await signInWith(page, 'Continue', accountId);
     await expect(page.getByText(/^Up to date/)).toBeVisible();
 
@@ -137,15 +137,15 @@ test('another account gets nothing until the user chooses', async ({ page, backe
     const second = await backend.createSubscriber();
     await openSignedInPreview(page, backend, first.accountId, { records });
     await turnOnSync(page);
-    await press(page, /^Account/);
-    await press(page, 'Sign out');
+    await pressControl(page, /^Account/);
+    await pressControl(page, 'Sign out');
     await signInWith(page, /^Account/, second.accountId);
     await expect(page.getByText(/^Active until/)).toBeVisible();
 
-    await press(page, 'Cloud sync', 'switch');
+    await pressControl(page, 'Cloud sync', 'switch');
     await expect(page.getByText('This library is from another account')).toBeVisible();
     expect(await readCloudNotes(backend, second.accountId)).toEqual([]);
-    await press(page, /^Keep both/);
+    await pressControl(page, /^Keep both/);
 
     await expect.poll(() => readCloudNotes(backend, second.accountId)).toEqual([note]);
 });
@@ -155,9 +155,9 @@ test('Delete library removes the cloud records on request', async ({ page, backe
     await openSignedInPreview(page, backend, accountId, { records });
     await turnOnSync(page);
 
-    await press(page, 'Delete library');
-    await press(page, 'Also delete from the cloud', 'switch');
-    await press(page, 'Delete here and in the cloud');
+    await pressControl(page, 'Delete library');
+    await pressControl(page, 'Also delete from the cloud', 'switch');
+    await pressControl(page, 'Delete here and in the cloud');
 
     await expect(page.getByText('Your library was deleted')).toBeVisible();
     expect(await readCloudNotes(backend, accountId)).toEqual([]);
@@ -174,11 +174,11 @@ test('the Wireless screen follows an eReader from pairing to Unpair', async ({ p
     const eReader = await pairEReader(backend.apiUrl, await requestPairingCode(page));
     await expect(page.getByText('Waiting for the first sync')).toBeVisible();
     await eReader.uploadBooks(fixture.books);
-    await press(page, 'Refresh');
+    await pressControl(page, 'Refresh');
     await expect(page.getByRole('heading', { name: '1 note added' })).toBeVisible();
-    await press(page, 'Close');
-    await press(page, /^Kobo Libra Colour/);
-    await press(page, 'Unpair');
+    await pressControl(page, 'Close');
+    await pressControl(page, /^Kobo Libra Colour/);
+    await pressControl(page, 'Unpair');
 
     await expect(page.getByText('Not paired yet')).toBeVisible();
     await expect(eReader.uploadBooks(fixture.books)).rejects.toThrow('401');

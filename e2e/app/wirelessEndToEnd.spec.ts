@@ -10,7 +10,7 @@ import {
     requestPairingCode,
 } from '../support/cloud';
 import { importDirectory } from '../support/import';
-import { openPreview, press } from '../support/preview';
+import { openPreview, pressControl } from '../support/preview';
 import {
     acceptRisks,
     chooseArchive,
@@ -95,7 +95,7 @@ test('a volume paired on the setup page gives the app the records that Cable giv
         const setupPage = await browser.newPage();
         await openSetupPage(setupPage, setupSite.url);
         await writePickerVolume(setupPage);
-        await press(setupPage, 'Choose eReader');
+        await pressControl(setupPage, 'Choose eReader');
         await acceptRisks(setupPage);
         await chooseArchive(setupPage);
         await submitCode(setupPage, code);
@@ -113,7 +113,7 @@ test('a volume paired on the setup page gives the app the records that Cable giv
     });
 
     await test.step('refresh in the app', async () => {
-        await press(page, 'Refresh');
+        await pressControl(page, 'Refresh');
         await expect(page.getByRole('heading', { name: '40 notes added' })).toBeVisible();
         await expect(page.getByText('4 skipped (handwritten)')).toBeVisible();
     });
@@ -121,7 +121,7 @@ test('a volume paired on the setup page gives the app the records that Cable giv
     await test.step('compare with a cable import on another phone', async () => {
         const cablePage = await browser.newPage();
         await openPreview(cablePage);
-        await press(cablePage, 'Import my highlights');
+        await pressControl(cablePage, 'Import my highlights');
         await importDirectory(cablePage, volumeDirectory);
         await expect(cablePage.getByRole('heading', { name: '40 notes added' })).toBeVisible();
         const cableRecords = await readComparableRecords(cablePage);
@@ -132,7 +132,7 @@ test('a volume paired on the setup page gives the app the records that Cable giv
     });
 
     await test.step('the app shows the eReader’s cover', async () => {
-        await press(page, 'Open My Library');
+        await pressControl(page, 'Open My Library');
         await expect(
             page.getByRole('button', { name: /storeKepub/ }).locator('img'),
         ).toHaveJSProperty('naturalWidth', 60);

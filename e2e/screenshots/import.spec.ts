@@ -1,7 +1,7 @@
 import { expect, test, type Page } from '@playwright/test';
 
 import { chooseFiles, createJsonFile, importVolume } from '../support/import';
-import { openPreview, press } from '../support/preview';
+import { openPreview, pressControl } from '../support/preview';
 import { captureScreen } from '../support/screenshots';
 
 async function captureHeading(page: Page, heading: string | RegExp, name: string) {
@@ -11,40 +11,40 @@ async function captureHeading(page: Page, heading: string | RegExp, name: string
 
 test.beforeEach(async ({ page }) => {
     await openPreview(page);
-    await press(page, 'Import my highlights');
+    await pressControl(page, 'Import my highlights');
 });
 
 test('cable import', async ({ page }) => {
-    await press(page, /^Cable/);
+    await pressControl(page, /^Cable/);
     await captureScreen(page, 'import-cable');
-    await press(page, 'Don’t see your eReader?');
+    await pressControl(page, 'Don’t see your eReader?');
     await captureScreen(page, 'import-cable-help');
-    await press(page, 'Try again');
-    await press(page, 'Slow cable');
+    await pressControl(page, 'Try again');
+    await pressControl(page, 'Slow cable');
     await expect(page.getByLabel(/^Books: ([3-9]|\d\d)/)).toBeVisible();
     await captureScreen(page, 'import-progress');
-    await press(page, 'Cancel');
+    await pressControl(page, 'Cancel');
 });
 
 test('results and history', async ({ page }) => {
     await importVolume(page, 'No highlights');
     await captureHeading(page, 'No highlights found', 'import-result-empty');
-    await press(page, 'Close');
+    await pressControl(page, 'Close');
     await importVolume(page, 'Unrelated damage');
     await captureHeading(page, /notes added/, 'import-result');
-    await press(page, 'Close');
+    await pressControl(page, 'Close');
     await importVolume(page, 'Sample eReader');
     await captureHeading(page, 'Already up to date', 'import-result-unchanged');
-    await press(page, 'Close');
+    await pressControl(page, 'Close');
     await captureScreen(page, 'import-choose');
-    await press(page, /by cable/);
+    await pressControl(page, /by cable/);
     await captureScreen(page, 'import-history');
-    await press(page, /1 warning/);
+    await pressControl(page, /1 warning/);
     await captureScreen(page, 'import-history-details');
 });
 
 test('cable failures', async ({ page }) => {
-    await press(page, /^Cable/);
+    await pressControl(page, /^Cable/);
     for (const choice of [
         'Access denied',
         'Wrong directory',
@@ -54,16 +54,16 @@ test('cable failures', async ({ page }) => {
         'Damaged notes',
         'Database too large',
     ]) {
-        await press(page, 'Choose my eReader');
-        await press(page, choice);
+        await pressControl(page, 'Choose my eReader');
+        await pressControl(page, choice);
         await expect(page.getByText('Nothing in your library has changed.')).toBeVisible();
         await captureScreen(page, `import-failure-${choice.toLowerCase().replaceAll(' ', '-')}`);
-        await press(page, 'Close');
+        await pressControl(page, 'Close');
     }
 });
 
 test('file import', async ({ page }) => {
-    await press(page, /^File/);
+    await pressControl(page, /^File/);
     await captureScreen(page, 'import-file');
     for (const [name, text] of Object.entries({
         'invalid-file': '{}',
@@ -73,11 +73,11 @@ test('file import', async ({ page }) => {
         await chooseFiles(page, 'Choose the file', createJsonFile(text));
         await expect(page.getByText('Nothing in your library has changed.')).toBeVisible();
         await captureScreen(page, `import-failure-${name}`);
-        await press(page, 'Close');
+        await pressControl(page, 'Close');
     }
 });
 
 test('compatibility', async ({ page }) => {
-    await press(page, 'Which eReaders work?');
+    await pressControl(page, 'Which eReaders work?');
     await captureScreen(page, 'compatibility');
 });

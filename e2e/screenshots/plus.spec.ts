@@ -1,13 +1,13 @@
 import { expect, type Page, test } from '@playwright/test';
 
 import { buildEntitlementStores } from '../support/plus';
-import { chooseInMenu, openPreview, openTab, press } from '../support/preview';
+import { chooseInMenu, openPreview, openTab, pressControl } from '../support/preview';
 import { captureScreen } from '../support/screenshots';
 
 async function openPaywall(page: Page, stores?: Record<string, object>) {
     await openPreview(page, { stores });
     await openTab(page, 'Settings');
-    await press(page, /^Linekept Plus/);
+    await pressControl(page, /^Linekept Plus/);
 }
 
 /** With large text, the checkout follows the last benefit instead of being a fixed footer. */
@@ -19,30 +19,30 @@ test('purchase', async ({ page }) => {
     await openPaywall(page);
     await captureScreen(page, 'paywall');
     await captureCheckout(page, 'paywall-scrolled');
-    await press(page, 'Privacy');
+    await pressControl(page, 'Privacy');
     await captureScreen(page, 'privacy');
-    await press(page, 'Back');
+    await pressControl(page, 'Back');
     for (const outcome of ['cancelled', 'failed']) {
         await chooseInMenu(page, 'Purchase outcome', outcome);
-        await press(page, 'Start free trial');
+        await pressControl(page, 'Start free trial');
         await captureCheckout(page, `paywall-${outcome}`);
     }
     await chooseInMenu(page, 'Purchase outcome', 'success');
-    await press(page, 'Start free trial');
+    await pressControl(page, 'Start free trial');
     await captureScreen(page, 'paywall-success');
-    await press(page, 'Continue');
+    await pressControl(page, 'Continue');
     await captureScreen(page, 'settings-trial');
-    await press(page, /^Linekept Plus/);
+    await pressControl(page, /^Linekept Plus/);
     await captureScreen(page, 'paywall-subscribed');
 });
 
 test('after a lapse', async ({ page }) => {
     await openPaywall(page, buildEntitlementStores('lapsed'));
     await expect(page.getByText('$2.99 a month')).toBeVisible();
-    await press(page, 'Restore purchase');
+    await pressControl(page, 'Restore purchase');
     await expect(page.getByText('No active subscription was found.')).toBeVisible();
     await captureCheckout(page, 'paywall-lapsed');
-    await press(page, 'Close');
+    await pressControl(page, 'Close');
     await captureScreen(page, 'settings-lapsed');
 });
 

@@ -3,7 +3,7 @@ import { expect, type Page, test } from '@playwright/test';
 import { buildSampleRecords } from '@/services/sample/sampleLibrary';
 
 import { addToReview, buildEntitlementStores } from '../support/plus';
-import { chooseInMenu, openPreview, openTab, press } from '../support/preview';
+import { chooseInMenu, openPreview, openTab, pressControl } from '../support/preview';
 import { captureScreen } from '../support/screenshots';
 
 const records = buildSampleRecords(Date.now());
@@ -53,13 +53,13 @@ for (const [state, outcome] of Object.entries(READ_OUTCOMES_BY_STATE)) {
             await openTab(page, 'Library');
             await expect(page.getByRole('button', { name: 'Insights' })).toBeVisible();
             await applyReadOutcome(page);
-            await press(page, /^The Tide Clerk/);
+            await pressControl(page, /^The Tide Clerk/);
             await captureState(page, 'book');
-            await press(page, 'Back');
-            await press(page, 'Insights');
+            await pressControl(page, 'Back');
+            await pressControl(page, 'Insights');
             await captureState(page, 'insights');
-            await press(page, 'Back');
-            await press(page, /^Search titles/);
+            await pressControl(page, 'Back');
+            await pressControl(page, /^Search titles/);
             await page.getByRole('searchbox').fill('look');
             await captureState(page, 'search');
         });
@@ -74,9 +74,9 @@ for (const [state, outcome] of Object.entries(READ_OUTCOMES_BY_STATE)) {
                 duplicates: 'Duplicates',
                 removed: 'Removed',
             })) {
-                await press(page, rowName);
+                await pressControl(page, rowName);
                 await captureState(page, screenName);
-                await press(page, 'Back');
+                await pressControl(page, 'Back');
             }
         });
 
@@ -90,7 +90,7 @@ for (const [state, outcome] of Object.entries(READ_OUTCOMES_BY_STATE)) {
             await openTab(page, 'Review');
             await expect(page.getByRole('button', { name: 'Add notes to review' })).toBeVisible();
             await applyReadOutcome(page);
-            await press(page, 'Add notes to review');
+            await pressControl(page, 'Add notes to review');
             await captureState(page, 'review-add');
         });
 
@@ -99,7 +99,7 @@ for (const [state, outcome] of Object.entries(READ_OUTCOMES_BY_STATE)) {
             await addToReview(page, 'All favorites');
             await expect(page.getByTestId('swipe-row').first()).toBeVisible();
             await applyReadOutcome(page);
-            await press(page, /^Review \d+ notes/);
+            await pressControl(page, /^Review \d+ notes/);
             await captureState(page, 'review-card');
         });
     });

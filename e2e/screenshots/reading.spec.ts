@@ -3,7 +3,7 @@ import { expect, test } from '@playwright/test';
 import { buildSampleRecords } from '@/services/sample/sampleLibrary';
 import { hardContentRecords } from '@dev/testing/hardContent';
 
-import { openPreview, openTab, press } from '../support/preview';
+import { openPreview, openTab, pressControl } from '../support/preview';
 import { captureScreen } from '../support/screenshots';
 
 const records = buildSampleRecords(Date.now());
@@ -16,20 +16,20 @@ test('reading', async ({ page }) => {
     await captureScreen(page, 'favorites');
     await openTab(page, 'Library');
     await captureScreen(page, 'library');
-    await press(page, /^The Tide Clerk/);
+    await pressControl(page, /^The Tide Clerk/);
     await captureScreen(page, 'book');
-    await press(page, /^I was hired/);
+    await pressControl(page, /^I was hired/);
     await captureScreen(page, 'note');
-    await press(page, 'Share');
+    await pressControl(page, 'Share');
     await captureScreen(page, 'share-ink');
-    await press(page, 'Paper', 'radio');
-    await press(page, 'Include my note', 'switch');
+    await pressControl(page, 'Paper', 'radio');
+    await pressControl(page, 'Include my note', 'switch');
     await captureScreen(page, 'share-paper');
 });
 
 test('search', async ({ page }) => {
     await openPreview(page, { records });
-    await press(page, 'Search');
+    await pressControl(page, 'Search');
     await captureScreen(page, 'search-prompt');
     await page.getByRole('searchbox').fill('look');
     await captureScreen(page, 'search');
@@ -40,19 +40,19 @@ test('search', async ({ page }) => {
 test('first launch and the sample library', async ({ page }) => {
     await openPreview(page, { isFirstLaunch: true });
     await captureScreen(page, 'onboarding');
-    await press(page, 'Explore the sample library');
+    await pressControl(page, 'Explore the sample library');
     await expect(page.getByTestId('featured-card')).toBeVisible();
     await captureScreen(page, 'sample-home');
     await openTab(page, 'Library');
     await captureScreen(page, 'sample-library');
-    await press(page, /^The Tide Clerk/);
-    await press(page, /^I was hired/);
+    await pressControl(page, /^The Tide Clerk/);
+    await pressControl(page, /^I was hired/);
     await captureScreen(page, 'sample-note');
-    await press(page, 'Back');
-    await press(page, 'Back');
+    await pressControl(page, 'Back');
+    await pressControl(page, 'Back');
     await openTab(page, 'Review');
     await captureScreen(page, 'sample-review');
-    await press(page, 'Leave the sample library');
+    await pressControl(page, 'Leave the sample library');
     await openTab(page, 'Home');
     await captureScreen(page, 'home-empty');
     await openTab(page, 'Library');
@@ -68,10 +68,10 @@ test('settings', async ({ page }) => {
     await openTab(page, 'Settings');
     await captureScreen(page, 'settings');
     await captureScreen(page, 'settings-scrolled', page.getByText('Delete library'));
-    await press(page, /^Appearance/);
+    await pressControl(page, /^Appearance/);
     await captureScreen(page, 'settings-appearance');
-    await press(page, 'Close');
-    await press(page, /^Language/);
+    await pressControl(page, 'Close');
+    await pressControl(page, /^Language/);
     await captureScreen(page, 'settings-language');
 });
 
@@ -84,16 +84,16 @@ test('hard content', async ({ page }) => {
     await openTab(page, 'Library');
     await captureScreen(page, 'hard-library');
     await openTab(page, 'Home');
-    await press(page, /^Today’s pick/i);
+    await pressControl(page, /^Today’s pick/i);
     await captureScreen(page, 'hard-book');
-    await press(page, /^A long paragraph/);
-    await press(page, 'Share');
+    await pressControl(page, /^A long paragraph/);
+    await pressControl(page, 'Share');
     await captureScreen(page, 'hard-share');
     await expect(page.getByRole('dialog').getByRole('button', { name: 'Copy' })).toBeInViewport();
-    await press(page, 'Close');
+    await pressControl(page, 'Close');
     for (const name of ['long', 'annotation-only', 'chinese', 'arabic']) {
         await captureScreen(page, `hard-note-${name}`);
-        await press(page, 'Next note');
+        await pressControl(page, 'Next note');
     }
     await captureScreen(page, 'hard-note-emoji');
 });
@@ -104,15 +104,15 @@ test('hard content in lists', async ({ page }) => {
     await openPreview(page, { records: { books, notes: favoriteNotes } });
     await openTab(page, 'Favorites');
     await captureScreen(page, 'hard-favorites');
-    await press(page, 'Has my note', 'checkbox');
+    await pressControl(page, 'Has my note', 'checkbox');
     await captureScreen(page, 'hard-favorites-annotated');
-    await press(page, 'Blue', 'checkbox');
+    await pressControl(page, 'Blue', 'checkbox');
     await captureScreen(page, 'favorites-filtered-empty');
     await openTab(page, 'Library');
-    await press(page, 'Insights');
+    await pressControl(page, 'Insights');
     await captureScreen(page, 'hard-insights', page.getByLabel(/^A Complete.*highlights$/));
-    await press(page, 'Back');
-    await press(page, /^Search titles/);
+    await pressControl(page, 'Back');
+    await pressControl(page, /^Search titles/);
     await page.getByRole('searchbox').fill('long');
     await captureScreen(page, 'hard-search');
 });

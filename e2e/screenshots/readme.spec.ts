@@ -5,7 +5,7 @@ import { lightColors } from '@/theme/tokens';
 
 import { DEVICES, emulateDevice } from '../support/devices';
 import { addToReview, buildEntitlementStores } from '../support/plus';
-import { openPreview, openTab, press } from '../support/preview';
+import { openPreview, openTab, pressControl } from '../support/preview';
 import { takeSettledScreenshot } from '../support/screenshots';
 
 const { books, notes } = buildSampleRecords(Date.now());
@@ -34,17 +34,17 @@ test('image for the README', async ({ page }) => {
     const home = await takeSettledScreenshot(page);
     await openTab(page, 'Library');
     const library = await takeSettledScreenshot(page);
-    await press(page, /^Notes on Looking Twice/);
+    await pressControl(page, /^Notes on Looking Twice/);
     const book = await takeSettledScreenshot(page);
-    await press(page, 'Back');
-    await press(page, /^Search titles/);
+    await pressControl(page, 'Back');
+    await pressControl(page, /^Search titles/);
     await page.getByRole('searchbox').fill('look');
     await page.getByRole('searchbox').blur();
     const search = await takeSettledScreenshot(page);
-    await press(page, 'Back');
+    await pressControl(page, 'Back');
     await openTab(page, 'Review');
     await addToReview(page, 'All favorites');
-    await press(page, /^Review \d+ notes/);
+    await pressControl(page, /^Review \d+ notes/);
     await expect(page.getByRole('button', { name: 'Undo' })).toBeHidden();
     await page.emulateMedia({ colorScheme: 'dark' });
     const review = await takeSettledScreenshot(page);

@@ -5,7 +5,7 @@ import { hardContentRecords } from '@dev/testing/hardContent';
 import { buildSettings, buildSlot } from '@dev/testing/reminders';
 
 import { buildEntitlementStores } from '../support/plus';
-import { openPreview, openTab, press } from '../support/preview';
+import { openPreview, openTab, pressControl } from '../support/preview';
 import { openReminderOffer, openReminders, pickTime } from '../support/reminders';
 import { captureScreen } from '../support/screenshots';
 
@@ -17,21 +17,21 @@ const settings = buildSettings(
 test('reminders of a subscriber', async ({ page }) => {
     await openReminders(page, 'subscriber', settings);
     await captureScreen(page, 'reminders');
-    await press(page, /At a random time/);
+    await pressControl(page, /At a random time/);
     await captureScreen(page, 'reminders-edit-window');
     await pickTime(page, 'Until', '12:00');
     await captureScreen(page, 'reminders-edit-error');
-    await press(page, 'Close');
-    await press(page, /^From – until/);
+    await pressControl(page, 'Close');
+    await pressControl(page, /^From – until/);
     await captureScreen(page, 'reminders-quiet-hours');
 });
 
 test('reminders of a free user', async ({ page }) => {
     await openReminders(page, 'free');
     await captureScreen(page, 'reminders-empty');
-    await press(page, 'Add a reminder');
+    await pressControl(page, 'Add a reminder');
     await captureScreen(page, 'reminders-add-free');
-    await press(page, 'Save');
+    await pressControl(page, 'Save');
     await captureScreen(page, 'reminders-free');
 });
 
@@ -53,9 +53,9 @@ test('reminders without exact alarms', async ({ page }) => {
 
 test('the offer after the first import', async ({ page }) => {
     await openReminderOffer(page);
-    await press(page, 'Add the widget');
+    await pressControl(page, 'Add the widget');
     await captureScreen(page, 'widgets-from-offer');
-    await press(page, 'Back');
+    await pressControl(page, 'Back');
     await captureScreen(page, 'reminders-offer');
 });
 
@@ -63,14 +63,14 @@ test('widget help', async ({ page }) => {
     const { books, notes } = buildSampleRecords(Date.now());
     await openPreview(page);
     await openTab(page, 'Settings');
-    await press(page, 'Widgets');
+    await pressControl(page, 'Widgets');
     await captureScreen(page, 'widgets-empty');
     await page.evaluate((seed) => window.linekept.seedLibrary(seed), {
         books,
         notes: notes.filter((note) => note.highlight && note.annotation).slice(0, 1),
     });
     for (const size of ['Small', 'Medium', 'Large', 'Lock Screen']) {
-        await press(page, size, 'radio');
+        await pressControl(page, size, 'radio');
         await captureScreen(page, `widgets-${size.toLowerCase().replace(' ', '-')}`);
     }
 });
@@ -80,7 +80,7 @@ test('widget help with hard content', async ({ page }) => {
     const stores = buildEntitlementStores('subscriber');
     await openPreview(page, { records: { books, notes: notes.slice(0, 1) }, stores });
     await openTab(page, 'Settings');
-    await press(page, 'Widgets');
-    await press(page, 'Large', 'radio');
+    await pressControl(page, 'Widgets');
+    await pressControl(page, 'Large', 'radio');
     await captureScreen(page, 'widgets-hard');
 });

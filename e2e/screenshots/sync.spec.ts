@@ -5,7 +5,7 @@ import { buildBook, buildNotes } from '@dev/testing/libraryFactories';
 
 import { expect, openSignedInPreview, openWireless, test } from '../support/cloud';
 import { buildEntitlementStores } from '../support/plus';
-import { chooseInMenu, openPreview, openTab, press } from '../support/preview';
+import { chooseInMenu, openPreview, openTab, pressControl } from '../support/preview';
 import { captureScreen } from '../support/screenshots';
 
 const FAKE_SERVER_SECTION = /^Fake server/;
@@ -23,29 +23,29 @@ async function captureWhenShown(page: Page, text: string | RegExp, name: string)
 async function openSyncedSettings(page: Page) {
     await openPreview(page, { stores: subscriberStores, records: buildSampleRecords(Date.now()) });
     await openTab(page, 'Settings');
-    await press(page, 'Cloud sync', 'switch');
+    await pressControl(page, 'Cloud sync', 'switch');
     await expect(page.getByText(/^Up to date/)).toBeVisible();
     await captureScreen(page, 'settings-synced');
 }
 
 test('an existing library', async ({ page }) => {
     await openPreview(page, { stores: fakeBackendStores, isFirstLaunch: true });
-    await press(page, 'I already have a library');
+    await pressControl(page, 'I already have a library');
     await captureWhenShown(page, 'Welcome back', 'onboarding-existing-library');
 });
 
 test('account and deletion', async ({ page }) => {
     await openSyncedSettings(page);
-    await press(page, /^Account/);
+    await pressControl(page, /^Account/);
     await captureWhenShown(page, 'Sign out', 'account');
-    await press(page, 'Close');
+    await pressControl(page, 'Close');
     await chooseInMenu(page, 'API outcome', 'offline');
-    await press(page, 'Delete library');
+    await pressControl(page, 'Delete library');
     await captureWhenShown(page, 'Delete your library?', 'delete-library');
-    await press(page, 'Also delete from the cloud', 'switch');
-    await press(page, 'Delete here and in the cloud');
+    await pressControl(page, 'Also delete from the cloud', 'switch');
+    await pressControl(page, 'Delete here and in the cloud');
     await captureWhenShown(page, /Nothing was deleted/, 'delete-library-offline');
-    await press(page, 'Cancel');
+    await pressControl(page, 'Cancel');
     await captureScreen(page, 'settings-offline', page.getByText(/Changes will sync later/));
 });
 
@@ -53,18 +53,18 @@ test('conflicts and interruptions', async ({ page }) => {
     await openSyncedSettings(page);
     await chooseInMenu(page, FAKE_SERVER_SECTION, 'Delete the cloud library');
     await captureWhenShown(page, 'Your cloud library was deleted', 'sync-cloud-deleted');
-    await press(page, /^Upload this library/);
+    await pressControl(page, /^Upload this library/);
     await expect(page.getByText(/^Up to date/)).toBeVisible();
     await chooseInMenu(page, FAKE_SERVER_SECTION, 'Use another login next');
     await chooseInMenu(page, FAKE_SERVER_SECTION, 'Expire the sign-in');
     await openTab(page, 'Home');
     await captureWhenShown(page, 'Sign in again to keep syncing.', 'home-sign-in-again');
-    await press(page, 'Sign in');
+    await pressControl(page, 'Sign in');
     await captureWhenShown(page, 'This library is from another account', 'sync-other-account');
-    await press(page, /^Replace this device/);
+    await pressControl(page, /^Replace this device/);
     await captureWhenShown(page, 'Delete your library?', 'sync-confirm-replace');
-    await press(page, 'Back');
-    await press(page, /^Keep both/);
+    await pressControl(page, 'Back');
+    await pressControl(page, /^Keep both/);
     await openTab(page, 'Settings');
     await chooseInMenu(page, 'Subscription', 'lapsed');
     await captureWhenShown(page, /^Sync is paused/, 'settings-sync-paused');
@@ -77,7 +77,7 @@ test('first sync', async ({ page, backend }) => {
     let pushCount = 0;
     // The books and the first batch of notes reach the server; later pushes stay pending.
     await page.route('**/sync/push', (route) => (++pushCount <= 2 ? route.continue() : undefined));
-    await press(page, 'Cloud sync', 'switch');
+    await pressControl(page, 'Cloud sync', 'switch');
     await captureWhenShown(page, /^Uploading/, 'settings-uploading');
     await openTab(page, 'Home');
     await captureScreen(page, 'home-uploading');
@@ -98,29 +98,29 @@ test('wireless', async ({ page }) => {
     await captureWhenShown(page, 'See Linekept Plus', 'wireless-locked');
     await chooseInMenu(page, 'Subscription', 'subscriber');
     await captureWhenShown(page, 'Not signed in', 'wireless-signed-out');
-    await press(page, 'Sign in');
+    await pressControl(page, 'Sign in');
     await captureWhenShown(page, 'Not paired yet', 'wireless-unpaired');
-    await press(page, 'Get a pairing code');
+    await pressControl(page, 'Get a pairing code');
     await captureWhenShown(page, 'Your pairing code', 'wireless-code');
     await page.clock.fastForward('11:00');
     await captureWhenShown(page, /^This code has expired/, 'wireless-code-expired');
     await chooseInMenu(page, FAKE_SERVER_SECTION, 'Pair an eReader');
     await captureWhenShown(page, 'Waiting for the first sync', 'wireless-waiting');
     await chooseInMenu(page, FAKE_SERVER_SECTION, 'Sync the eReader');
-    await press(page, 'Refresh');
+    await pressControl(page, 'Refresh');
     await captureWhenShown(page, /notes added$/, 'wireless-result');
 });
 
 test('wireless failures', async ({ page }) => {
     await openPreview(page, { stores: subscriberStores });
     await openWireless(page);
-    await press(page, 'Sign in');
+    await pressControl(page, 'Sign in');
     await chooseInMenu(page, FAKE_SERVER_SECTION, 'Pair an eReader');
     await chooseInMenu(page, FAKE_SERVER_SECTION, 'Sync the eReader');
     await captureWhenShown(page, /^Last sync/, 'wireless-paired');
-    await press(page, /^Kobo Libra Colour/);
+    await pressControl(page, /^Kobo Libra Colour/);
     await captureWhenShown(page, /^Once unpaired/, 'wireless-unpair');
-    await press(page, 'Close');
+    await pressControl(page, 'Close');
     await chooseInMenu(page, 'API outcome', 'offline');
     await captureWhenShown(page, /^You’re offline/, 'wireless-offline');
     await chooseInMenu(page, 'API outcome', 'normal');
@@ -129,6 +129,6 @@ test('wireless failures', async ({ page }) => {
     await chooseInMenu(page, 'Subscription', 'subscriber');
     await expect(page.getByRole('alert').getByText(/^You’re offline/)).toBeHidden();
     await chooseInMenu(page, 'API outcome', 'timeout');
-    await press(page, 'Refresh');
+    await pressControl(page, 'Refresh');
     await captureWhenShown(page, 'Refreshing…', 'wireless-refreshing');
 });

@@ -2,7 +2,7 @@ import { test as baseTest, expect, type Page } from '@playwright/test';
 
 import { type Backend, startBackend } from '@dev/backend/startBackend';
 
-import { openPreview, openTab, press } from './preview';
+import { openPreview, openTab, pressControl } from './preview';
 
 type PreviewOptions = Parameters<typeof openPreview>[1];
 
@@ -18,7 +18,7 @@ export const test = baseTest.extend<object, { backend: Backend }>({
         async ({}, use, { project }) => {
             const backend = await startBackend({ allowedOrigins: [String(project.use.baseURL)] });
             await use(backend);
-            await backend.stop();
+            await backend.stopBackend();
         },
         { scope: 'worker', timeout: BACKEND_START_TIMEOUT_MS },
     ],
@@ -34,7 +34,7 @@ export function openConnectedPreview(page: Page, backend: Backend, options: Prev
 
 /** Presses the button `name`, then chooses `accountId` on the provider's page. */
 export async function signInWith(page: Page, name: string | RegExp, accountId: string) {
-    const [popup] = await Promise.all([page.waitForEvent('popup'), press(page, name)]);
+    const [popup] = await Promise.all([page.waitForEvent('popup'), pressControl(page, name)]);
     const closed = popup.waitForEvent('close', { timeout: 90_000 });
     await popup.getByRole('link', { name: accountId, exact: true }).click({ noWaitAfter: true });
     await closed;
@@ -55,13 +55,13 @@ export async function openSignedInPreview(
 
 export async function openWireless(page: Page): Promise<void> {
     await openTab(page, 'Settings');
-    await press(page, 'Import');
-    await press(page, /^Wireless/);
+    await pressControl(page, 'Import');
+    await pressControl(page, /^Wireless/);
 }
 
 /** Resolves to the code as the Wireless screen shows it, such as `ABCD-EFGH`. */
 export async function requestPairingCode(page: Page): Promise<string> {
-    await press(page, 'Get a pairing code');
+    await pressControl(page, 'Get a pairing code');
     return page.getByText(/^[0-9A-Z]{4}-[0-9A-Z]{4}$/).innerText();
 }
 

@@ -4,7 +4,7 @@ import { createKoboFixture } from '@dev/kobo/koboFixture';
 import { writeKoboVolume } from '@dev/kobo/writeKoboVolume';
 
 import { importDirectory } from './import';
-import { press } from './preview';
+import { pressControl } from './preview';
 
 const RESIZED_HIGHLIGHTS = [
     [
@@ -32,7 +32,7 @@ export async function importFerryBook(page: Page, testInfo: TestInfo, state: 'fi
 
 /** Waits for the sheet to arrive: clicking a row that is still off screen scrolls the whole app. */
 export async function openMoreMenu(page: Page) {
-    await press(page, 'More');
+    await pressControl(page, 'More');
     await expect(page.getByRole('button', { name: /^Remove (note|book)/ })).toBeInViewport({
         ratio: 1,
     });
@@ -41,5 +41,5 @@ export async function openMoreMenu(page: Page) {
 /** Removes the note or the book on screen. */
 export async function removeFromMenu(page: Page, kind: 'note' | 'book') {
     await openMoreMenu(page);
-    await press(page, new RegExp(`^Remove ${kind}`));
+    await pressControl(page, new RegExp(`^Remove ${kind}`));
 }

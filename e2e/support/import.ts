@@ -1,6 +1,6 @@
 import type { FileChooser, Page } from '@playwright/test';
 
-import { press } from './preview';
+import { pressControl } from './preview';
 
 /** Clicks `buttonName`, which opens a file input, and gives it `files`. */
 export async function chooseFiles(
@@ -10,28 +10,28 @@ export async function chooseFiles(
 ): Promise<void> {
     const [chooser] = await Promise.all([
         page.waitForEvent('filechooser'),
-        press(page, buttonName),
+        pressControl(page, buttonName),
     ]);
     await chooser.setFiles(files);
 }
 
 /** From Choose Import, picks the preview's volume `choice`, such as "Sample eReader". */
 export async function importVolume(page: Page, choice: string): Promise<void> {
-    await press(page, /^Cable/);
-    await press(page, 'Choose my eReader');
-    await press(page, choice);
+    await pressControl(page, /^Cable/);
+    await pressControl(page, 'Choose my eReader');
+    await pressControl(page, choice);
 }
 
 /** From Choose Import, imports `rootDirectory` by cable. */
 export async function importDirectory(page: Page, rootDirectory: string): Promise<void> {
-    await press(page, /^Cable/);
-    await press(page, 'Choose my eReader');
+    await pressControl(page, /^Cable/);
+    await pressControl(page, 'Choose my eReader');
     await chooseFiles(page, 'A directory on this computer', rootDirectory);
 }
 
 /** From Choose Import, imports the export file at `filePath`. */
 export async function importFile(page: Page, filePath: string): Promise<void> {
-    await press(page, /^File/);
+    await pressControl(page, /^File/);
     await chooseFiles(page, 'Choose the file', filePath);
 }
 

@@ -2,7 +2,7 @@ import { expect, type Locator, type Page } from '@playwright/test';
 
 import { buildEntitlementCache, type EntitlementPreset } from '@dev/billing/presets';
 
-import { press } from './preview';
+import { pressControl } from './preview';
 
 /** The `stores` option of `openPreview` for a user in the state `preset`. */
 export function buildEntitlementStores(preset: EntitlementPreset) {
@@ -12,13 +12,13 @@ export function buildEntitlementStores(preset: EntitlementPreset) {
 
 /** Subscribes on the open paywall, and leaves it. */
 export async function buyPlus(page: Page): Promise<void> {
-    await press(page, /^(Start free trial|Subscribe)$/);
-    await press(page, 'Continue');
+    await pressControl(page, /^(Start free trial|Subscribe)$/);
+    await pressControl(page, 'Continue');
 }
 
 /** On the Review tab, adds the book or "All favorites" whose name starts with `name`. */
 export async function addToReview(page: Page, name: string): Promise<void> {
-    await press(page, 'Add notes to review');
+    await pressControl(page, 'Add notes to review');
     await page
         .getByRole('dialog')
         .getByRole('button', { name: new RegExp(`^${name}`) })
@@ -43,6 +43,6 @@ export async function finishRound(page: Page, cardCount: number): Promise<void> 
         await expect(
             page.getByText(`${cardNumber} of ${cardCount}`, { exact: true }),
         ).toBeVisible();
-        await press(page, cardNumber < cardCount ? 'Next' : 'Finish');
+        await pressControl(page, cardNumber < cardCount ? 'Next' : 'Finish');
     }
 }

@@ -38,7 +38,7 @@ export async function reopenPreview(page: Page): Promise<void> {
 }
 
 /** Clicks the control with this role and accessible name. A string must match the whole name. */
-export function press(
+export function pressControl(
     page: Page,
     name: string | RegExp,
     role: Parameters<Page['getByRole']>[0] = 'button',
@@ -47,12 +47,12 @@ export function press(
 }
 
 export function openTab(page: Page, name: string): Promise<void> {
-    return press(page, name, 'tab');
+    return pressControl(page, name, 'tab');
 }
 
 /** Opens the development menu, clicks `choice` in its section `title`, and closes it. */
 export async function chooseInMenu(page: Page, title: string | RegExp, choice: string) {
-    await press(page, 'Development menu');
+    await pressControl(page, 'Development menu');
     await page.getByRole('group', { name: title }).getByLabel(choice, { exact: true }).click();
-    await press(page, 'Close menu');
+    await pressControl(page, 'Close menu');
 }

@@ -7,7 +7,7 @@ import type { EntitlementPreset } from '@dev/billing/presets';
 
 import { importVolume } from './import';
 import { buildEntitlementStores } from './plus';
-import { openPreview, openTab, press } from './preview';
+import { openPreview, openTab, pressControl } from './preview';
 
 /** Opens the Reminders screen on a library with notes and favorites. */
 export async function openReminders(
@@ -25,15 +25,15 @@ export async function openReminders(
         },
     });
     await openTab(page, 'Settings');
-    await press(page, /^Reminders/);
+    await pressControl(page, /^Reminders/);
 }
 
 /** Imports the sample eReader into an empty app, and waits for the offer on Home. */
 export async function openReminderOffer(page: Page): Promise<void> {
     await openPreview(page);
-    await press(page, 'Import my highlights');
+    await pressControl(page, 'Import my highlights');
     await importVolume(page, 'Sample eReader');
-    await press(page, 'See today’s pick');
+    await pressControl(page, 'See today’s pick');
     await expect(page.getByText('One highlight, every morning?')).toBeVisible();
 }
 

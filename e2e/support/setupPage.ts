@@ -10,7 +10,7 @@ import { createKoboFixture } from '@dev/kobo/koboFixture';
 import { NICKEL_MENU_STAND_IN } from '@dev/testing/setupPage';
 
 import { NICKEL_MENU_RELEASE } from '../../web/setup/install/nickelMenu';
-import { press } from './preview';
+import { pressControl } from './preview';
 import { startSetupSite, type SetupSite } from './setupSite';
 
 export type VolumeFiles = Record<string, string | Uint8Array>;
@@ -23,7 +23,7 @@ export const test = base.extend<{ account: Account }, { setupSite: SetupSite }>(
         async ({}, use, { project }) => {
             const site = await startSetupSite([new URL(project.use.baseURL ?? '').origin]);
             await use(site);
-            await site.stop();
+            await site.stopSite();
         },
         // A first run compiles the server and the uploader.
         { scope: 'worker', timeout: 1_800_000 },
@@ -134,7 +134,7 @@ export async function writeFiles(directory: string, files: VolumeFiles): Promise
 
 export async function acceptRisks(page: Page): Promise<void> {
     await page.getByLabel('I understand the risk').check();
-    await press(page, 'Continue');
+    await pressControl(page, 'Continue');
 }
 
 export async function chooseArchive(
@@ -142,7 +142,7 @@ export async function chooseArchive(
     bytes: Uint8Array = NICKEL_MENU_STAND_IN,
 ): Promise<void> {
     const fileChooser = page.waitForEvent('filechooser');
-    await press(page, 'Choose KoboRoot.tgz');
+    await pressControl(page, 'Choose KoboRoot.tgz');
     const file = { name: 'KoboRoot.tgz', mimeType: 'application/gzip', buffer: Buffer.from(bytes) };
     await (await fileChooser).setFiles(file);
 }

@@ -14,7 +14,7 @@ export interface SetupSite {
     /** Of the setup page. */
     url: string;
     backend: Backend;
-    stop(): Promise<void>;
+    stopSite(): Promise<void>;
 }
 
 /** Writes the files of `npm run build:uploader` to `outputDirectory`, built for this computer. */
@@ -74,9 +74,9 @@ export async function startSetupSite(otherAllowedOrigins: string[] = []): Promis
     return {
         url: `${origin}/setup/`,
         backend,
-        async stop() {
+        async stopSite() {
             await server.close();
-            await backend.stop();
+            await backend.stopBackend();
             await rm(directory, { recursive: true });
         },
     };

@@ -3,7 +3,7 @@ import { expect, type Page } from '@playwright/test';
 import { createKoboFixture } from '@dev/kobo/koboFixture';
 
 import { chooseFiles } from './import';
-import { press } from './preview';
+import { pressControl } from './preview';
 import {
     acceptRisks,
     chooseArchive,
@@ -43,21 +43,21 @@ export async function visitSetupStates(
 
     await openSetupPage(page, url);
     await reportCard('start', 'Connect your eReader');
-    await press(page, 'Choose eReader');
+    await pressControl(page, 'Choose eReader');
     await reportFailure('not-an-ereader');
 
     await writePickerVolume(page, { '.kobo/version': FIRMWARE_5_VERSION });
     const { promise: busyStateReported, resolve } = Promise.withResolvers<void>();
     await page.route('**/eligibility', (route) => busyStateReported.then(() => route.continue()));
-    await press(page, 'Choose eReader');
+    await pressControl(page, 'Choose eReader');
     await expect(page.getByRole('status')).toContainText('One moment');
     await onState('busy');
     resolve();
     await reportCard('ineligible', 'This software can’t sync wirelessly');
 
-    await press(page, 'Start over');
+    await pressControl(page, 'Start over');
     await writePickerVolume(page);
-    await press(page, 'Choose eReader');
+    await pressControl(page, 'Choose eReader');
     await reportCard('consent', 'This eReader can sync wirelessly');
     await acceptRisks(page);
     await reportCard('archive', 'Get NickelMenu');
@@ -70,22 +70,22 @@ export async function visitSetupStates(
     await failNextWrite(page);
     await submitCode(page, await createCode());
     await reportCard('write-failed', 'Setup didn’t finish');
-    await press(page, 'Try again');
+    await pressControl(page, 'Try again');
     await reportCard('installed', 'Your eReader is ready');
 
-    await press(page, 'Start over');
+    await pressControl(page, 'Start over');
     await writePickerVolume(page, NICKEL_MENU_FILES);
-    await press(page, 'Choose eReader');
+    await pressControl(page, 'Choose eReader');
     await reportCard('manage', 'Linekept is on this eReader');
-    await press(page, 'Uninstall');
+    await pressControl(page, 'Uninstall');
     await reportCard('confirm-uninstall', 'Uninstall from this eReader?');
-    await press(page, 'Uninstall');
+    await pressControl(page, 'Uninstall');
     await reportCard('uninstalled', 'Linekept was removed');
 
     await page.evaluate(() => Reflect.deleteProperty(window, 'showDirectoryPicker'));
-    await press(page, 'Start over');
+    await pressControl(page, 'Start over');
     await onState('unsupported-browser');
-    await press(page, 'Set up with a ZIP file instead');
+    await pressControl(page, 'Set up with a ZIP file instead');
     await reportCard('zip-start', 'Set up with a ZIP file');
     await writeFiles(volumeDirectory, Object.fromEntries(createKoboFixture().files));
     await chooseFiles(page, 'Choose eReader', volumeDirectory);
@@ -94,12 +94,12 @@ export async function visitSetupStates(
     await submitCode(page, await createCode());
     await reportCard('zip-ready', 'Your ZIP file is ready');
 
-    await press(page, 'Start over');
-    await press(page, 'Set up with a ZIP file instead');
+    await pressControl(page, 'Start over');
+    await pressControl(page, 'Set up with a ZIP file instead');
     await writeFiles(volumeDirectory, { '.adds/nm/linekept': '' });
     await chooseFiles(page, 'Choose eReader', volumeDirectory);
-    await press(page, 'Uninstall');
+    await pressControl(page, 'Uninstall');
     await expectCard(page, 'Uninstall from this eReader?');
-    await press(page, 'Uninstall');
+    await pressControl(page, 'Uninstall');
     await reportCard('zip-uninstalled', 'Finish uninstalling');
 }

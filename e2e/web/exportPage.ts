@@ -17,7 +17,7 @@ export const test = base.extend<TestFixtures, { site: Site }>({
         async ({}, use) => {
             const site = await startSite(['export', 'compatibility']);
             await use(site);
-            await site.stop();
+            await site.stopSite();
         },
         { scope: 'worker', timeout: 120_000 },
     ],

@@ -7,7 +7,7 @@ import { writeKoboVolume } from '@dev/kobo/writeKoboVolume';
 import { NICKEL_MENU_STAND_IN } from '@dev/testing/setupPage';
 
 import { chooseFiles } from '../support/import';
-import { press } from '../support/preview';
+import { pressControl } from '../support/preview';
 import {
     acceptRisks,
     chooseArchive,
@@ -34,7 +34,7 @@ test.beforeEach(({ page, setupSite }) => openSetupPage(page, setupSite.url));
 
 async function chooseVolume(page: Page, files?: VolumeFiles) {
     await writePickerVolume(page, files);
-    await press(page, 'Choose eReader');
+    await pressControl(page, 'Choose eReader');
 }
 
 async function installUploader(page: Page, code: string) {
@@ -46,7 +46,7 @@ async function installUploader(page: Page, code: string) {
 
 async function reopenVolume(page: Page) {
     await page.reload();
-    await press(page, 'Choose eReader');
+    await pressControl(page, 'Choose eReader');
     await expectCard(page, 'Linekept is on this eReader');
 }
 
@@ -111,7 +111,7 @@ for (const [kernel, firmware, modelNumber, title] of [
 }
 
 test('explains a directory that is not an eReader', async ({ page }) => {
-    await press(page, 'Choose eReader');
+    await pressControl(page, 'Choose eReader');
 
     await expect(page.getByRole('alert')).toContainText('That isn’t a Kobo eReader');
 });
@@ -146,7 +146,7 @@ test('the same code works once the connection is back', async ({ page, context, 
     await expect(page.getByRole('alert')).toContainText('You’re offline');
 
     await context.setOffline(false);
-    await press(page, 'Pair and install');
+    await pressControl(page, 'Pair and install');
 
     await expectCard(page, 'Your eReader is ready');
 });
@@ -159,7 +159,7 @@ test('a failed write is retried without a second pairing', async ({ page, accoun
     await submitCode(page, await account.createCode());
     await expectCard(page, 'Setup didn’t finish');
 
-    await press(page, 'Try again');
+    await pressControl(page, 'Try again');
 
     await expectCard(page, 'Your eReader is ready');
     expect(await account.listPairings()).toHaveLength(1);
@@ -185,7 +185,7 @@ test('Repair restores a damaged uploader and keeps the pairing', async ({ page, 
     await writePickerVolume(page, { '.adds/linekept/uploader': '' });
     await reopenVolume(page);
 
-    await press(page, 'Repair');
+    await pressControl(page, 'Repair');
 
     await expectCard(page, 'Your eReader is ready');
     const uploaderPath = '.adds/linekept/uploader';
@@ -201,7 +201,7 @@ test('Repair asks for a code after the app unpaired the eReader', async ({ page,
     await account.unpair(pairing!.id);
     await reopenVolume(page);
 
-    await press(page, 'Repair');
+    await pressControl(page, 'Repair');
 
     await expectCard(page, 'Pair with your account');
 });
@@ -210,9 +210,9 @@ test('Uninstall removes its own files and unpairs the eReader', async ({ page, a
     await installUploader(page, await account.createCode());
     await reopenVolume(page);
 
-    await press(page, 'Uninstall');
+    await pressControl(page, 'Uninstall');
     await expectCard(page, 'Uninstall from this eReader?');
-    await press(page, 'Uninstall');
+    await pressControl(page, 'Uninstall');
 
     await expectCard(page, 'Linekept was removed');
     expect(Object.keys(await readPickerVolume(page))).toEqual(['.adds/nm/doc', '.kobo/version']);
@@ -228,10 +228,10 @@ test('the ZIP file sets up a volume that the browser refuses to open', async ({
     await page.evaluate(() => {
         window.showDirectoryPicker = () => Promise.reject(new DOMException('', 'AbortError'));
     });
-    await press(page, 'Choose eReader');
+    await pressControl(page, 'Choose eReader');
     await expect(page.getByRole('alert')).toContainText('set up with a ZIP file');
 
-    await press(page, 'Set up with a ZIP file instead');
+    await pressControl(page, 'Set up with a ZIP file instead');
     await chooseFiles(page, 'Choose eReader', volumeDirectory);
     await acceptRisks(page);
     await chooseArchive(page);

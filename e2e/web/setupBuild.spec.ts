@@ -1,7 +1,7 @@
 import { expect, test } from '@playwright/test';
 import { readFile } from 'node:fs/promises';
 
-import { press } from '../support/preview';
+import { pressControl } from '../support/preview';
 import {
     acceptRisks,
     expectCard,
@@ -60,7 +60,7 @@ test('a build without the API’s address says that setup is unavailable', async
         await expectCard(page, 'Wireless setup isn’t available here');
         await expectAccessible(page);
     } finally {
-        await site.stop();
+        await site.stopSite();
     }
 });
 
@@ -87,12 +87,12 @@ test('in development the page says how to build the uploader, then finds it', as
         );
         await openSetupPage(page, `${server.resolvedUrls?.local[0]}setup/`);
         await writePickerVolume(page);
-        await press(page, 'Choose eReader');
+        await pressControl(page, 'Choose eReader');
         await acceptRisks(page);
         await expect(page.getByRole('alert')).toContainText('npm run build:uploader');
 
         await writeFiles(uploaderDirectory, { uploader: 'binary', LICENSES: 'MIT' });
-        await press(page, 'Continue');
+        await pressControl(page, 'Continue');
 
         await expect(page.getByRole('heading', { name: 'Get NickelMenu' })).toBeVisible();
     } finally {

@@ -11,7 +11,7 @@ const BASE_PATH = '/pages/';
 export interface Site {
     /** Ends with a slash. */
     url: string;
-    stop(): Promise<void>;
+    stopSite(): Promise<void>;
 }
 
 /** Builds `pageIds` for release and serves them on an ephemeral port. */
@@ -41,7 +41,7 @@ export async function startSite(pageIds: readonly PageId[]): Promise<Site> {
     if (!url) throw new Error('the preview server has no local URL');
     return {
         url,
-        async stop() {
+        async stopSite() {
             await server.close();
             await rm(outDir, { recursive: true });
         },

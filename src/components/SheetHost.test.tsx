@@ -1,11 +1,11 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { openTab, press, renderApp } from '@dev/testing/renderApp';
+import { openTab, pressControl, renderApp } from '@dev/testing/renderApp';
 
 async function openLanguageSheet() {
     await renderApp();
     await openTab('Settings');
-    await press(/^Language/);
+    await pressControl(/^Language/);
     return screen.findByLabelText('Language');
 }
 

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 
 import { createTestLibrary } from '@dev/testing/library';
-import { openTab, press, renderApp } from '@dev/testing/renderApp';
+import { openTab, pressControl, renderApp } from '@dev/testing/renderApp';
 
 jest.mock('expo-splash-screen');
 
@@ -12,7 +12,7 @@ test('a library that fails to open can be opened again', async () => {
     await screen.findByText('Your library didn’t open');
     getLibrary.mockResolvedValue(await createTestLibrary());
 
-    await press('Try again');
+    await pressControl('Try again');
 
     expect(await screen.findByRole('heading', { name: 'Today' })).toBeOnTheScreen();
 });
@@ -25,7 +25,7 @@ test('an error thrown by a screen shows the recovery screen', async () => {
     await renderApp({ services: { HtmlView } });
     await openTab('Settings');
 
-    await press('Which eReaders work?');
+    await pressControl('Which eReaders work?');
 
     expect(await screen.findByText('Something went wrong')).toBeOnTheScreen();
     printError.mockRestore();
@@ -50,9 +50,9 @@ test('an error during launch hides the splash screen', async () => {
 test('the language setting overrides the system language', async () => {
     await renderApp();
     await openTab('Settings');
-    await press(/^Language/);
+    await pressControl(/^Language/);
 
-    await press('繁體中文', 'radio');
+    await pressControl('繁體中文', 'radio');
 
     expect(await screen.findByRole('tab', { name: '設定' })).toBeOnTheScreen();
 });

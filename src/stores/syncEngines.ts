@@ -11,8 +11,8 @@ export async function clearLocalLibrary(
     { coverStore, files }: AppServices,
 ): Promise<void> {
     usePickHistoryStore.setState({ picks: [] });
-    await library.clear();
-    await coverStore.clear();
+    await library.clearData();
+    await coverStore.clearCovers();
     files.deleteCacheFiles();
     useCoverDownloadStore.setState({}, true);
 }

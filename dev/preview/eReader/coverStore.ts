@@ -19,19 +19,19 @@ export const loadPreviewCovers = memoizeAsync(async () => {
 });
 
 export const previewCoverStore: CoverStore = {
-    async save(coverHash, jpegBytes) {
+    async saveCover(coverHash, jpegBytes) {
         if (uriByHash.has(coverHash)) return;
         await set(coverHash, jpegBytes, store);
         addUri(coverHash, jpegBytes);
     },
-    read: async (coverHash) => (await get<Uint8Array>(coverHash, store)) ?? null,
+    readCover: async (coverHash) => (await get<Uint8Array>(coverHash, store)) ?? null,
     getUri: (coverHash) => uriByHash.get(coverHash) ?? 'data:,',
     listHashes: async () => [...uriByHash.keys()],
-    async remove(coverHashes) {
+    async removeCovers(coverHashes) {
         await delMany([...coverHashes], store);
         for (const coverHash of coverHashes) uriByHash.delete(coverHash);
     },
-    async clear() {
+    async clearCovers() {
         await clear(store);
         uriByHash.clear();
     },

@@ -3,24 +3,24 @@ import { screen, userEvent, waitFor, within } from '@testing-library/react-nativ
 import { buildCurationRecords } from '@dev/testing/curationRecords';
 import { createTestClock } from '@dev/testing/library';
 import { buildBook, buildNote } from '@dev/testing/libraryFactories';
-import { openTab, press, renderApp } from '@dev/testing/renderApp';
+import { openTab, pressControl, renderApp } from '@dev/testing/renderApp';
 
 const records = buildCurationRecords(createTestClock().getTime());
 
 async function openBook(title: RegExp) {
     const app = await renderApp(records);
     await openTab('Library');
-    await press(title);
+    await pressControl(title);
     return app;
 }
 
 test('removing a book leaves its screen and offers Undo', async () => {
     await openBook(/^Crossings/);
-    await press('More');
-    await press(/^Remove book/);
+    await pressControl('More');
+    await pressControl(/^Remove book/);
     await screen.findByText('1 book · 2 notes');
 
-    await press('Undo');
+    await pressControl('Undo');
 
     expect(await screen.findByText('2 books · 3 notes')).toBeOnTheScreen();
 });
@@ -29,8 +29,8 @@ test('a removal that fails is reported and keeps the book open', async () => {
     const { library } = await openBook(/^Crossings/);
     await library.database.executeScript('PRAGMA query_only = ON');
 
-    await press('More');
-    await press(/^Remove book/);
+    await pressControl('More');
+    await pressControl(/^Remove book/);
 
     expect(await screen.findByText(/That didn’t go through/)).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'More' })).toBeOnTheScreen();
@@ -40,9 +40,9 @@ test('Removed restores a note', async () => {
     const note = buildNote({ deleted: true, deletedChangedAt: 1 });
     const { library } = await renderApp({ books: [buildBook()], notes: [note] });
     await openTab('Settings');
-    await press('Removed');
+    await pressControl('Removed');
 
-    await press('Restore');
+    await pressControl('Restore');
 
     await screen.findByText('Nothing removed');
     expect(await library.notes.getNote(note.id)).toMatchObject({ deleted: false });
@@ -52,7 +52,7 @@ test('"Has my note" hides the other notes of a book', async () => {
     await openBook(/^Pear Country/);
     await screen.findByRole('button', { name: /^Windfall/ });
 
-    await press('Has my note', 'checkbox');
+    await pressControl('Has my note', 'checkbox');
 
     await waitFor(() => expect(screen.getAllByTestId('note-card')).toHaveLength(1));
     expect(screen.getByTestId('note-card')).toHaveTextContent(/A graft takes/);
@@ -60,9 +60,9 @@ test('"Has my note" hides the other notes of a book', async () => {
 
 test('a filter without matches offers to clear itself', async () => {
     await openBook(/^Pear Country/);
-    await press('Blue', 'checkbox');
+    await pressControl('Blue', 'checkbox');
 
-    await press('Clear filter');
+    await pressControl('Clear filter');
 
     await waitFor(() => expect(screen.getAllByTestId('note-card')).toHaveLength(2));
 });
@@ -70,11 +70,11 @@ test('a filter without matches offers to clear itself', async () => {
 test('Home explains that every note is left out of picks', async () => {
     await renderApp({ books: [buildBook()], notes: [buildNote({ highlight: 'petrichor' })] });
     await openTab('Settings');
-    await press('What gets picked');
+    await pressControl('What gets picked');
 
-    await press('Skip very short highlights', 'switch');
+    await pressControl('Skip very short highlights', 'switch');
 
-    await press('Back');
+    await pressControl('Back');
     await openTab('Home');
     expect(await screen.findByText('Nothing to pick from')).toBeOnTheScreen();
 });
@@ -83,10 +83,10 @@ test('Show another returns to the same pick', async () => {
     await renderApp(records);
     const getCard = () => within(screen.getByTestId('featured-card'));
     const pick = records.notes.find(({ highlight }) => getCard().queryByText(highlight))!;
-    await press('Show another');
+    await pressControl('Show another');
     await waitFor(() => expect(getCard().queryByText(pick.highlight)).toBeNull());
 
-    await press('Back to Today’s pick');
+    await pressControl('Back to Today’s pick');
 
     expect(await getCard().findByText(pick.highlight)).toBeOnTheScreen();
 });
@@ -94,17 +94,17 @@ test('Show another returns to the same pick', async () => {
 test('Show another says so when there is no other note', async () => {
     await renderApp({ books: [buildBook()], notes: [buildNote()] });
 
-    await press('Show another');
+    await pressControl('Show another');
 
     expect(await screen.findByText('There’s no other note to show yet.')).toBeOnTheScreen();
 });
 
 test('a submitted search is offered again', async () => {
     await renderApp(records);
-    await press('Search');
+    await pressControl('Search');
     await userEvent.type(screen.getByRole('searchbox'), 'fruit', { submitEditing: true });
 
-    await press('Clear search');
+    await pressControl('Clear search');
 
     expect(await screen.findByRole('button', { name: 'fruit' })).toBeOnTheScreen();
 });

@@ -1,7 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { applyEntitlementPreset } from '@dev/billing/fakeBilling';
-import { openTab, press } from '@dev/testing/renderApp';
+import { openTab, pressControl } from '@dev/testing/renderApp';
 import { renderReviewTab } from '@dev/testing/review';
 
 async function renderLapsedApp() {
@@ -14,7 +14,7 @@ async function renderLapsedApp() {
 test('search still works after a lapse', async () => {
     await renderLapsedApp();
     await openTab('Home');
-    await press('Search');
+    await pressControl('Search');
 
     await fireEvent.changeText(await screen.findByRole('searchbox'), 'passage');
 
@@ -24,9 +24,9 @@ test('search still works after a lapse', async () => {
 test('export still works after a lapse', async () => {
     const { files } = (await renderLapsedApp()).services;
     await openTab('Settings');
-    await press('Export');
+    await pressControl('Export');
 
-    await press('Export 2 notes');
+    await pressControl('Export 2 notes');
 
     await waitFor(() => expect(files.sharedFiles).toHaveLength(1));
     expect(files.sharedFiles[0]?.text).toMatch(/Passage 0[^]*Passage 1/);
@@ -46,7 +46,7 @@ test('pausing a note after a lapse opens the paywall and changes nothing', async
     const storedItems = await getItems();
     await openTab('Home');
 
-    await press('In review. Pause');
+    await pressControl('In review. Pause');
 
     await screen.findByRole('button', { name: 'Subscribe' });
     expect(await getItems()).toEqual(storedItems);

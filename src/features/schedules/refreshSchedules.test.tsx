@@ -12,7 +12,7 @@ import { presetEntitlement } from '@dev/testing/entitlement';
 import { createTestClock, createTestLibrary } from '@dev/testing/library';
 import { buildBook, buildNote, buildNotes, createTestId } from '@dev/testing/libraryFactories';
 import { buildSlot, formatLocalTime } from '@dev/testing/reminders';
-import { press, renderApp } from '@dev/testing/renderApp';
+import { pressControl, renderApp } from '@dev/testing/renderApp';
 import { createTestServices } from '@dev/testing/services';
 import { setTimeZone } from '@dev/testing/timeZone';
 
@@ -66,7 +66,7 @@ describe('in the open app', () => {
         const { library, services } = await renderApp({ books, notes });
         await waitForScheduledCount(7);
 
-        await act(() => library.clear());
+        await act(() => library.clearData());
 
         await waitForScheduledCount(0);
         expect(JSON.stringify(services.widgets.getTimeline())).not.toContain('"note"');
@@ -75,7 +75,7 @@ describe('in the open app', () => {
 
     test('the sample library reaches neither reminders nor widgets', async () => {
         const { services } = await renderApp();
-        await press('Explore the sample library');
+        await pressControl('Explore the sample library');
         await screen.findByTestId('featured-card');
 
         await act(() => refreshSchedules(services));

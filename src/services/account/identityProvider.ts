@@ -7,7 +7,7 @@ export interface Tokens {
 /** An OpenID Connect provider. A method rejects when the provider cannot be reached. */
 export interface IdentityProvider {
     /** Shows the provider's sign-in page. Resolves to null when the user closes it. */
-    authorize(): Promise<Tokens | null>;
+    requestAuthorization(): Promise<Tokens | null>;
     /** Resolves to null when `refreshToken` has expired or was revoked. */
     refreshTokens(refreshToken: string): Promise<Tokens | null>;
     revokeToken(refreshToken: string): Promise<void>;

@@ -81,7 +81,7 @@ it('does not store a refresh that completes after sign-out', async () => {
     response.resolve({ accessToken: 'late', refreshToken: 'late' });
 
     await expect(accessToken).rejects.toMatchObject({ kind: 'aborted' });
-    expect(await tokenStore.read()).toBeNull();
+    expect(await tokenStore.readCredentials()).toBeNull();
 });
 
 describe('a refresh that times out', () => {
@@ -110,7 +110,7 @@ describe('a refresh that times out', () => {
 
         await respondWith({ accessToken: 'access', refreshToken: 'rotated' });
 
-        expect(await tokenStore.read()).toEqual({ account, refreshToken: 'rotated' });
+        expect(await tokenStore.readCredentials()).toEqual({ account, refreshToken: 'rotated' });
     });
 
     it('does not end a session that a later refresh has renewed', async () => {
@@ -128,7 +128,7 @@ it('keeps a sign-in that replaced unreadable credentials', async () => {
         identityProvider: createFakeIdentityProvider(),
         tokenStore: {
             ...createMemoryTokenStore(),
-            read: () => Promise.reject(new Error('damaged')),
+            readCredentials: () => Promise.reject(new Error('damaged')),
         },
         identifyAccount: async () => account,
     });
@@ -140,7 +140,7 @@ it('keeps a sign-in that replaced unreadable credentials', async () => {
 
 it('revokes the refresh token at sign-out', async () => {
     const { session, identityProvider, tokenStore } = await setUpStoredSession();
-    const refreshToken = (await tokenStore.read())?.refreshToken ?? '';
+    const refreshToken = (await tokenStore.readCredentials())?.refreshToken ?? '';
 
     await session.signOut();
 

@@ -21,8 +21,8 @@ export interface Credentials {
 
 /** Storage that other apps and device backups cannot read. */
 export interface TokenStore {
-    read(): Promise<Credentials | null>;
-    write(credentials: Credentials | null): Promise<void>;
+    readCredentials(): Promise<Credentials | null>;
+    writeCredentials(credentials: Credentials | null): Promise<void>;
 }
 
 export interface SessionState {
@@ -72,7 +72,9 @@ export function createSession({ identityProvider, tokenStore, identifyAccount }:
         });
     }
 
-    const loadCredentials = memoizeAsync(async () => activateSignIn(await tokenStore.read(), null));
+    const loadCredentials = memoizeAsync(async () =>
+        activateSignIn(await tokenStore.readCredentials(), null),
+    );
 
     async function replaceSignIn(credentials: Credentials | null, accessToken: string | null) {
         // Unreadable credentials must not block their own replacement.
@@ -80,7 +82,7 @@ export function createSession({ identityProvider, tokenStore, identifyAccount }:
         const previousToken = active?.refreshToken;
         const previousAccountId = active?.account.id;
         activateSignIn(credentials, accessToken);
-        await tokenStore.write(credentials);
+        await tokenStore.writeCredentials(credentials);
         // A provider may revoke a whole grant, which a new sign-in to the same account can share.
         if (previousToken && previousAccountId !== credentials?.account.id) {
             identityProvider.revokeToken(previousToken).catch(() => undefined);
@@ -98,7 +100,10 @@ export function createSession({ identityProvider, tokenStore, identifyAccount }:
         // After a timeout two refreshes overlap, and the first response wins.
         if (current.refreshToken !== refreshToken) throw new ApiError('offline');
         current.refreshToken = tokens && (tokens.refreshToken ?? refreshToken);
-        await tokenStore.write({ account: current.account, refreshToken: current.refreshToken });
+        await tokenStore.writeCredentials({
+            account: current.account,
+            refreshToken: current.refreshToken,
+        });
         if (current !== active) throw new ApiError('aborted');
         if (!tokens) {
             store.setState({ isExpired: true });
@@ -116,7 +121,7 @@ export function createSession({ identityProvider, tokenStore, identifyAccount }:
 
     /** Resolves to null when the user closes the sign-in page. */
     async function signIn(): Promise<Account | null> {
-        const tokens = await identityProvider.authorize();
+        const tokens = await identityProvider.requestAuthorization();
         if (!tokens) return null;
         const account = await identifyAccount(tokens.accessToken);
         await replaceSignIn({ account, refreshToken: tokens.refreshToken }, tokens.accessToken);

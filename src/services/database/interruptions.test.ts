@@ -23,7 +23,7 @@ const buildFavorites = (prefix: string) =>
 const OPERATIONS = {
     'a cable import': async (device: SyncDevice) =>
         importFromEReader(device, await createTestVolume(createFortyNoteFixture())),
-    'a sync': (device: SyncDevice) => device.sync(),
+    'a sync': (device: SyncDevice) => device.runSync(),
     'a wireless refresh': (device: SyncDevice) => device.refreshWireless(),
 };
 
@@ -54,7 +54,7 @@ async function setUpAccount() {
         books: [buildBook()],
         notes: buildFavorites('cloud'),
     });
-    await otherDevice.sync();
+    await otherDevice.runSync();
     server.pairEReader(account.id);
     server.uploadBooks(account.id, createFortyNoteFixture().books);
     account.wirelessFavorites = { books: [buildBook()], notes: buildFavorites('wireless') };
@@ -90,8 +90,8 @@ async function runWithInterruption(
         library: await openStoredLibrary(snapshotDirectory),
     });
     await operation(relaunchedDevice);
-    await relaunchedDevice.sync();
-    await otherDevice.sync();
+    await relaunchedDevice.runSync();
+    await otherDevice.runSync();
     const records = [await relaunchedDevice.readRecords(), await otherDevice.readRecords()];
     await relaunchedDevice.library.database.close();
     return { wasInterrupted, records };
@@ -114,7 +114,7 @@ it('deletes the library although there is no space to compact its file', async (
     });
     await mergeIntoLibrary(library, { books: [buildBook()], notes: buildNotes(3) });
 
-    await library.clear();
+    await library.clearData();
 
     expect(await readRecords(library)).toEqual({ books: [], notes: [] });
 });

@@ -42,7 +42,7 @@ describe('clear', () => {
     it('leaves no tombstones', async () => {
         const library = await createTestLibrary({ books: [book], notes: [note] });
 
-        await library.clear();
+        await library.clearData();
 
         const records = 'SELECT id FROM notes UNION ALL SELECT id FROM books';
         expect(await countRows(library.database, records)).toBe(0);
@@ -51,7 +51,7 @@ describe('clear', () => {
     it('releases the storage of the deleted notes', async () => {
         const library = await createTestLibrary({ books: [book], notes: buildNotes(500) });
 
-        await library.clear();
+        await library.clearData();
 
         const rows = await library.database.selectAll('PRAGMA freelist_count');
         expect(rows).toEqual([{ freelist_count: 0 }]);
@@ -60,7 +60,7 @@ describe('clear', () => {
     it('does not let old search entries match notes imported later', async () => {
         const library = await createTestLibrary({ books: [book], notes: [note] });
 
-        await library.clear();
+        await library.clearData();
         await mergeIntoLibrary(library, {
             books: [buildBook({ title: 'Other' })],
             notes: [buildNote({ highlight: 'Different text' })],

@@ -100,7 +100,7 @@ export async function openLibrary({ id, connection, clock, isReadOnly }: Library
         },
 
         /** Deletes all local data and the sync state, and leaves no tombstones. */
-        async clear(): Promise<void> {
+        async clearData(): Promise<void> {
             await applyUserEdit(async (transaction) => {
                 let deletedRowCount = 0;
                 for (const table of CLEARED_TABLES) {

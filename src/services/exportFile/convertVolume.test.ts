@@ -13,7 +13,7 @@ import {
 import { writeKoboVolume } from '@dev/kobo/writeKoboVolume';
 import { nodeHasher } from '@dev/node/nodeHasher';
 import { createNodeVolume } from '@dev/node/nodeVolume';
-import { exportToText, readRecords } from '@dev/testing/exportFile';
+import { exportToText, readRecordsWithoutSource } from '@dev/testing/exportFile';
 import { createImportServices } from '@dev/testing/importServices';
 import { createPickedFile, joinChunks } from '@dev/testing/files';
 
@@ -52,7 +52,9 @@ it('gives the records and the result of a cable import', async () => {
 
     expect([added, skippedByType, warnings]).toEqual([8, { handwritten: 4 }, ['unrelatedDamage']]);
     expect(run).toMatchObject({ added, skippedByType, warnings });
-    expect(await readRecords(file.library)).toEqual(await readRecords(cable.library));
+    expect(await readRecordsWithoutSource(file.library)).toEqual(
+        await readRecordsWithoutSource(cable.library),
+    );
 });
 
 it('writes no account token or serial number', async () => {
@@ -64,7 +66,9 @@ it.each(['before', 'after'])(
     async (order) => {
         const original = await createImportServices();
         await importByCable(original);
-        const noteIds = (await readRecords(original.library)).notes.map(({ id }) => id);
+        const noteIds = (await readRecordsWithoutSource(original.library)).notes.map(
+            ({ id }) => id,
+        );
         await original.library.notes.setFavorite(String(noteIds[0]), true);
         await original.library.notes.setRemoved(String(noteIds[1]), true);
         const backup = createPickedFile(await exportToText(original, 'json'));
@@ -75,8 +79,12 @@ it.each(['before', 'after'])(
         if (order === 'before') await importByCable(restored);
 
         const jpegBytes = createFakeJpeg('epub');
-        const restoredCover = await restored.coverStore.read(await nodeHasher.hashBytes(jpegBytes));
-        expect(await readRecords(restored.library)).toEqual(await readRecords(original.library));
+        const restoredCover = await restored.coverStore.readCover(
+            await nodeHasher.hashBytes(jpegBytes),
+        );
+        expect(await readRecordsWithoutSource(restored.library)).toEqual(
+            await readRecordsWithoutSource(original.library),
+        );
         expect(Uint8Array.from(restoredCover ?? [])).toEqual(jpegBytes);
     },
 );

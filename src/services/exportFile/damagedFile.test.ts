@@ -2,7 +2,7 @@ import { readFileSync } from 'node:fs';
 
 import { createSeededRandom } from '@/services/dailyPick/seededRandom';
 import { toImportFailure } from '@/services/import/importError';
-import { exportToText, readRecords } from '@dev/testing/exportFile';
+import { exportToText, readRecordsWithoutSource } from '@dev/testing/exportFile';
 import { createImportServices } from '@dev/testing/importServices';
 import { createPickedFile } from '@dev/testing/files';
 
@@ -36,7 +36,7 @@ it('refuses a truncated file and changes nothing', async () => {
         expect(failure).toEqual({ kind: 'invalidFile' });
     }
 
-    expect(await readRecords(services.library)).toEqual({ books: [], notes: [] });
+    expect(await readRecordsWithoutSource(services.library)).toEqual({ books: [], notes: [] });
 });
 
 it('refuses a mutated file, or imports or counts each of its notes', async () => {
@@ -61,6 +61,8 @@ it('can back up and restore whatever a mutated file added', async () => {
 
         await importExportFile(restored, createPickedFile(await exportToText(services, 'json')));
 
-        expect(await readRecords(restored.library)).toEqual(await readRecords(services.library));
+        expect(await readRecordsWithoutSource(restored.library)).toEqual(
+            await readRecordsWithoutSource(services.library),
+        );
     }
 });

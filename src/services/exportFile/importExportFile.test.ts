@@ -6,7 +6,7 @@ import {
     MAX_METADATA_LENGTH,
     MAX_PASSAGE_BYTES,
 } from '@/services/import/limits';
-import { buildNoteOfBook, exportToText, readRecords } from '@dev/testing/exportFile';
+import { buildNoteOfBook, exportToText, readRecordsWithoutSource } from '@dev/testing/exportFile';
 import { createImportServices } from '@dev/testing/importServices';
 import { createPickedFile } from '@dev/testing/files';
 import { buildBook, buildNote, buildNotes, createTestId } from '@dev/testing/libraryFactories';
@@ -33,7 +33,7 @@ function buildFile(overrides = {}) {
 async function importText(text: string) {
     const services = await createImportServices();
     const run = await importExportFile(services, createPickedFile(text));
-    return { run, ...(await readRecords(services.library)) };
+    return { run, ...(await readRecordsWithoutSource(services.library)) };
 }
 
 const importFile = (overrides = {}) => importText(JSON.stringify(buildFile(overrides)));
@@ -255,5 +255,5 @@ it('leaves the library empty when it is cancelled', async () => {
     });
 
     await expect(result).rejects.toMatchObject(buildFailure('cancelled'));
-    expect(await readRecords(services.library)).toEqual({ books: [], notes: [] });
+    expect(await readRecordsWithoutSource(services.library)).toEqual({ books: [], notes: [] });
 });

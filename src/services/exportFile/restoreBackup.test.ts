@@ -1,7 +1,7 @@
 import { importFromEReader } from '@/services/import/importFromEReader';
 import { UNUSUAL_FIXTURES } from '@dev/kobo/unusualFixtures';
 import { createTestVolume } from '@dev/testing/eReader';
-import { exportToText, readRecords } from '@dev/testing/exportFile';
+import { exportToText, readRecordsWithoutSource } from '@dev/testing/exportFile';
 import { createImportServices } from '@dev/testing/importServices';
 import { createPickedFile } from '@dev/testing/files';
 
@@ -15,5 +15,7 @@ it.each(Object.entries(UNUSUAL_FIXTURES))('restores a cable import with %s', asy
     const run = await importExportFile(restored, backup);
 
     expect(run.added).toBe(1);
-    expect(await readRecords(restored.library)).toEqual(await readRecords(services.library));
+    expect(await readRecordsWithoutSource(restored.library)).toEqual(
+        await readRecordsWithoutSource(services.library),
+    );
 });

@@ -2,7 +2,7 @@ import * as fc from 'fast-check';
 
 import { createI18n } from '@/i18n';
 import { HIGHLIGHT_COLORS } from '@/types/library';
-import { buildNoteOfBook, exportToText, readRecords } from '@dev/testing/exportFile';
+import { buildNoteOfBook, exportToText, readRecordsWithoutSource } from '@dev/testing/exportFile';
 import { createImportServices } from '@dev/testing/importServices';
 import { createPickedFile, joinChunks } from '@dev/testing/files';
 import { buildBook, buildNote, buildNotes } from '@dev/testing/libraryFactories';
@@ -200,8 +200,8 @@ describe('JSON', () => {
                     createPickedFile(await exportToText(original, 'json')),
                 );
 
-                expect(await readRecords(restored.library)).toEqual(
-                    await readRecords(original.library),
+                expect(await readRecordsWithoutSource(restored.library)).toEqual(
+                    await readRecordsWithoutSource(original.library),
                 );
             },
         );

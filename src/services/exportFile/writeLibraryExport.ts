@@ -71,7 +71,7 @@ export async function* writeLibraryExport(
                 exportedAt: clock.getTime(),
                 books,
                 serializedNotePages: serializeNotePages(notePages),
-                readCover: (coverHash) => coverStore.read(coverHash),
+                readCover: (coverHash) => coverStore.readCover(coverHash),
                 skippedByType: {},
                 warnings: [],
             });

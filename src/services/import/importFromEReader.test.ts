@@ -10,7 +10,7 @@ import {
     createFortyNoteFixture,
     createTemporaryDirectory,
     createTestVolume,
-    readRecords,
+    readBackupRecords,
 } from '@dev/testing/eReader';
 import { createImportServices } from '@dev/testing/importServices';
 
@@ -53,7 +53,9 @@ it('leaves the volume unchanged, deletes its copy and stores no secret', async (
 
     expect(readTree(volume.rootDirectory)).toEqual(filesBefore);
     expect(readdirSync(volume.cacheDirectory)).toEqual([]);
-    expect(JSON.stringify([run, await readRecords(services.library)])).not.toContain(SECRET_MARKER);
+    expect(JSON.stringify([run, await readBackupRecords(services.library)])).not.toContain(
+        SECRET_MARKER,
+    );
 });
 
 it('accepts the .kobo directory itself', async () => {
@@ -83,7 +85,7 @@ it('reads text that is stored as a blob', async () => {
 
     await importFromEReader(services, await createTestVolume(createCoverFixture(), { sql }));
 
-    const { notes } = await readRecords(services.library);
+    const { notes } = await readBackupRecords(services.library);
     expect(notes.map((note) => note.highlight)).toEqual(['first', 'second']);
 });
 
@@ -103,7 +105,7 @@ describe('sidecar files', () => {
         cpSync(rootDirectory, snapshotDirectory, { recursive: true });
         await writer.close();
         await importFromEReader(services, createNodeVolume(snapshotDirectory));
-        const { notes } = await readRecords(services.library);
+        const { notes } = await readBackupRecords(services.library);
         return notes.filter((note) => note.highlight === 'edited').length;
     }
 
@@ -124,14 +126,14 @@ describe('re-import', () => {
         const fixture = createKoboFixture();
         const row = fixture.addBook().addBookmark('old');
         await importFromEReader(services, await createTestVolume(fixture));
-        const { notes } = await readRecords(services.library);
+        const { notes } = await readBackupRecords(services.library);
         await services.library.notes.setFavorite(notes[0]!.id, true);
 
         Object.assign(row, { Text: 'new', DateModified: '2026-04-01T00:00:00Z' });
         const run = await importFromEReader(services, await createTestVolume(fixture));
 
         expect(run).toMatchObject({ added: 0, updated: 1 });
-        expect((await readRecords(services.library)).notes).toMatchObject([
+        expect((await readBackupRecords(services.library)).notes).toMatchObject([
             { highlight: 'new', favorite: true },
         ]);
     });
@@ -142,11 +144,11 @@ describe('re-import', () => {
         ['the books are gone', 'DELETE FROM content'],
     ])('keeps every record when %s', async (_description, sql) => {
         await importFromEReader(services, await createTestVolume(createCoverFixture()));
-        const recordsBefore = await readRecords(services.library);
+        const recordsBefore = await readBackupRecords(services.library);
 
         await importFromEReader(services, await createTestVolume(createCoverFixture(), { sql }));
 
-        expect(await readRecords(services.library)).toEqual(recordsBefore);
+        expect(await readBackupRecords(services.library)).toEqual(recordsBefore);
         expect(await services.coverStore.listHashes()).toHaveLength(2);
     });
 
@@ -172,10 +174,10 @@ describe('covers', () => {
     it('stores each cover under the hash of its bytes', async () => {
         await importFromEReader(services, await createTestVolume(createCoverFixture()));
 
-        const { books } = await readRecords(services.library);
+        const { books } = await readBackupRecords(services.library);
         const coverHash = await services.hasher.hashBytes(createFakeJpeg('first'));
         expect(books[0]?.coverHash).toBe(coverHash);
-        expect([...(await services.coverStore.read(coverHash))!]).toEqual([
+        expect([...(await services.coverStore.readCover(coverHash))!]).toEqual([
             ...createFakeJpeg('first'),
         ]);
     });
@@ -244,7 +246,7 @@ describe('failures', () => {
         await expect(importFromEReader(services, volume, { onProgress })).rejects.toMatchObject({
             failure: { kind: 'disconnected' },
         });
-        expect(await readRecords(services.library)).toEqual({ books: [], notes: [] });
+        expect(await readBackupRecords(services.library)).toEqual({ books: [], notes: [] });
         expect(await services.coverStore.listHashes()).toEqual([]);
         expect(readdirSync(volume.cacheDirectory)).toEqual([]);
     });

@@ -10,6 +10,6 @@ export function removeUnusedCovers(library: Library, coverStore: CoverStore): Pr
             'SELECT value AS coverHash FROM json_each(?) EXCEPT SELECT cover_hash FROM books',
             [JSON.stringify(storedHashes)],
         );
-        await coverStore.remove(rows.map((row) => row.coverHash));
+        await coverStore.removeCovers(rows.map((row) => row.coverHash));
     });
 }

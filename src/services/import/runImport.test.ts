@@ -1,5 +1,5 @@
 import type { ImportChunk, ImportProgress } from '@/types/import';
-import { readRecords } from '@dev/testing/eReader';
+import { readBackupRecords } from '@dev/testing/eReader';
 import { createImportServices } from '@dev/testing/importServices';
 import { buildBook, buildNote, buildNotes } from '@dev/testing/libraryFactories';
 
@@ -104,7 +104,7 @@ it('rolls back merged batches on cancel', async () => {
         failure: { kind: 'cancelled' },
     });
 
-    expect(await readRecords(services.library)).toEqual({ books: [], notes: [] });
+    expect(await readBackupRecords(services.library)).toEqual({ books: [], notes: [] });
     expect(await services.coverStore.listHashes()).toEqual([]);
     expect(await services.library.importRuns.listRuns()).toMatchObject([
         { status: 'failed', failureKind: 'cancelled', added: 0 },
@@ -116,12 +116,12 @@ it('rolls back when beforeCommit rejects', async () => {
 
     await expect(importChunks([buildChunk()], { beforeCommit })).rejects.toThrow('cursor write');
 
-    expect(await readRecords(services.library)).toEqual({ books: [], notes: [] });
+    expect(await readBackupRecords(services.library)).toEqual({ books: [], notes: [] });
 });
 
 it('reports full storage and keeps the library as it was', async () => {
     await importChunks([buildChunk()]);
-    const recordsBefore = await readRecords(services.library);
+    const recordsBefore = await readBackupRecords(services.library);
     // SQLite raises the limit to the current page count.
     await services.library.database.executeScript('PRAGMA max_page_count = 1');
 
@@ -130,5 +130,5 @@ it('reports full storage and keeps the library as it was', async () => {
     );
 
     expect(failure).toEqual({ kind: 'storageFull' });
-    expect(await readRecords(services.library)).toEqual(recordsBefore);
+    expect(await readBackupRecords(services.library)).toEqual(recordsBefore);
 });

@@ -101,7 +101,7 @@ async function mergeChunks(
 
     for await (const chunk of chunks) {
         throwIfCancelled(signal);
-        for (const { hash, jpegBytes } of chunk.covers) await coverStore.save(hash, jpegBytes);
+        for (const { hash, jpegBytes } of chunk.covers) await coverStore.saveCover(hash, jpegBytes);
         run = addChunkToRun(run, chunk);
         onProgress?.(toImportProgress(run, recordCount));
         for (const book of chunk.books) pendingBooks.push(book);

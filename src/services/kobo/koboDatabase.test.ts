@@ -6,7 +6,7 @@ import { importFromEReader } from '@/services/import/importFromEReader';
 import { createLargeFixture } from '@dev/kobo/largeFixture';
 import { KOBO_PAGE_SIZE } from '@dev/kobo/writeKoboDatabase';
 import { getDatabasePath, overwritePage } from '@dev/kobo/writeKoboVolume';
-import { createFortyNoteFixture, createTestVolume, readRecords } from '@dev/testing/eReader';
+import { createFortyNoteFixture, createTestVolume, readBackupRecords } from '@dev/testing/eReader';
 import { createImportServices } from '@dev/testing/importServices';
 
 import type { EReaderVolume } from './eReaderVolume';
@@ -16,7 +16,7 @@ const largeFixture = createLargeFixture(200);
 async function importIntoEmptyLibrary(volume: EReaderVolume) {
     const services = await createImportServices();
     const run = await importFromEReader(services, volume);
-    return { run, ...(await readRecords(services.library)) };
+    return { run, ...(await readBackupRecords(services.library)) };
 }
 
 async function zeroPageWithText(rootDirectory: string, text: string) {
@@ -103,7 +103,7 @@ it('never changes stored records, and never loses a note silently, under random 
     const intactBytes = readFileSync(databasePath);
     const services = await createImportServices();
     await importFromEReader(services, volume);
-    const intactRecords = await readRecords(services.library);
+    const intactRecords = await readBackupRecords(services.library);
     const random = createSeededRandom('page damage');
 
     for (let trial = 0; trial < 60; trial += 1) {
@@ -121,6 +121,6 @@ it('never changes stored records, and never loses a note silently, under random 
         );
 
         expect(['ok', 'damagedDatabase']).toContain(outcome);
-        expect(await readRecords(services.library)).toEqual(intactRecords);
+        expect(await readBackupRecords(services.library)).toEqual(intactRecords);
     }
 });

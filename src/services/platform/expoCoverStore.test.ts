@@ -21,29 +21,29 @@ afterEach(() => jest.restoreAllMocks());
 it('saves a cover at its URI', async () => {
     const store = createExpoCoverStore();
 
-    await store.save('a', BYTES);
+    await store.saveCover('a', BYTES);
 
-    expect(await store.read('a')).toEqual(BYTES);
+    expect(await store.readCover('a')).toEqual(BYTES);
     expect([...readFileSync(store.getUri('a'))]).toEqual([...BYTES]);
 });
 
 it('removes only the given covers, stored or not', async () => {
     const store = createExpoCoverStore();
-    await store.save('a', BYTES);
-    await store.save('b', BYTES);
+    await store.saveCover('a', BYTES);
+    await store.saveCover('b', BYTES);
 
-    await store.remove(['a', 'missing']);
+    await store.removeCovers(['a', 'missing']);
 
     expect(await store.listHashes()).toEqual(['b']);
 });
 
 it('is empty after clear', async () => {
     const store = createExpoCoverStore();
-    await store.save('a', BYTES);
+    await store.saveCover('a', BYTES);
 
-    await store.clear();
+    await store.clearCovers();
 
-    expect([await store.listHashes(), await store.read('a')]).toEqual([[], null]);
+    expect([await store.listHashes(), await store.readCover('a')]).toEqual([[], null]);
 });
 
 it('stores nothing when a write stops partway', async () => {
@@ -54,7 +54,7 @@ it('stores nothing when a write stops partway', async () => {
         throw new Error('ENOSPC');
     });
 
-    await expect(store.save('a', BYTES)).rejects.toThrow('ENOSPC');
+    await expect(store.saveCover('a', BYTES)).rejects.toThrow('ENOSPC');
 
-    expect(await store.read('a')).toBeNull();
+    expect(await store.readCover('a')).toBeNull();
 });

@@ -12,7 +12,7 @@ export function createExpoCoverStore(): CoverStore {
     let savedCount = 0;
 
     return {
-        async save(coverHash, jpegBytes) {
+        async saveCover(coverHash, jpegBytes) {
             const file = getFile(coverHash);
             if (file.exists) return;
             directory.create({ idempotent: true });
@@ -21,7 +21,7 @@ export function createExpoCoverStore(): CoverStore {
             await partialFile.write(jpegBytes);
             await partialFile.move(file, { overwrite: true });
         },
-        async read(coverHash) {
+        async readCover(coverHash) {
             const file = getFile(coverHash);
             return file.exists ? file.bytes() : null;
         },
@@ -30,10 +30,10 @@ export function createExpoCoverStore(): CoverStore {
             if (!directory.exists) return [];
             return directory.list().map((file) => file.name.slice(0, -EXTENSION.length));
         },
-        async remove(coverHashes) {
+        async removeCovers(coverHashes) {
             for (const file of coverHashes.map(getFile)) if (file.exists) file.delete();
         },
-        async clear() {
+        async clearCovers() {
             if (directory.exists) directory.delete();
         },
     };

@@ -43,7 +43,7 @@ export function createExpoIdentityProvider({
     const loadDiscovery = async () => (cachedDiscovery ??= await fetchDiscovery(issuer));
 
     return {
-        async authorize() {
+        async requestAuthorization() {
             const discovery = await loadDiscovery();
             const redirectUri = makeRedirectUri({ scheme: 'linekept', path: 'sign-in' });
             const request = new AuthRequest({

@@ -15,11 +15,11 @@ const OPTIONS = { keychainAccessible: AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
 const enqueue = createSerialQueue();
 
 export const expoTokenStore: TokenStore = {
-    async read() {
+    async readCredentials() {
         const json = await getItemAsync(KEY, OPTIONS);
         return json === null ? null : (JSON.parse(json) as Credentials);
     },
-    write: (credentials) =>
+    writeCredentials: (credentials) =>
         enqueue(() =>
             credentials
                 ? setItemAsync(KEY, JSON.stringify(credentials), OPTIONS)

@@ -1,6 +1,6 @@
 import { importFromEReader } from '@/services/import/importFromEReader';
 import { createKoboFixture } from '@dev/kobo/koboFixture';
-import { createTestVolume, readRecords } from '@dev/testing/eReader';
+import { createTestVolume, readBackupRecords } from '@dev/testing/eReader';
 import { createImportServices } from '@dev/testing/importServices';
 
 import { createReviewRepository } from './reviewRepository';
@@ -16,7 +16,7 @@ test('a re-import updates the text of a note and keeps its favorite and review i
     const { library } = services;
     const review = createReviewRepository(library);
     await importFromEReader(services, await createVolume('Original', '2026-03-01T10:00:00Z'));
-    const noteId = (await readRecords(library)).notes[0]!.id;
+    const noteId = (await readBackupRecords(library)).notes[0]!.id;
     await library.notes.setFavorite(noteId, true);
     await review.addNotes({ kind: 'note', noteId });
     await review.markShown(noteId);

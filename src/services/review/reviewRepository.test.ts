@@ -171,7 +171,7 @@ test('restoreItem puts back the schedule of a removed item', async () => {
 test('restoreItem stores nothing after the library is deleted', async () => {
     const { library, review } = await setUpBookInReview();
     const item = await review.getItem(first.id);
-    await library.clear();
+    await library.clearData();
 
     await review.restoreItem(item!);
 

@@ -18,7 +18,7 @@ async function advanceTime({ engine }: SyncDevice, durationMs = 0) {
 async function setUpRunningDevice() {
     const backend = setUpFakeServer();
     const device = await backend.connectDevice({ books: [book], notes: [note] });
-    device.engine.start('reader');
+    device.engine.startSync('reader');
     await advanceTime(device, 1_000);
     await advanceTime(device, 1_000);
     device.routes.length = 0;
@@ -67,7 +67,7 @@ describe('triggers', () => {
     it('syncs after a server event', async () => {
         const { device, connectDevice } = await setUpRunningDevice();
 
-        await (await connectDevice({ notes: [partnerNote] })).sync();
+        await (await connectDevice({ notes: [partnerNote] })).runSync();
         await advanceTime(device, 1);
 
         expect(await device.readNote(partnerNote.id)).toEqual(partnerNote);
@@ -79,7 +79,7 @@ describe('triggers', () => {
         await device.engine.syncNow();
         device.setOutcome('normal');
 
-        device.connectivity.reconnect();
+        device.connectivity.emitReconnect();
         await advanceTime(device);
 
         expect(getOutcome()).toMatchObject({ state: 'synced' });
@@ -88,9 +88,9 @@ describe('triggers', () => {
     it('sends nothing after it stops', async () => {
         const { device } = await setUpRunningDevice();
 
-        device.engine.stop();
+        device.engine.stopSync();
         await device.library.notes.setFavorite(note.id, true);
-        device.connectivity.reconnect();
+        device.connectivity.emitReconnect();
         await advanceTime(device, 3_600_000);
 
         expect(device.routes).toEqual([]);
@@ -189,10 +189,10 @@ describe('a cloud library that was deleted elsewhere', () => {
     it('needs no decision on a device with an empty library', async () => {
         const { connectDevice, account } = setUpFakeServer();
         const device = await connectDevice();
-        await device.sync();
+        await device.runSync();
         account.deleteLibrary();
 
-        expect(await device.sync()).toMatchObject({ state: 'synced' });
+        expect(await device.runSync()).toMatchObject({ state: 'synced' });
     });
 });
 
@@ -200,11 +200,11 @@ describe('another account', () => {
     async function setUpAccountSwitch() {
         const context = await setUpRunningDevice();
         const { device, connectDevice, server } = context;
-        await (await connectDevice({ loginId: 'partner', notes: [partnerNote] })).sync();
+        await (await connectDevice({ loginId: 'partner', notes: [partnerNote] })).runSync();
         async function switchAccount() {
             device.identityProvider.loginId = 'partner';
             await device.cloud.session.signIn();
-            device.engine.start('partner');
+            device.engine.startSync('partner');
         }
         return { ...context, switchAccount, partnerLibrary: server.getAccount('partner').library };
     }
@@ -242,9 +242,9 @@ describe('deleteLibrary', () => {
     it('discards a response that arrives afterwards, and leaves the cloud copy', async () => {
         const { device, connectDevice, account } = await setUpRunningDevice();
         const releasePull = await holdNextPull(device);
-        await (await connectDevice({ notes: [partnerNote] })).sync();
+        await (await connectDevice({ notes: [partnerNote] })).runSync();
 
-        device.engine.stop();
+        device.engine.stopSync();
         const deletion = device.engine.deleteLibrary(null);
         releasePull();
         await deletion;

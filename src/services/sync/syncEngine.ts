@@ -74,15 +74,15 @@ export function createSyncEngine(options: SyncEngineOptions) {
     }
 
     /** Aborts a running sync. Pending changes and the cursor stay. */
-    function stop(): void {
+    function stopSync(): void {
         active?.controller.abort();
         active?.scheduler.stopScheduler();
         active = null;
         store.setState(IDLE_SYNC_STATUS);
     }
 
-    function start(accountId: string): void {
-        stop();
+    function startSync(accountId: string): void {
+        stopSync();
         const controller = new AbortController();
         const scheduler = startSyncScheduler({
             ...options,
@@ -103,11 +103,11 @@ export function createSyncEngine(options: SyncEngineOptions) {
 
     return {
         store,
-        start,
-        stop,
+        startSync,
+        stopSync,
 
         /** Call when the app returns to the foreground. */
-        resume: () => active?.scheduler.reconnectAndSync(),
+        resumeSync: () => active?.scheduler.reconnectAndSync(),
 
         /** Resolves to null when the engine is stopped. */
         async syncNow(): Promise<SyncOutcome | null> {

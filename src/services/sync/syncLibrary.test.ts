@@ -17,15 +17,15 @@ async function setUpSyncedDevices({ firstOffsetMs = 0, secondOffsetMs = 0 } = {}
     const { clock, connectDevice } = backend;
     const first = await connectDevice({ ...records, clock: offsetClock(clock, firstOffsetMs) });
     const second = await connectDevice({ clock: offsetClock(clock, secondOffsetMs) });
-    await first.sync();
-    await second.sync();
+    await first.runSync();
+    await second.runSync();
     const advanceMinutes = (minutes: number) =>
         clock.setTime(clock.getTime() + minutes * millisecondsInMinute);
     return { ...backend, first, second, advanceMinutes };
 }
 
 async function syncInOrder(...devices: SyncDevice[]) {
-    for (const device of devices) await device.sync();
+    for (const device of devices) await device.runSync();
 }
 
 function readFavorites(...devices: SyncDevice[]) {
@@ -49,7 +49,7 @@ describe('transfer', () => {
             books: [book],
             notes: buildNotes(20),
         });
-        await device.sync();
+        await device.runSync();
         const bodies: unknown[] = [];
         device.setOutcome(async (route, request) => {
             if (route === PUSH) bodies.push(await request.clone().json());
@@ -57,7 +57,7 @@ describe('transfer', () => {
         });
 
         await device.library.notes.setFavorite(note.id, true);
-        await device.sync();
+        await device.runSync();
 
         expect(bodies).toMatchObject([{ books: [], notes: [{ id: note.id, favorite: true }] }]);
     });
@@ -67,7 +67,7 @@ describe('transfer', () => {
         const { connectDevice, account } = setUpFakeServer();
         const device = await connectDevice({ notes });
 
-        await device.sync();
+        await device.runSync();
 
         expect(device.routes.filter((route) => route === PUSH)).toHaveLength(3);
         expect(account.library.listNotes()).toHaveLength(5);
@@ -110,7 +110,7 @@ describe('transfer', () => {
     it("keeps the first device's favorite after a fresh import on the second", async () => {
         const { first, connectDevice, clock } = await setUpSyncedDevices();
         await first.library.notes.setFavorite(note.id, true);
-        await first.sync();
+        await first.runSync();
         const fresh = await connectDevice();
         const notes = [{ ...note, importedAt: clock.getTime() + 1 }];
         await mergeIntoLibrary(fresh.library, { books: [book], notes }, 'cable');
@@ -125,7 +125,7 @@ describe('interruptions', () => {
     it.each([PULL, PUSH])('keeps a favorite that changes during %s', async (changedRoute) => {
         const { first, second, advanceMinutes } = await setUpSyncedDevices();
         await second.library.notes.setRemoved(note.id, true);
-        await second.sync();
+        await second.runSync();
         await first.library.notes.setFavorite(note.id, true);
         advanceMinutes(1);
         first.setOutcome(async (route) => {
@@ -145,14 +145,14 @@ describe('interruptions', () => {
 
     it('continues after the last stored page', async () => {
         const { connectDevice } = setUpFakeServer({ pageSize: 4 });
-        await (await connectDevice({ books: [book], notes: buildNotes(11) })).sync();
+        await (await connectDevice({ books: [book], notes: buildNotes(11) })).runSync();
         const device = await connectDevice();
         device.setOutcome(() => (device.routes.length > 2 ? 'offline' : 'normal'));
-        await expect(device.sync()).rejects.toMatchObject({ kind: 'offline' });
+        await expect(device.runSync()).rejects.toMatchObject({ kind: 'offline' });
         device.setOutcome('normal');
         device.routes.length = 0;
 
-        await device.sync();
+        await device.runSync();
 
         expect(device.routes.filter((route) => route === PULL)).toHaveLength(1);
         expect((await device.readRecords()).notes).toHaveLength(11);
@@ -162,11 +162,11 @@ describe('interruptions', () => {
         const { first, account } = await setUpSyncedDevices();
         await first.library.notes.setFavorite(note.id, true);
         first.setOutcome((route) => (route === PUSH ? 'responseLost' : 'normal'));
-        await expect(first.sync()).rejects.toMatchObject({ kind: 'offline' });
+        await expect(first.runSync()).rejects.toMatchObject({ kind: 'offline' });
         const version = account.library.getVersion();
         first.setOutcome('normal');
 
-        await first.sync();
+        await first.runSync();
 
         expect(account.library.getVersion()).toBe(version);
         expect(await countPendingNotes(first.library.database)).toBe(0);
@@ -181,7 +181,7 @@ describe('interruptions', () => {
         const { first, second } = await setUpSyncedDevices();
         await first.library.notes.setFavorite(note.id, true);
         first.setOutcome((route) => (route === PUSH ? status : 'normal'));
-        await expect(first.sync()).rejects.toMatchObject({ kind });
+        await expect(first.runSync()).rejects.toMatchObject({ kind });
         first.setOutcome('normal');
 
         await syncInOrder(first, second);
@@ -255,7 +255,7 @@ describe('covers', () => {
     async function setUpDeviceWithCover() {
         const { connectDevice } = setUpFakeServer();
         const first = await connectDevice({ books: [buildBook({ coverHash })], notes: [note] });
-        await first.coverStore.save(coverHash, jpegBytes);
+        await first.coverStore.saveCover(coverHash, jpegBytes);
         return { first, second: await connectDevice() };
     }
 
@@ -263,8 +263,8 @@ describe('covers', () => {
         const { first, second } = await setUpDeviceWithCover();
         first.setOutcome((route) => (route.startsWith('PUT /covers') ? '500' : 'normal'));
 
-        expect(await first.sync()).toMatchObject({ state: 'synced', hasPendingCovers: true });
-        await second.sync();
+        expect(await first.runSync()).toMatchObject({ state: 'synced', hasPendingCovers: true });
+        await second.runSync();
 
         expect((await second.readRecords()).notes).toHaveLength(1);
         expect(second.routes).not.toContain(`GET /covers/${coverHash}`);
@@ -275,7 +275,7 @@ describe('covers', () => {
 
         await syncInOrder(first, second, first, second);
 
-        expect(await second.coverStore.read(coverHash)).toEqual(jpegBytes);
+        expect(await second.coverStore.readCover(coverHash)).toEqual(jpegBytes);
         expect(
             [...first.routes, ...second.routes].filter((route) => route.endsWith(coverHash)),
         ).toEqual([`PUT /covers/${coverHash}`, `GET /covers/${coverHash}`]);

@@ -39,7 +39,7 @@ export async function downloadCovers(
     await transferEach(
         rows.map((row) => row.coverHash),
         async (coverHash) => {
-            await coverStore.save(coverHash, await api.downloadCover(coverHash));
+            await coverStore.saveCover(coverHash, await api.downloadCover(coverHash));
             onCoverSaved(coverHash);
         },
     );
@@ -50,7 +50,7 @@ export async function transferCovers(context: CoverContext): Promise<void> {
     const { api, coverStore } = context;
     const { coverHashes: missingHashes } = await api.fetchMissingCovers();
     await transferEach(missingHashes, async (coverHash) => {
-        const jpegBytes = await coverStore.read(coverHash);
+        const jpegBytes = await coverStore.readCover(coverHash);
         if (jpegBytes) await api.uploadCover(coverHash, jpegBytes);
     });
     await downloadCovers(context, missingHashes);

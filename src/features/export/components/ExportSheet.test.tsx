@@ -2,7 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { buildNoteOfBook } from '@dev/testing/exportFile';
 import { buildBook } from '@dev/testing/libraryFactories';
-import { openTab, press, renderApp } from '@dev/testing/renderApp';
+import { openTab, pressControl, renderApp } from '@dev/testing/renderApp';
 
 const tides = buildBook({ sourceBookId: 'tides', title: 'Tides' });
 const roots = buildBook({ sourceBookId: 'roots', title: 'Roots' });
@@ -20,7 +20,7 @@ type App = Awaited<ReturnType<typeof renderApp>>;
 async function openFromSettings(options: Partial<typeof records> = records) {
     const app = await renderApp(options);
     await openTab('Settings');
-    await press('Export');
+    await pressControl('Export');
     return app;
 }
 
@@ -33,7 +33,7 @@ async function waitForSharedFile({ services: { files } }: App) {
 test('exports every note as Markdown from Settings', async () => {
     const app = await openFromSettings();
 
-    await press('Export 3 notes');
+    await pressControl('Export 3 notes');
 
     expect(await waitForSharedFile(app)).toMatchObject({
         name: expect.stringMatching(/^Linekept library .*\.md$/),
@@ -45,8 +45,8 @@ test('exports every note as Markdown from Settings', async () => {
 test('exports a JSON backup', async () => {
     const app = await openFromSettings();
 
-    await press(/^JSON/, 'radio');
-    await press('Export 3 notes');
+    await pressControl(/^JSON/, 'radio');
+    await pressControl('Export 3 notes');
 
     const { format, text } = await waitForSharedFile(app);
     expect(format).toBe('json');
@@ -57,8 +57,8 @@ test('starts with the favorites when it is opened from Favorites', async () => {
     const app = await renderApp(records);
     await openTab('Favorites');
 
-    await press('Export');
-    await press('Export 1 note');
+    await pressControl('Export');
+    await pressControl('Export 1 note');
 
     expect((await waitForSharedFile(app)).quotes).toEqual(['High water.']);
 });
@@ -66,10 +66,10 @@ test('starts with the favorites when it is opened from Favorites', async () => {
 test('starts with the book that it is opened from', async () => {
     const app = await renderApp(records);
     await openTab('Library');
-    await press(/^Roots/);
+    await pressControl(/^Roots/);
 
-    await press('Export');
-    await press('Export 1 note');
+    await pressControl('Export');
+    await pressControl('Export 1 note');
 
     expect(await waitForSharedFile(app)).toMatchObject({
         name: expect.stringMatching(/^Roots /),
@@ -80,10 +80,10 @@ test('starts with the book that it is opened from', async () => {
 test('offers the most recent book, and exports another that the user chooses', async () => {
     const app = await openFromSettings();
 
-    await press('One book', 'radio');
-    await press(/^Tides.*Change/);
-    await press(/^Roots/);
-    await press('Export 1 note');
+    await pressControl('One book', 'radio');
+    await pressControl(/^Tides.*Change/);
+    await pressControl(/^Roots/);
+    await pressControl('Export 1 note');
 
     expect((await waitForSharedFile(app)).quotes).toEqual(['Deep soil.']);
 });
@@ -99,19 +99,19 @@ test('names full storage as the cause of a failure, and can try again', async ()
     const app = await openFromSettings();
     jest.spyOn(app.services.files, 'writeCacheFile').mockRejectedValueOnce(new Error('ENOSPC'));
 
-    await press('Export 3 notes');
+    await pressControl('Export 3 notes');
     expect(await screen.findByText(/enough free space/)).toBeOnTheScreen();
-    await press('Export 3 notes');
+    await pressControl('Export 3 notes');
 
     expect((await waitForSharedFile(app)).quotes).toHaveLength(3);
 });
 
 test('does not export the sample library', async () => {
     await renderApp();
-    await press('Explore the sample library');
+    await pressControl('Explore the sample library');
     await openTab('Settings');
 
-    await press('Export');
+    await pressControl('Export');
 
     expect(await screen.findByText(/sample library can’t be exported/)).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: /^Export \d/ })).toBeNull();

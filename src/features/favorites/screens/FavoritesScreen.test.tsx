@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildBook, buildNote } from '@dev/testing/libraryFactories';
-import { openTab, press, renderApp } from '@dev/testing/renderApp';
+import { openTab, pressControl, renderApp } from '@dev/testing/renderApp';
 
 async function openFavorites() {
     await renderApp({
@@ -28,10 +28,10 @@ test('lists only favorites', async () => {
 
 test('Undo restores a removed favorite', async () => {
     await openFavorites();
-    await press('Remove from favorites');
+    await pressControl('Remove from favorites');
     await screen.findByText('No favorites yet');
 
-    await press('Undo');
+    await pressControl('Undo');
 
     expect(await screen.findByTestId('note-card')).toHaveTextContent(/Loved\./);
 });

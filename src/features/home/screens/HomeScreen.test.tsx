@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
 
 import { buildBook, buildNote, createTestId } from '@dev/testing/libraryFactories';
-import { press, renderApp } from '@dev/testing/renderApp';
+import { pressControl, renderApp } from '@dev/testing/renderApp';
 
 const book = buildBook({ title: 'Tides', author: 'Ana Reis' });
 const note = buildNote({ highlight: 'The sea keeps time.', annotation: 'So should I.' });
@@ -26,7 +26,7 @@ test.each(['Ana Reis', 'The sea keeps time.', 'So should I.'])(
 test('favoriting the pick stores the favorite', async () => {
     const { library } = await renderApp(records);
 
-    await press('Add to favorites');
+    await pressControl('Add to favorites');
 
     await screen.findByRole('button', { name: 'Remove from favorites' });
     expect(await library.notes.getNote(note.id)).toMatchObject({ favorite: true });
@@ -36,7 +36,7 @@ test('a failed favorite write is reported and reverted', async () => {
     const { library } = await renderApp(records);
     await library.database.executeScript('PRAGMA query_only = ON');
 
-    await press('Add to favorites');
+    await pressControl('Add to favorites');
 
     expect(await screen.findByText(/That didn’t go through/)).toBeOnTheScreen();
     expect(await screen.findByRole('button', { name: 'Add to favorites' })).toBeVisible();
@@ -45,7 +45,7 @@ test('a failed favorite write is reported and reverted', async () => {
 test('a recently highlighted cover opens its book', async () => {
     await renderApp(records);
 
-    await press(/^Tides$/);
+    await pressControl(/^Tides$/);
 
     expect(await screen.findByRole('heading', { name: 'Tides' })).toBeOnTheScreen();
 });

@@ -3,17 +3,17 @@ import { Platform } from 'react-native';
 
 import type { EReaderVolume } from '@/services/kobo/eReaderVolume';
 import { createKoboFixture } from '@dev/kobo/koboFixture';
-import { createFortyNoteFixture, createTestVolume, readRecords } from '@dev/testing/eReader';
+import { createFortyNoteFixture, createTestVolume, readBackupRecords } from '@dev/testing/eReader';
 import { createFakeEReaderPicker } from '@dev/testing/fakeEReaderPicker';
-import { press, renderApp } from '@dev/testing/renderApp';
+import { pressControl, renderApp } from '@dev/testing/renderApp';
 
 async function startImport(...volumes: EReaderVolume[]) {
     const app = await renderApp({
         services: { eReaderPicker: createFakeEReaderPicker(...volumes) },
     });
-    await press('Import my highlights');
-    await press(/^Cable/);
-    await press('Choose my eReader');
+    await pressControl('Import my highlights');
+    await pressControl(/^Cable/);
+    await pressControl('Choose my eReader');
     return app;
 }
 
@@ -40,10 +40,10 @@ test('completes with 1 warning when an unrelated table is corrupt', async () => 
 test('says that a second import found nothing new', async () => {
     const volume = await createFortyNoteVolume();
     await startImport(volume, volume);
-    await press('Close');
-    await press(/^Cable/);
+    await pressControl('Close');
+    await pressControl(/^Cable/);
 
-    await press('Choose my eReader');
+    await pressControl('Choose my eReader');
 
     expect(await screen.findByText('All 40 notes are already in your library.')).toBeVisible();
 });
@@ -62,9 +62,9 @@ test('offers help after the picker is dismissed', async () => {
 
 test('describes the picker of the platform', async () => {
     await renderApp();
-    await press('Import my highlights');
+    await pressControl('Import my highlights');
 
-    await press(/^Cable/);
+    await pressControl(/^Cable/);
 
     expect(
         await screen.findByText(Platform.OS === 'ios' ? /under Browse/ : /side menu/),
@@ -75,7 +75,7 @@ test('links an unsupported eReader to the compatibility page', async () => {
     await startImport(await createTestVolume(createKoboFixture(), { sql: 'DROP TABLE Bookmark' }));
     await screen.findByText('This eReader isn’t supported');
 
-    await press('Which eReaders work?');
+    await pressControl('Which eReaders work?');
 
     expect(await screen.findByText(/Kobo, firmware 5 or 6/)).toBeOnTheScreen();
 });
@@ -88,7 +88,7 @@ test('imports on a retry after a disconnection', async () => {
     );
     await screen.findByText('The eReader was disconnected');
 
-    await press('Try again');
+    await pressControl('Try again');
 
     expect(await screen.findByText('40 notes added')).toBeVisible();
 });
@@ -102,9 +102,9 @@ test('cancelling returns to the steps and adds nothing', async () => {
             copyStart.promise.then(() => volume.openDatabaseCopy(...copyArguments)),
     });
 
-    await press('Cancel');
+    await pressControl('Cancel');
     copyStart.resolve();
 
     await waitFor(() => expect(screen.getByText('Plug in your eReader')).toBeVisible());
-    expect(await readRecords(library)).toEqual({ books: [], notes: [] });
+    expect(await readBackupRecords(library)).toEqual({ books: [], notes: [] });
 });

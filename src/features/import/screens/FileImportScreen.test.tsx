@@ -1,14 +1,14 @@
 import { screen } from '@testing-library/react-native';
 
 import { convertVolume } from '@/services/exportFile/convertVolume';
-import { createFortyNoteFixture, createTestVolume, readRecords } from '@dev/testing/eReader';
+import { createFortyNoteFixture, createTestVolume, readBackupRecords } from '@dev/testing/eReader';
 import { createPickedFile, joinChunks } from '@dev/testing/files';
-import { press, renderApp } from '@dev/testing/renderApp';
+import { pressControl, renderApp } from '@dev/testing/renderApp';
 
 async function openFileImport() {
     const app = await renderApp();
-    await press('Import my highlights');
-    await press(/^File/);
+    await pressControl('Import my highlights');
+    await pressControl(/^File/);
     return app;
 }
 
@@ -17,7 +17,7 @@ test('shows the same result as a cable import', async () => {
     const volume = await createTestVolume(createFortyNoteFixture());
     services.files.pickedFile = createPickedFile(await joinChunks(convertVolume(volume, services)));
 
-    await press('Choose the file');
+    await pressControl('Choose the file');
 
     expect(await screen.findByText('40 notes added')).toBeVisible();
     expect(screen.getByText('2 skipped (handwritten)')).toBeVisible();
@@ -31,10 +31,10 @@ test.each([
     const { library, services } = await openFileImport();
     services.files.pickedFile = createPickedFile(content);
 
-    await press('Choose the file');
+    await pressControl('Choose the file');
 
     expect(await screen.findByText(expectedTitle)).toBeVisible();
-    expect(await readRecords(library)).toEqual({ books: [], notes: [] });
+    expect(await readBackupRecords(library)).toEqual({ books: [], notes: [] });
     expect(await library.importRuns.listRuns()).toEqual([]);
 });
 
@@ -42,7 +42,7 @@ test('explains a picker error', async () => {
     const { services } = await openFileImport();
     services.files.pickFile = () => Promise.reject(new Error('file is not downloaded'));
 
-    await press('Choose the file');
+    await pressControl('Choose the file');
 
     expect(await screen.findByText('The file couldn’t be opened')).toBeVisible();
 });
@@ -50,7 +50,7 @@ test('explains a picker error', async () => {
 test('shares the address of the export page', async () => {
     const { services } = await openFileImport();
 
-    await press('Share');
+    await pressControl('Share');
 
     expect(services.files.sharedTexts).toEqual([services.webUrl]);
 });

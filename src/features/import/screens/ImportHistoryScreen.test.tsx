@@ -2,14 +2,14 @@ import { screen } from '@testing-library/react-native';
 
 import { createImportRun } from '@/services/import/importRun';
 import type { ImportRun } from '@/types/import';
-import { press, renderApp } from '@dev/testing/renderApp';
+import { pressControl, renderApp } from '@dev/testing/renderApp';
 
 async function openHistory(overrides: Partial<ImportRun>) {
     const { library, services } = await renderApp();
     const run = createImportRun('cable', services.clock.getTime());
     await library.importRuns.saveRun({ ...run, ...overrides });
-    await press('Import my highlights');
-    await press(/Today by cable/);
+    await pressControl('Import my highlights');
+    await pressControl(/Today by cable/);
     await screen.findByText('Import history');
 }
 
@@ -27,7 +27,7 @@ test.each<[Partial<ImportRun>, string]>([
 test('opens the details of a completed import', async () => {
     await openHistory({ status: 'done', skippedByType: { pdf: 3 } });
 
-    await press(/Today by cable/);
+    await pressControl(/Today by cable/);
 
     expect(await screen.findByText('3 skipped (PDF)')).toBeOnTheScreen();
 });

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import type { Note } from '@/types/library';
 import { buildBook, buildNote, buildNotes } from '@dev/testing/libraryFactories';
-import { openTab, press, renderApp } from '@dev/testing/renderApp';
+import { openTab, pressControl, renderApp } from '@dev/testing/renderApp';
 
 const DATES = ['2024-05-01', '2026-03-02', '2026-03-02', '2026-07-09'];
 const datedNotes = buildNotes(DATES.length, (index) => ({
@@ -12,7 +12,7 @@ const datedNotes = buildNotes(DATES.length, (index) => ({
 async function openInsights(notes: Note[]) {
     await renderApp({ books: [buildBook()], notes });
     await openTab('Library');
-    await press('Insights');
+    await pressControl('Insights');
 }
 
 test('gives each chart a text equivalent', async () => {
@@ -26,7 +26,7 @@ test('gives each chart a text equivalent', async () => {
 test('steps over a year without notes', async () => {
     await openInsights(datedNotes);
 
-    await press('Previous year');
+    await pressControl('Previous year');
 
     expect(await screen.findByText('2024')).toBeOnTheScreen();
     expect(screen.getByText('1 highlight in 1 book')).toBeOnTheScreen();
@@ -35,7 +35,7 @@ test('steps over a year without notes', async () => {
 test('ranks authors', async () => {
     await openInsights(datedNotes);
 
-    await press('Authors', 'radio');
+    await pressControl('Authors', 'radio');
 
     expect(screen.getByLabelText('Mara Ellison: 3 highlights')).toBeOnTheScreen();
 });

@@ -2,7 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
 
 import { buildBook, buildNote, createTestId } from '@dev/testing/libraryFactories';
-import { openTab, press, renderApp } from '@dev/testing/renderApp';
+import { openTab, pressControl, renderApp } from '@dev/testing/renderApp';
 
 const olderBook = buildBook({ id: createTestId('older'), title: 'Apples' });
 const newerBook = buildBook({ id: createTestId('newer'), title: 'Zebras' });
@@ -38,7 +38,7 @@ test('lists the most recently highlighted book first', async () => {
 test('a book lists its notes in reading order under their chapters', async () => {
     await openLibraryTab();
 
-    await press(/Apples/);
+    await pressControl(/Apples/);
 
     await expectTextOrder(['Spring', 'First', 'Fall', 'Second']);
 });
@@ -47,7 +47,7 @@ test('a tablet shows the selected book beside the list', async () => {
     Dimensions.set({ window: { width: 1180, height: 820, scale: 2, fontScale: 1 } });
     await openLibraryTab();
 
-    await press(/Apples/);
+    await pressControl(/Apples/);
 
     expect(await screen.findByRole('heading', { name: 'Apples' })).toBeOnTheScreen();
     expect(screen.getByRole('heading', { name: 'My Library' })).toBeOnTheScreen();
@@ -58,9 +58,9 @@ test('"Try again" on a book reloads its header as well as its notes', async () =
     await openTab('Library');
     jest.spyOn(library.books, 'getBook').mockRejectedValueOnce(new Error('disk I/O error'));
     jest.spyOn(library.notes, 'listByBook').mockRejectedValueOnce(new Error('disk I/O error'));
-    await press(/Apples/);
+    await pressControl(/Apples/);
 
-    await press('Try again');
+    await pressControl('Try again');
 
     expect(await screen.findByRole('heading', { name: 'Apples' })).toBeOnTheScreen();
     expect(await screen.findByText('First')).toBeOnTheScreen();

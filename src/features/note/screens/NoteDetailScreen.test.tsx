@@ -3,7 +3,7 @@ import * as Clipboard from 'expo-clipboard';
 
 import { createFakeLinks } from '@dev/links/fakeLinks';
 import { buildBook, buildNote } from '@dev/testing/libraryFactories';
-import { press, renderApp } from '@dev/testing/renderApp';
+import { pressControl, renderApp } from '@dev/testing/renderApp';
 
 const books = [buildBook({ title: 'Tides', author: 'Ana Reis' })];
 const firstNote = buildNote({ sourceNoteId: '1', locationKey: '1', highlight: 'First line.' });
@@ -29,7 +29,7 @@ test('a link to an unknown note says that it is missing', async () => {
 test('Next shows the following note of the book', async () => {
     await launchFromLink(firstNote.id);
 
-    await press('Next note');
+    await pressControl('Next note');
 
     expect(await screen.findByText('Last line.')).toBeOnTheScreen();
 });
@@ -44,7 +44,7 @@ test('Copy puts the passage and its source on the clipboard', async () => {
     const setString = jest.spyOn(Clipboard, 'setStringAsync').mockResolvedValue(true);
     await launchFromLink(firstNote.id);
 
-    await press('Copy');
+    await pressControl('Copy');
 
     expect(setString).toHaveBeenCalledWith('“First line.”\n— Ana Reis, Tides');
 });

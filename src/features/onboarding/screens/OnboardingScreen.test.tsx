@@ -1,11 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
 import { usePickHistoryStore } from '@/stores/dailyPickPlanners';
-import { press, renderApp } from '@dev/testing/renderApp';
+import { pressControl, renderApp } from '@dev/testing/renderApp';
 
 async function exploreSample() {
     const app = await renderApp({ isFirstLaunch: true });
-    await press('Explore the sample library');
+    await pressControl('Explore the sample library');
     await screen.findByTestId('featured-card');
     return app;
 }
@@ -19,7 +19,7 @@ test('the first launch explains that an eReader is needed', async () => {
 test('"Import my highlights" opens the import choices', async () => {
     await renderApp({ isFirstLaunch: true });
 
-    await press('Import my highlights');
+    await pressControl('Import my highlights');
 
     expect(await screen.findByRole('heading', { name: 'Import' })).toBeOnTheScreen();
 });
@@ -27,7 +27,7 @@ test('"Import my highlights" opens the import choices', async () => {
 test('the sample library refuses a favorite change and says why', async () => {
     await exploreSample();
 
-    await press(/favorites$/);
+    await pressControl(/favorites$/);
 
     expect(await screen.findByText(/The sample library is read-only/)).toBeOnTheScreen();
 });
@@ -42,7 +42,7 @@ test('the sample library writes nothing to My Library or its pick history', asyn
 test('leaving the sample library shows My Library', async () => {
     await exploreSample();
 
-    await press('Leave the sample library');
+    await pressControl('Leave the sample library');
 
     expect(await screen.findByText('Your first pick is one import away')).toBeOnTheScreen();
 });

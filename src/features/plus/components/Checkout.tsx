@@ -38,7 +38,7 @@ function Notice({ message, isError }: { message: string; isError: boolean }) {
 export function Checkout({ checkout }: { checkout: ReturnType<typeof useCheckout> }) {
     const { t } = useTranslation();
     const navigation = useNavigation();
-    const { offerState, isFetching, retry } = useOffer();
+    const { offerState, isFetching, refetchOffer } = useOffer();
     const { purchase, restore, pendingAction, notice } = checkout;
 
     const restoreButton: ButtonProps = {
@@ -62,10 +62,14 @@ export function Checkout({ checkout }: { checkout: ReturnType<typeof useCheckout
             case 'none':
                 return restoreButton;
             case 'loading':
-                return { label: t('plus.offer.loading'), onPress: retry, isLoading: true };
+                return { label: t('plus.offer.loading'), onPress: refetchOffer, isLoading: true };
             case 'offline':
             case 'failed':
-                return { label: t('common.tryAgain'), onPress: retry, isLoading: isFetching };
+                return {
+                    label: t('common.tryAgain'),
+                    onPress: refetchOffer,
+                    isLoading: isFetching,
+                };
         }
     }
 

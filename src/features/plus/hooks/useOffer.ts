@@ -28,5 +28,5 @@ export function useOffer() {
         refetchInterval: ({ state }) => state.data?.kind === 'offline' && OFFLINE_RETRY_INTERVAL_MS,
     });
     const offerState: OfferState = data ?? { kind: 'loading' };
-    return { offerState, isFetching, retry: () => void refetch() };
+    return { offerState, isFetching, refetchOffer: () => void refetch() };
 }

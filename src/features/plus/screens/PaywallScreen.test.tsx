@@ -10,7 +10,7 @@ import {
 import { buildEntitlement } from '@dev/billing/presets';
 import { presetEntitlement } from '@dev/testing/entitlement';
 import { buildBook, buildNote } from '@dev/testing/libraryFactories';
-import { openTab, press, renderApp } from '@dev/testing/renderApp';
+import { openTab, pressControl, renderApp } from '@dev/testing/renderApp';
 
 const note = buildNote();
 
@@ -20,7 +20,7 @@ const setOutcome = (outcome: BillingOutcome) =>
 async function openFromLockedAction(outcome: BillingOutcome = 'success') {
     const app = await renderApp({ books: [buildBook()], notes: [note] });
     await setOutcome(outcome);
-    await press('Add to review');
+    await pressControl('Add to review');
     return app;
 }
 
@@ -71,7 +71,7 @@ test.each([
     await screen.findByRole('button', { name: 'Start free trial' });
     await setOutcome(outcome);
 
-    await press('Start free trial');
+    await pressControl('Start free trial');
 
     expect(await screen.findByText(text)).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Start free trial' })).toBeEnabled();
@@ -79,7 +79,7 @@ test.each([
 
 test('a failure stays on screen when the text size changes', async () => {
     await openFromLockedAction('failed');
-    await press('Start free trial');
+    await pressControl('Start free trial');
     await screen.findByText(/^The purchase didn’t go through/);
 
     await act(() => Dimensions.set({ window: { ...Dimensions.get('window'), fontScale: 2 } }));
@@ -89,22 +89,22 @@ test('a failure stays on screen when the text size changes', async () => {
 
 test.each(['Continue', 'Close'])('after a purchase, %s resumes the locked action', async (name) => {
     await openFromLockedAction();
-    await press('Start free trial');
+    await pressControl('Start free trial');
     await screen.findByText('Welcome to Plus.');
 
-    await press(name);
+    await pressControl(name);
 
     expect(await screen.findByRole('button', { name: 'In review. Pause' })).toBeOnTheScreen();
 });
 
 test('an abandoned locked action does not run after a later purchase', async () => {
     const { library } = await openFromLockedAction();
-    await press('Close');
+    await pressControl('Close');
     await openTab('Settings');
-    await press(/^Linekept Plus/);
+    await pressControl(/^Linekept Plus/);
 
-    await press('Start free trial');
-    await press('Continue');
+    await pressControl('Start free trial');
+    await pressControl('Continue');
 
     await waitFor(() =>
         expect(screen.queryByText('Welcome to Plus.', { includeHiddenElements: true })).toBeNull(),
@@ -116,7 +116,7 @@ test('restores a subscription that was bought elsewhere', async () => {
     const { services } = await openFromLockedAction();
     await setFakeEntitlement(buildEntitlement('subscriber', services.clock.getTime()));
 
-    await press('Restore purchase');
+    await pressControl('Restore purchase');
 
     expect(await screen.findByText('Welcome to Plus.')).toBeOnTheScreen();
 });
@@ -124,7 +124,7 @@ test('restores a subscription that was bought elsewhere', async () => {
 test('says when there is nothing to restore', async () => {
     await openFromLockedAction();
 
-    await press('Restore purchase');
+    await pressControl('Restore purchase');
 
     expect(await screen.findByText('No active subscription was found.')).toBeOnTheScreen();
 });
@@ -132,7 +132,7 @@ test('says when there is nothing to restore', async () => {
 test('links to the privacy page', async () => {
     await openFromLockedAction();
 
-    await press('Privacy');
+    await pressControl('Privacy');
 
     expect(await screen.findByText('What is stored, and where')).toBeOnTheScreen();
 });

@@ -5,7 +5,7 @@ import { toTimeOfDay } from '@/services/reminders/timeOfDay';
 import { useRemindersStore } from '@/stores/useRemindersStore';
 import { useFakeNotifierStore } from '@dev/notifier/fakeNotifier';
 import { buildBook, buildNotes } from '@dev/testing/libraryFactories';
-import { press, renderApp } from '@dev/testing/renderApp';
+import { pressControl, renderApp } from '@dev/testing/renderApp';
 
 const records = { books: [buildBook()], notes: buildNotes(3) };
 
@@ -26,7 +26,7 @@ test('accepting prompts once and schedules the chosen time', async () => {
     await renderAfterImport();
     await fireEvent.changeText(screen.getByLabelText('Remind me at'), '20:15');
 
-    await press('Turn on the reminder');
+    await pressControl('Turn on the reminder');
 
     await screen.findByText(/^Your reminder is set for/);
     const { promptCount, scheduled } = useFakeNotifierStore.getState();
@@ -37,10 +37,10 @@ test('accepting prompts once and schedules the chosen time', async () => {
 test('refusing the permission keeps the slot and links to system settings', async () => {
     useFakeNotifierStore.setState({ promptAnswer: 'denied' });
     await renderAfterImport();
-    await press('Turn on the reminder');
+    await pressControl('Turn on the reminder');
     await screen.findByText(/^Notifications are off/);
 
-    await press('Settings');
+    await pressControl('Settings');
 
     await waitFor(() => expect(useFakeNotifierStore.getState().scheduled).toHaveLength(7));
 });
@@ -48,7 +48,7 @@ test('refusing the permission keeps the slot and links to system settings', asyn
 test('declining adds no slot and ends the offer', async () => {
     await renderAfterImport();
 
-    await press('Not now');
+    await pressControl('Not now');
 
     expect(useRemindersStore.getState()).toMatchObject({ slots: [], wasOffered: true });
 });

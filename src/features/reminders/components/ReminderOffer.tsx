@@ -22,9 +22,9 @@ const MORNING = { start: '04:00', end: '12:00' };
 export function ReminderOffer({ note }: { note: NoteWithBook }) {
     const { t } = useTranslation();
     const navigation = useNavigation();
-    const { isOpen, time, setTime, accept, decline } = useReminderOffer();
+    const { isOpen, time, setTime, acceptOffer, declineOffer } = useReminderOffer();
     return (
-        <Sheet isOpen={isOpen} onClose={decline}>
+        <Sheet isOpen={isOpen} onClose={declineOffer}>
             <NotificationPreview note={note} />
             <Text
                 role="heading"
@@ -53,8 +53,12 @@ export function ReminderOffer({ note }: { note: NoteWithBook }) {
                 />
             </RowGroup>
             <Box gap="xs">
-                <Button label={t('reminders.offer.accept')} onPress={accept} />
-                <Button variant="plain" label={t('reminders.offer.decline')} onPress={decline} />
+                <Button label={t('reminders.offer.accept')} onPress={acceptOffer} />
+                <Button
+                    variant="plain"
+                    label={t('reminders.offer.decline')}
+                    onPress={declineOffer}
+                />
             </Box>
         </Sheet>
     );

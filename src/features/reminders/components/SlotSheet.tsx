@@ -90,7 +90,7 @@ export function SlotSheet({ editor }: { editor: SlotEditor }) {
     return (
         <Sheet
             isOpen={editor.isOpen}
-            onClose={editor.close}
+            onClose={editor.closeEditor}
             title={t(slot ? 'reminders.editor.editTitle' : 'reminders.editor.addTitle')}
         >
             {permissions.reminders ? (

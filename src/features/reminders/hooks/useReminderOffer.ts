@@ -41,8 +41,8 @@ export function useReminderOffer() {
         isOpen: isFocused && hasImported && !wasOffered,
         time,
         setTime,
-        decline: () => void useRemindersStore.setState({ wasOffered: true }),
-        accept() {
+        declineOffer: () => void useRemindersStore.setState({ wasOffered: true }),
+        acceptOffer() {
             // The sheet stays pressable while it closes.
             if (useRemindersStore.getState().wasOffered) return;
             addSlot({ kind: 'fixed', time, source: 'all' });

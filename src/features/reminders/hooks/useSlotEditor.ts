@@ -81,7 +81,7 @@ export function useSlotEditor() {
     return {
         isOpen,
         draft,
-        close: () => setIsOpen(false),
+        closeEditor: () => setIsOpen(false),
         startAdding: () => openSlot(slots.length, createNewDraft(slots)),
         startEditing: (slot: ReminderSlot) =>
             openSlot(slots.indexOf(slot), createDraft(slot, slot)),

@@ -8,7 +8,7 @@ import { fakeNotifier, useFakeNotifierStore } from '@dev/notifier/fakeNotifier';
 import { presetEntitlement } from '@dev/testing/entitlement';
 import { buildBook, buildNotes } from '@dev/testing/libraryFactories';
 import { buildSlot } from '@dev/testing/reminders';
-import { openTab, press, renderApp } from '@dev/testing/renderApp';
+import { openTab, pressControl, renderApp } from '@dev/testing/renderApp';
 import { setTimeZone } from '@dev/testing/timeZone';
 
 const getSlots = () => useRemindersStore.getState().slots;
@@ -24,7 +24,7 @@ async function openReminders(
     useRemindersStore.setState({ slots });
     await renderApp({ books: [buildBook()], notes: buildNotes(10), services: { notifier } });
     await openTab('Settings');
-    await press(/^Reminders/);
+    await pressControl(/^Reminders/);
 }
 
 async function pickTime(label: string, time: string) {
@@ -41,10 +41,10 @@ describe('a free user', () => {
     test('adds one reminder, and is asked for the permission then', async () => {
         useFakeNotifierStore.setState({ permission: 'undetermined' });
         await openReminders('free');
-        await press('Add a reminder');
+        await pressControl('Add a reminder');
         await pickTime('Remind me at', '19:30');
 
-        await press('Save');
+        await pressControl('Save');
 
         expect(await screen.findByText(/^Next: today at (7|19):30/)).toBeOnTheScreen();
         expect(getScheduledTimes()).toEqual(Array(7).fill('19:30'));
@@ -53,7 +53,7 @@ describe('a free user', () => {
     test.each([/^Add a reminder/, /^Quiet hours/])('is shown the paywall at %s', async (name) => {
         await openReminders('free', [buildSlot('08:00')]);
 
-        await press(name);
+        await pressControl(name);
 
         expect(await screen.findByRole('button', { name: 'Restore purchase' })).toBeOnTheScreen();
         expect(useRemindersStore.getState()).toMatchObject({
@@ -66,13 +66,13 @@ describe('a free user', () => {
 describe('a subscriber', () => {
     test('with a 21:00-23:00 window and quiet hours is reminded before 22:00 or at 07:00', async () => {
         await openReminders('subscriber');
-        await press('Quiet hours', 'switch');
-        await press('Add a reminder');
-        await press('Random time', 'radio');
+        await pressControl('Quiet hours', 'switch');
+        await pressControl('Add a reminder');
+        await pressControl('Random time', 'radio');
         await pickTime('From', '21:00');
         await pickTime('Until', '23:00');
 
-        await press('Save');
+        await pressControl('Save');
 
         await waitFor(() =>
             expect(getScheduledTimes()).toEqual(
@@ -83,18 +83,18 @@ describe('a subscriber', () => {
 
     test('changes the quiet hours', async () => {
         await openReminders('subscriber', [buildSlot('06:00')]);
-        await press('Quiet hours', 'switch');
-        await press(/^From – until/);
+        await pressControl('Quiet hours', 'switch');
+        await pressControl(/^From – until/);
         await pickTime('Until', '09:15');
 
-        await press('Save');
+        await pressControl('Save');
 
         await waitFor(() => expect(getScheduledTimes()).toEqual(Array(7).fill('09:15')));
     });
 
     test('cannot save a window that ends at its start', async () => {
         await openReminders('subscriber', [buildSlot('12:00-14:00')]);
-        await press(/At a random time/);
+        await pressControl(/At a random time/);
 
         await pickTime('Until', '12:00');
 
@@ -116,10 +116,10 @@ describe('a subscriber', () => {
 
     test('is told that a source is empty', async () => {
         await openReminders('subscriber', [buildSlot('08:00')]);
-        await press(/From all notes/);
-        await press('Favorites', 'radio');
+        await pressControl(/From all notes/);
+        await pressControl('Favorites', 'radio');
 
-        await press('Save');
+        await pressControl('Save');
 
         expect(await screen.findByText('Silent until you have a favorite')).toBeOnTheScreen();
         expect(await screen.findByText('Nothing is scheduled')).toBeOnTheScreen();
@@ -128,11 +128,11 @@ describe('a subscriber', () => {
     test('undoes a removal, which restores the position of the slot', async () => {
         const slots = [buildSlot('08:00'), buildSlot('12:00-14:00')];
         await openReminders('subscriber', slots);
-        await press(/From all notes/);
-        await press('Remove reminder');
+        await pressControl(/From all notes/);
+        await pressControl('Remove reminder');
         expect(getSlots()).toEqual([slots[1]]);
 
-        await press('Undo');
+        await pressControl('Undo');
 
         expect(getSlots()).toEqual(slots);
     });
@@ -144,7 +144,7 @@ describe('during a lapse', () => {
     test('the later slots are kept but locked', async () => {
         await openReminders('lapsed', slots);
 
-        await press(/Saved for when you subscribe again/);
+        await pressControl(/Saved for when you subscribe again/);
 
         expect(await screen.findByRole('button', { name: 'Restore purchase' })).toBeOnTheScreen();
         expect(getSlots()).toEqual(slots);
@@ -152,10 +152,10 @@ describe('during a lapse', () => {
 
     test('moving slot 1 keeps its window length and its source', async () => {
         await openReminders('lapsed', slots);
-        await press(/From all notes/);
+        await pressControl(/From all notes/);
         await pickTime('Remind me at', '09:00');
 
-        await press('Save');
+        await pressControl('Save');
 
         expect(getSlots()[0]).toEqual({ ...slots[0], windowStart: '09:00', windowEnd: '11:00' });
     });
@@ -165,7 +165,7 @@ test('switching a reminder off cancels its notifications', async () => {
     await openReminders('free', [buildSlot('08:00')]);
     await screen.findByText(/^Next: tomorrow/);
 
-    await press(/^Reminder at/, 'switch');
+    await pressControl(/^Reminder at/, 'switch');
 
     await waitFor(() => expect(getScheduledTimes()).toEqual([]));
 });
@@ -179,7 +179,7 @@ test.each([
     await openReminders('free', [buildSlot('08:00')]);
     await screen.findByText(message);
 
-    await press(action);
+    await pressControl(action);
 
     await waitFor(() => expect(screen.queryByText(message)).toBeNull());
     expect(await screen.findByText(/^Next: tomorrow/)).toBeOnTheScreen();
@@ -192,7 +192,7 @@ test('a failure to schedule is shown and can be retried', async () => {
     await screen.findByText(/couldn’t be scheduled/);
     schedule.mockImplementation(fakeNotifier.schedule);
 
-    await press('Try again');
+    await pressControl('Try again');
 
     expect(await screen.findByText(/^Next: tomorrow/)).toBeOnTheScreen();
     warn.mockRestore();

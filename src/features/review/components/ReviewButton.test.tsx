@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { createReviewRepository } from '@/services/review/reviewRepository';
 import { presetEntitlement } from '@dev/testing/entitlement';
 import { buildBook, buildNote } from '@dev/testing/libraryFactories';
-import { press, renderApp } from '@dev/testing/renderApp';
+import { pressControl, renderApp } from '@dev/testing/renderApp';
 
 const note = buildNote({ highlight: 'The sea keeps time.' });
 
@@ -17,7 +17,7 @@ beforeEach(() => presetEntitlement('subscriber'));
 test('adding the pick shows "In review" and the due count on Home', async () => {
     await renderHome();
 
-    await press('Add to review');
+    await pressControl('Add to review');
 
     expect(await screen.findByText('In review')).toBeOnTheScreen();
     expect(await screen.findByText('1 note to review')).toBeOnTheScreen();
@@ -25,10 +25,10 @@ test('adding the pick shows "In review" and the due count on Home', async () => 
 
 test('Undo takes the added note out of review', async () => {
     const { getItem } = await renderHome();
-    await press('Add to review');
+    await pressControl('Add to review');
     await screen.findByText('In review');
 
-    await press('Undo');
+    await pressControl('Undo');
 
     await screen.findByRole('button', { name: 'Add to review' });
     expect(await getItem()).toBeNull();
@@ -36,15 +36,15 @@ test('Undo takes the added note out of review', async () => {
 
 test('Note Detail adds, pauses and resumes a note', async () => {
     const { getItem } = await renderHome();
-    await press(/The sea keeps time/);
+    await pressControl(/The sea keeps time/);
     await screen.findByText('1 of 1');
-    await press('Add to review');
+    await pressControl('Add to review');
 
-    await press('In review. Pause');
+    await pressControl('In review. Pause');
     await screen.findByRole('button', { name: 'Resume review' });
     expect(await getItem()).toMatchObject({ state: 'paused' });
 
-    await press('Resume review');
+    await pressControl('Resume review');
     await screen.findByRole('button', { name: 'In review. Pause' });
     expect(await getItem()).toMatchObject({ state: 'active', timesShown: 0 });
 });
@@ -52,9 +52,9 @@ test('Note Detail adds, pauses and resumes a note', async () => {
 test.each(['free', 'subscriber'] as const)('the sample is read-only for %s', async (preset) => {
     presetEntitlement(preset);
     await renderApp();
-    await press('Explore the sample library');
+    await pressControl('Explore the sample library');
 
-    await press('Add to review');
+    await pressControl('Add to review');
 
     expect(await screen.findByText(/^The sample library is read-only/)).toBeOnTheScreen();
 });

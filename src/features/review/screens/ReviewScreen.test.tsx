@@ -5,7 +5,7 @@ import { applyEntitlementPreset } from '@dev/billing/fakeBilling';
 import { useFakeNotifierStore } from '@dev/notifier/fakeNotifier';
 import { presetEntitlement } from '@dev/testing/entitlement';
 import { buildBook, buildNotes } from '@dev/testing/libraryFactories';
-import { openTab, press, renderApp } from '@dev/testing/renderApp';
+import { openTab, pressControl, renderApp } from '@dev/testing/renderApp';
 import { renderReviewTab } from '@dev/testing/review';
 
 const findRow = (passage: string) => screen.findByRole('button', { name: new RegExp(passage) });
@@ -18,7 +18,7 @@ test('a free user is led to the paywall', async () => {
     await renderApp();
     await openTab('Review');
 
-    await press('See Linekept Plus');
+    await pressControl('See Linekept Plus');
 
     expect(await screen.findByRole('button', { name: 'Start free trial' })).toBeOnTheScreen();
 });
@@ -29,8 +29,8 @@ test('adds all favorites', async () => {
     await renderApp({ books: [buildBook()], notes });
     await openTab('Review');
 
-    await press('Add notes to review');
-    await press(/^All favorites/);
+    await pressControl('Add notes to review');
+    await pressControl(/^All favorites/);
 
     expect(await screen.findByText('2 due · 2 active')).toBeOnTheScreen();
 });
@@ -44,7 +44,7 @@ test('a paused note is not shown as due, in the list, on Home or in a review', a
     await waitFor(async () => expect(await findRow('Passage 0')).toHaveTextContent(/Paused$/));
     await openTab('Home');
     expect(await screen.findByText('1 note to review')).toBeOnTheScreen();
-    await press('Start');
+    await pressControl('Start');
     await screen.findByText('1 of 1');
     expect(screen.getByTestId('featured-card')).toHaveTextContent(/Passage 1/);
 });
@@ -79,7 +79,7 @@ test('Undo restores a removed item', async () => {
     await runRowAction('Passage 0', 'Remove');
     await screen.findByText('1 due · 1 active');
 
-    await press('Undo');
+    await pressControl('Undo');
 
     await screen.findByText('2 due · 2 active');
     expect(await getItems()).toEqual(storedItems);
@@ -102,9 +102,9 @@ test('subscribing again brings back the items as they were stored', async () => 
     const storedItems = await getItems();
     await act(() => applyEntitlementPreset('lapsed', services));
 
-    await press('Subscribe again');
-    await press('Subscribe');
-    await press('Continue');
+    await pressControl('Subscribe again');
+    await pressControl('Subscribe');
+    await pressControl('Continue');
 
     expect(await screen.findByText('1 due · 1 active · 1 paused')).toBeOnTheScreen();
     expect(await getItems()).toEqual(storedItems);

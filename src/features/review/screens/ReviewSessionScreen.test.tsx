@@ -2,12 +2,12 @@ import { act, screen } from '@testing-library/react-native';
 import { millisecondsInDay } from 'date-fns/constants';
 
 import { applyEntitlementPreset } from '@dev/billing/fakeBilling';
-import { press } from '@dev/testing/renderApp';
+import { pressControl } from '@dev/testing/renderApp';
 import { renderReviewTab } from '@dev/testing/review';
 
 async function startReview(noteCount: number) {
     const app = await renderReviewTab(noteCount);
-    await press(/^Review \d+ notes?$/);
+    await pressControl(/^Review \d+ notes?$/);
     await screen.findByText(/^1 of \d+$/);
     const getShownCounts = async () => (await app.getItems()).map((item) => item?.timesShown);
     return { ...app, getShownCounts };
@@ -16,9 +16,9 @@ async function startReview(noteCount: number) {
 test('only the displayed card counts as shown', async () => {
     const { getShownCounts } = await startReview(3);
 
-    await press('Next');
+    await pressControl('Next');
     await screen.findByText('2 of 3');
-    await press('Close');
+    await pressControl('Close');
 
     expect(await getShownCounts()).toEqual([1, 1, 0]);
 });
@@ -26,7 +26,7 @@ test('only the displayed card counts as shown', async () => {
 test('favoriting a card keeps it on screen and shown once', async () => {
     const { getShownCounts } = await startReview(2);
 
-    await press('Add to favorites');
+    await pressControl('Add to favorites');
 
     await screen.findByRole('button', { name: 'Remove from favorites' });
     expect(screen.getByTestId('featured-card')).toHaveTextContent(/Passage 0/);
@@ -36,7 +36,7 @@ test('favoriting a card keeps it on screen and shown once', async () => {
 test('a card can be paused', async () => {
     await startReview(1);
 
-    await press('Pause');
+    await pressControl('Pause');
 
     expect(await screen.findByText('Paused until you resume it')).toBeOnTheScreen();
 });
@@ -44,12 +44,12 @@ test('a card can be paused', async () => {
 test('a round stops after 10 cards and offers the rest', async () => {
     await startReview(11);
     for (let cardNumber = 2; cardNumber <= 10; cardNumber += 1) {
-        await press('Next');
+        await pressControl('Next');
         await screen.findByText(`${cardNumber} of 10`);
     }
-    await press('Finish');
+    await pressControl('Finish');
 
-    await press('Review 1 more');
+    await pressControl('Review 1 more');
 
     await screen.findByText('1 of 1');
     expect(screen.getByTestId('featured-card')).toHaveTextContent(/Passage 10/);
@@ -58,7 +58,7 @@ test('a round stops after 10 cards and offers the rest', async () => {
 test('the end says when the next note is due', async () => {
     await startReview(1);
 
-    await press('Finish');
+    await pressControl('Finish');
 
     expect(await screen.findByText(/You reread 1 note\.\sNext: Tomorrow, /)).toBeOnTheScreen();
 });
@@ -67,7 +67,7 @@ test('a returning card says when it was last seen and when it comes back', async
     const { services } = await startReview(1);
     services.clock.setTime(services.clock.getTime() + 4 * millisecondsInDay);
 
-    await press('Finish');
+    await pressControl('Finish');
 
     expect(await screen.findByText('Last seen 4 days ago')).toBeOnTheScreen();
     expect(screen.getByText('Comes back in 2 days')).toBeOnTheScreen();
@@ -77,11 +77,11 @@ test('a lapse stops the round, and no card counts as shown behind the paywall', 
     const { services, getShownCounts } = await startReview(2);
     await act(() => applyEntitlementPreset('lapsed', services));
 
-    await press('Subscribe again');
-    await press('Subscribe');
+    await pressControl('Subscribe again');
+    await pressControl('Subscribe');
     await screen.findByText('Welcome to Plus.');
     expect(await getShownCounts()).toEqual([1, 0]);
 
-    await press('Continue');
+    await pressControl('Continue');
     expect(await screen.findByText('1 of 1')).toBeOnTheScreen();
 });

@@ -1,14 +1,14 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildBook, buildNote } from '@dev/testing/libraryFactories';
-import { press, renderApp } from '@dev/testing/renderApp';
+import { pressControl, renderApp } from '@dev/testing/renderApp';
 
 async function searchFor(text: string) {
     await renderApp({
         books: [buildBook({ title: 'Moors', author: 'Brontë' })],
         notes: [buildNote({ highlight: 'A naïve café.', annotation: 'Remember this.' })],
     });
-    await press('Search');
+    await pressControl('Search');
     await fireEvent.changeText(await screen.findByRole('searchbox'), text);
 }
 
@@ -28,7 +28,7 @@ test('lists a matching book above its notes', async () => {
 test('a scope excludes matches in other fields', async () => {
     await searchFor('remember');
 
-    await press('Highlight', 'radio');
+    await pressControl('Highlight', 'radio');
 
     expect(await screen.findByText('Nothing matches')).toBeOnTheScreen();
 });
@@ -36,7 +36,7 @@ test('a scope excludes matches in other fields', async () => {
 test('clearing the text returns to the prompt', async () => {
     await searchFor('cafe');
 
-    await press('Clear search');
+    await pressControl('Clear search');
 
     expect(await screen.findByText('Find that line again')).toBeOnTheScreen();
 });

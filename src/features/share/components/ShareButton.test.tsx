@@ -1,21 +1,21 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildBook, buildNote } from '@dev/testing/libraryFactories';
-import { press, renderApp } from '@dev/testing/renderApp';
+import { pressControl, renderApp } from '@dev/testing/renderApp';
 
 async function openShareSheet() {
     const { services } = await renderApp({
         books: [buildBook({ title: 'Tides', author: 'Ana Reis' })],
         notes: [buildNote({ highlight: 'A line.', annotation: 'Private.' })],
     });
-    await press('Share');
+    await pressControl('Share');
     return services.files;
 }
 
 test('shares text without the annotation by default', async () => {
     const shareText = jest.spyOn(await openShareSheet(), 'shareText');
 
-    await press('Share text');
+    await pressControl('Share text');
 
     expect(shareText).toHaveBeenCalledWith('“A line.”\n— Ana Reis, Tides');
 });
@@ -23,8 +23,8 @@ test('shares text without the annotation by default', async () => {
 test('shares the annotation when it is switched on', async () => {
     const shareText = jest.spyOn(await openShareSheet(), 'shareText');
 
-    await press('Include my note', 'switch');
-    await press('Share text');
+    await pressControl('Include my note', 'switch');
+    await pressControl('Share text');
 
     expect(shareText).toHaveBeenCalledWith('“A line.”\n— Ana Reis, Tides\n\nPrivate.');
 });
@@ -32,7 +32,7 @@ test('shares the annotation when it is switched on', async () => {
 test('shares the captured card as a PNG file', async () => {
     const shareFile = jest.spyOn(await openShareSheet(), 'shareFile').mockResolvedValue();
 
-    await press('Share image');
+    await pressControl('Share image');
 
     expect(shareFile).toHaveBeenCalledWith({
         uri: 'file:///cache/card.png',
@@ -44,7 +44,7 @@ test('shares the captured card as a PNG file', async () => {
 test('reports a failure of the share sheet', async () => {
     jest.spyOn(await openShareSheet(), 'shareText').mockRejectedValue(new Error('unavailable'));
 
-    await press('Share text');
+    await pressControl('Share text');
 
     expect(await screen.findByText(/Couldn’t share that/)).toBeOnTheScreen();
 });

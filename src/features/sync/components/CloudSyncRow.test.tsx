@@ -6,7 +6,7 @@ import { applyEntitlementPreset } from '@dev/billing/fakeBilling';
 import { createKoboFixture } from '@dev/kobo/koboFixture';
 import { setUpCloud } from '@dev/testing/cloud';
 import { buildBook, buildNote } from '@dev/testing/libraryFactories';
-import { openTab, press, renderApp } from '@dev/testing/renderApp';
+import { openTab, pressControl, renderApp } from '@dev/testing/renderApp';
 
 const note = buildNote();
 const records = { books: [buildBook()], notes: [note] };
@@ -31,7 +31,7 @@ test('the toggle signs in and uploads the library', async () => {
     await renderApp({ ...records, services });
     await openTab('Settings');
 
-    await press('Cloud sync', 'switch');
+    await pressControl('Cloud sync', 'switch');
 
     await screen.findByText(UP_TO_DATE);
     expect(screen.getByText('reader@example.test')).toBeOnTheScreen();
@@ -42,7 +42,7 @@ test('the toggle shows a free user the paywall', async () => {
     await renderApp();
     await openTab('Settings');
 
-    await press('Cloud sync', 'switch');
+    await pressControl('Cloud sync', 'switch');
 
     expect(await screen.findByRole('button', { name: 'Start free trial' })).toBeOnTheScreen();
 });
@@ -58,8 +58,8 @@ test('a build without a server says that the account and sync are unavailable', 
 test('signing out turns sync off and keeps the library', async () => {
     const { library } = await openSyncedSettings();
 
-    await press(/^Account/);
-    await press('Sign out');
+    await pressControl(/^Account/);
+    await pressControl('Sign out');
 
     await screen.findByText('Sign in');
     expect(screen.getByRole('switch', { name: 'Cloud sync' })).not.toBeChecked();
@@ -73,7 +73,7 @@ test('after a 401, signing in again resumes sync', async () => {
     await screen.findByRole('button', { name: /Sign in again to keep syncing/ });
     setOutcome('normal');
 
-    await press(/Sign in again to keep syncing/);
+    await pressControl(/Sign in again to keep syncing/);
 
     await screen.findByText(UP_TO_DATE);
     expect(account.library.listNotes()).toMatchObject([{ favorite: true }]);
@@ -96,8 +96,8 @@ test('a cloud library deleted elsewhere is deleted here only on request', async 
     await screen.findByText('Your cloud library was deleted');
     expect(await library.notes.getNote(note.id)).not.toBeNull();
 
-    await press(/^Delete it here too/);
-    await press('Delete from this device');
+    await pressControl(/^Delete it here too/);
+    await pressControl('Delete from this device');
 
     await screen.findByText(UP_TO_DATE);
     expect(await library.notes.getNote(note.id)).toBeNull();
@@ -106,7 +106,7 @@ test('a cloud library deleted elsewhere is deleted here only on request', async 
 test('a second conflict prompts again', async () => {
     const { account } = await openSyncedSettings();
     await act(async () => account.deleteLibrary());
-    await press(/^Upload this library/);
+    await pressControl(/^Upload this library/);
     await screen.findByText(UP_TO_DATE);
 
     await act(async () => account.deleteLibrary());
@@ -116,11 +116,11 @@ test('a second conflict prompts again', async () => {
 
 test('"I already have a library" signs in and shows the synced notes', async () => {
     const { services, account } = await setUpCloud({ isSignedIn: false });
-    account.library.push({ ...records, libraryGeneration: '' }, 0);
+    account.library.pushChanges({ ...records, libraryGeneration: '' }, 0);
     await renderApp({ services, isFirstLaunch: true });
 
-    await press('I already have a library');
-    await press(/^Sign in and sync/);
+    await pressControl('I already have a library');
+    await pressControl(/^Sign in and sync/);
 
     expect(await screen.findByText(note.highlight)).toBeOnTheScreen();
 });

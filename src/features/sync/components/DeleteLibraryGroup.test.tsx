@@ -7,7 +7,7 @@ import { useFakeNotifierStore } from '@dev/notifier/fakeNotifier';
 import { setUpCloud } from '@dev/testing/cloud';
 import { buildBook, buildNote, createTestId } from '@dev/testing/libraryFactories';
 import { readRecords } from '@dev/testing/readRecords';
-import { openTab, press, renderApp } from '@dev/testing/renderApp';
+import { openTab, pressControl, renderApp } from '@dev/testing/renderApp';
 
 const coverHash = createTestId('cover');
 const note = buildNote();
@@ -16,7 +16,7 @@ const records = { books: [buildBook({ coverHash })], notes: [note] };
 async function openConfirmation(services = {}) {
     const app = await renderApp({ ...records, services });
     await openTab('Settings');
-    await press('Delete library');
+    await pressControl('Delete library');
     return app;
 }
 
@@ -30,10 +30,10 @@ async function openSyncedConfirmation() {
 test('deletes notes, covers, picks and review items in a build without a server', async () => {
     const { library, services } = await openConfirmation({ cloud: null });
     const review = createReviewRepository(library);
-    await services.coverStore.save(coverHash, Uint8Array.of(0xff, 0xd8));
+    await services.coverStore.saveCover(coverHash, Uint8Array.of(0xff, 0xd8));
     await act(() => review.addNotes({ kind: 'note', noteId: note.id }));
 
-    await press('Delete from this device');
+    await pressControl('Delete from this device');
 
     await screen.findByText('Your library was deleted');
     expect(await readRecords(library)).toEqual({ books: [], notes: [] });
@@ -46,7 +46,7 @@ test('deletes the cached copy of the last export', async () => {
     const { services } = await openConfirmation();
     const deleteCacheFiles = jest.spyOn(services.files, 'deleteCacheFiles');
 
-    await press('Delete from this device');
+    await pressControl('Delete from this device');
 
     await screen.findByText('Your library was deleted');
     expect(deleteCacheFiles).toHaveBeenCalled();
@@ -60,7 +60,7 @@ test('clears scheduled reminders and widgets', async () => {
         JSON.stringify([useFakeNotifierStore.getState().scheduled, services.widgets.getTimeline()]);
     await waitFor(() => expect(useFakeNotifierStore.getState().scheduled).not.toEqual([]));
 
-    await press('Delete from this device');
+    await pressControl('Delete from this device');
 
     await waitFor(() => expect(getPublishedText()).not.toContain(note.id));
 });
@@ -68,7 +68,7 @@ test('clears scheduled reminders and widgets', async () => {
 test('Cancel deletes nothing', async () => {
     const { library } = await openConfirmation();
 
-    await press('Cancel');
+    await pressControl('Cancel');
 
     expect(await readRecords(library)).toEqual(records);
 });
@@ -76,7 +76,7 @@ test('Cancel deletes nothing', async () => {
 test('by default it keeps the cloud copy and turns sync off', async () => {
     const { account, library } = await openSyncedConfirmation();
 
-    await press('Delete from this device');
+    await pressControl('Delete from this device');
 
     await screen.findByText('Your library was deleted');
     expect(screen.getByRole('switch', { name: 'Cloud sync' })).not.toBeChecked();
@@ -88,8 +88,8 @@ test('offline, it keeps the library and leaves sync on', async () => {
     const { library, setOutcome } = await openSyncedConfirmation();
     setOutcome('offline');
 
-    await press('Also delete from the cloud', 'switch');
-    await press('Delete here and in the cloud');
+    await pressControl('Also delete from the cloud', 'switch');
+    await pressControl('Delete here and in the cloud');
 
     await screen.findByText(/Nothing was deleted from this device/);
     expect(

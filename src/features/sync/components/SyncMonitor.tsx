@@ -29,13 +29,13 @@ function useEngineLifecycle(): void {
 
     useEffect(() => {
         if (!engine || !account || !shouldRun) return;
-        engine.start(account.id);
+        engine.startSync(account.id);
         const subscription = AppState.addEventListener('change', (state) => {
-            if (state === 'active') engine.resume();
+            if (state === 'active') engine.resumeSync();
         });
         return () => {
             subscription.remove();
-            engine.stop();
+            engine.stopSync();
         };
     }, [engine, account, shouldRun, expiresAt]);
 }

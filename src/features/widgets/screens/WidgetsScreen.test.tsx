@@ -2,12 +2,12 @@ import { act, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
 import { buildBook, buildNote } from '@dev/testing/libraryFactories';
-import { openTab, press, renderApp } from '@dev/testing/renderApp';
+import { openTab, pressControl, renderApp } from '@dev/testing/renderApp';
 
 async function openWidgetHelp(notes = [buildNote({ highlight: 'The sea keeps time.' })]) {
     await renderApp({ books: [buildBook()], notes });
     await openTab('Settings');
-    await press('Widgets');
+    await pressControl('Widgets');
 }
 
 test("the preview shows today's pick", async () => {
@@ -32,9 +32,9 @@ test('only iOS offers the lock screen', async () => {
 
 test('a larger size leads a free user to the paywall', async () => {
     await openWidgetHelp();
-    await press('Medium', 'radio');
+    await pressControl('Medium', 'radio');
 
-    await press('See Linekept Plus');
+    await pressControl('See Linekept Plus');
 
     expect(await screen.findByRole('button', { name: 'Restore purchase' })).toBeOnTheScreen();
 });

@@ -37,23 +37,24 @@ export function SignedInView({ cloud, accountId }: { cloud: Cloud; accountId: st
     const isAllowed = usePermissions().wireless;
     const guardPlus = usePlusGuard();
     const { pairings, listFailure, refetch } = usePairings(api, accountId);
-    const { refresh, reset, isRefreshing, run, refreshFailure } = useWirelessRefresh(accountId);
+    const { startRefresh, resetRefresh, isRefreshing, run, refreshFailure } =
+        useWirelessRefresh(accountId);
     // "Pair another" shows the setup steps until the number of eReaders changes from this one.
     const [setupPairingCount, setSetupPairingCount] = useState(0);
     if (setupPairingCount > 0 && pairings?.length !== setupPairingCount) setSetupPairingCount(0);
 
-    if (run) return <ImportResultView run={run} onClose={reset} />;
+    if (run) return <ImportResultView run={run} onClose={resetRefresh} />;
     if (!isAllowed && pairings?.length === 0) return <LockedView />;
 
     const failure = isAllowed ? (refreshFailure ?? listFailure) : 'subscriptionRequired';
     function handleSignedIn(): void {
-        reset();
+        resetRefresh();
         void refetch();
     }
     const refreshButtonProps = {
         label: t(isRefreshing ? 'wireless.refreshing' : 'wireless.refresh'),
         isLoading: isRefreshing,
-        onPress: () => guardPlus('wireless', refresh),
+        onPress: () => guardPlus('wireless', startRefresh),
     };
 
     if (isAllowed && pairings && pairings.length <= setupPairingCount) {

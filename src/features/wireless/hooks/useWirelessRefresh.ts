@@ -45,8 +45,8 @@ export function useWirelessRefresh(accountId: string) {
     );
 
     return {
-        refresh: () => mutate(),
-        reset,
+        startRefresh: () => mutate(),
+        resetRefresh: reset,
         isRefreshing: isPending,
         run: data?.run ?? null,
         refreshFailure: failureReason && toCloudFailure(failureReason),

@@ -5,15 +5,15 @@ import { createKoboFixture } from '@dev/kobo/koboFixture';
 import { setUpCloud } from '@dev/testing/cloud';
 import { buildBook, buildNotes } from '@dev/testing/libraryFactories';
 import { readRecords } from '@dev/testing/readRecords';
-import { openTab, press, renderApp } from '@dev/testing/renderApp';
+import { openTab, pressControl, renderApp } from '@dev/testing/renderApp';
 
 const UPGRADE_MESSAGE = /Wireless updates are part of Linekept Plus/;
 
 async function openWireless(services = {}) {
     const app = await renderApp({ services });
     await openTab('Settings');
-    await press('Import');
-    await press(/^Wireless/);
+    await pressControl('Import');
+    await pressControl(/^Wireless/);
     return app;
 }
 
@@ -31,7 +31,7 @@ async function openPairedWireless() {
 test('is locked for a free user', async () => {
     await openWireless();
 
-    await press('See Linekept Plus');
+    await pressControl('See Linekept Plus');
 
     expect(await screen.findByRole('button', { name: 'Start free trial' })).toBeOnTheScreen();
 });
@@ -46,7 +46,7 @@ test("shows the setup page's address after sign-in, and no code until asked", as
     const { services, account } = await setUpCloud({ isSignedIn: false });
     await openWireless(services);
 
-    await press('Sign in');
+    await pressControl('Sign in');
 
     expect(await screen.findByText('linekept.example/setup')).toBeOnTheScreen();
     expect(account.pairingCodeCount).toBe(0);
@@ -54,10 +54,10 @@ test("shows the setup page's address after sign-in, and no code until asked", as
 
 test('issues a code and renews it', async () => {
     await openWireless((await setUpCloud()).services);
-    await press('Get a pairing code');
+    await pressControl('Get a pairing code');
     await screen.findByText('K7MQ-4XR1');
 
-    await press('New code');
+    await pressControl('New code');
 
     await screen.findByText('K7MQ-4XR2');
     expect(screen.getByText('Works for 10 more minutes')).toBeOnTheScreen();
@@ -67,14 +67,14 @@ test('says that no eReader is paired when a refresh finds nothing', async () => 
     await openWireless((await setUpCloud()).services);
     await screen.findByText('Not paired yet');
 
-    await press('Refresh');
+    await pressControl('Refresh');
 
     expect(await screen.findByText(/No eReader is paired yet/)).toBeOnTheScreen();
 });
 
 test('"Pair another" returns to the list once the new eReader is paired', async () => {
     const { server } = await openPairedWireless();
-    await press('Pair another');
+    await pressControl('Pair another');
     await screen.findByRole('button', { name: 'Get a pairing code' });
 
     server.pairEReader('reader', 'Kobo Clara BW');
@@ -86,11 +86,11 @@ test('"Pair another" returns to the list once the new eReader is paired', async 
 test('a refresh that fails offline completes when the network returns', async () => {
     const { setOutcome, services } = await openPairedWireless();
     setOutcome('offline');
-    await press('Refresh');
+    await pressControl('Refresh');
     await screen.findByText(/^You’re offline/);
 
     setOutcome('normal');
-    await act(async () => services.connectivity.reconnect());
+    await act(async () => services.connectivity.emitReconnect());
 
     expect(await screen.findByText('1 note added')).toBeOnTheScreen();
 });
@@ -99,11 +99,11 @@ test('five wireless favorites move once', async () => {
     const { account, library } = await openPairedWireless();
     const notes = buildNotes(5, () => ({ favorite: true, favoriteChangedAt: 1 }));
     account.wirelessFavorites = { books: [buildBook()], notes };
-    await press('Refresh');
+    await pressControl('Refresh');
     await screen.findByText('5 favorites moved to My Library');
-    await press('Close');
+    await pressControl('Close');
 
-    await press('Refresh');
+    await pressControl('Refresh');
 
     await screen.findByText(/^Nothing new/);
     expect((await readRecords(library)).notes.filter((note) => note.favorite)).toHaveLength(5);
@@ -114,7 +114,7 @@ test('after a lapse, a refresh shows the upgrade message and imports nothing', a
 
     await act(() => applyEntitlementPreset('lapsed', services));
     await screen.findByText(UPGRADE_MESSAGE);
-    await press('Refresh');
+    await pressControl('Refresh');
 
     await screen.findByRole('button', { name: 'Subscribe' });
     expect((await readRecords(library)).notes).toEqual([]);
@@ -124,7 +124,7 @@ test('a 403 from the server shows the upgrade message', async () => {
     const { setOutcome } = await openPairedWireless();
     setOutcome('403');
 
-    await press('Refresh');
+    await pressControl('Refresh');
 
     expect(await screen.findByText(UPGRADE_MESSAGE)).toBeOnTheScreen();
 });
@@ -133,8 +133,8 @@ test('an eReader can be unpaired after a lapse', async () => {
     const { services, account } = await openPairedWireless();
     await act(() => applyEntitlementPreset('lapsed', services));
 
-    await press(/^Kobo Libra Colour/);
-    await press('Unpair');
+    await pressControl(/^Kobo Libra Colour/);
+    await pressControl('Unpair');
 
     await screen.findByText('eReader unpaired');
     expect(account.pairings).toEqual([]);

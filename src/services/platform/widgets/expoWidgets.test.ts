@@ -38,7 +38,7 @@ afterEach(() => rmSync(Paths.document, { recursive: true }));
 async function createWidgets(imagesByHash: Record<string, string>) {
     const coverStore = createExpoCoverStore();
     for (const [coverHash, image] of Object.entries(imagesByHash)) {
-        await coverStore.save(coverHash, new TextEncoder().encode(image));
+        await coverStore.saveCover(coverHash, new TextEncoder().encode(image));
     }
     return createExpoWidgets(coverStore);
 }
