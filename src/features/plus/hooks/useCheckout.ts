@@ -25,21 +25,22 @@ export function useCheckout() {
     }
 
     const { mutate, isPending, variables, data } = useMutation({
-        mutationFn: async (action: CheckoutAction) => {
-            const outcome = await runAction(action);
-            if (outcome === 'active') return null;
-            const isError = outcome === 'failed' || outcome === 'offline';
-            return { message: t(`plus.outcome.${action}.${outcome}`), isError };
-        },
-        onSuccess: (notice) => {
-            if (!notice) playImpactHaptic();
+        mutationFn: runAction,
+        onSuccess: (outcome) => {
+            if (outcome === 'active') playImpactHaptic();
         },
     });
+
+    function describeOutcome(action: CheckoutAction, outcome: CheckoutOutcome) {
+        if (outcome === 'active') return null;
+        const isError = outcome === 'failed' || outcome === 'offline';
+        return { message: t(`plus.outcome.${action}.${outcome}`), isError };
+    }
 
     return {
         purchase: () => mutate('purchase'),
         restore: () => mutate('restore'),
         pendingAction: isPending ? variables : null,
-        notice: data ?? null,
+        notice: data ? describeOutcome(variables, data) : null,
     };
 }

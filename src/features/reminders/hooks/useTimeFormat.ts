@@ -7,9 +7,8 @@ export function useTimeFormat() {
     const { t } = useTranslation();
     const { formatTime } = useFormatters();
 
-    /** Has no breaking space, so that "PM" never wraps alone. */
     function formatTimeOfDay(time: TimeOfDay): string {
-        return formatTime(toReferenceDate(time)).replace(/\s/g, '\u00A0');
+        return formatTime(toReferenceDate(time));
     }
 
     /** An empty range, such as that of a fixed slot, is a single time. */
