@@ -10,7 +10,11 @@ import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { useFormatters } from '@/hooks/useFormatters';
 import { joinDetails } from '@/i18n/formatters';
-import { createExcerpt, findMatchRanges } from '@/services/database/search/matchRanges';
+import {
+    createExcerpt,
+    findMatchRanges,
+    MAX_EXCERPT_LENGTH,
+} from '@/services/database/search/matchRanges';
 import { getPassage, getSecondaryText } from '@/services/notes/noteText';
 import type { NoteWithBook } from '@/types/library';
 import type { SearchQuery, SearchScope } from '@/types/query';
@@ -19,8 +23,9 @@ import { AnnotationLine } from './AnnotationLine';
 import { FavoriteButton } from './FavoriteButton';
 
 const COLOR_BAR_WIDTH = 3;
-/** More characters than the card's line limits can show, so longer text is not laid out. */
-const MAX_TEXT_LENGTH = 1000;
+/** Characters shown before a search match. A title and an author each have only one line. */
+const ONE_LINE_CONTEXT_LENGTH = 10;
+const PASSAGE_CONTEXT_LENGTH = 40;
 
 interface NoteCardProps {
     note: NoteWithBook;
@@ -33,9 +38,11 @@ interface NoteCardProps {
 
 function markField(text: string, field: SearchScope, query: SearchQuery | undefined) {
     if (!query || (query.scope !== 'all' && query.scope !== field)) {
-        return { text: text.slice(0, MAX_TEXT_LENGTH) };
+        return { text: text.slice(0, MAX_EXCERPT_LENGTH) };
     }
-    const excerpt = createExcerpt(text, query.text);
+    const isOneLine = field === 'title' || field === 'author';
+    const contextLength = isOneLine ? ONE_LINE_CONTEXT_LENGTH : PASSAGE_CONTEXT_LENGTH;
+    const excerpt = createExcerpt(text, query.text, contextLength);
     return { text: excerpt, ranges: findMatchRanges(excerpt, query.text) };
 }
 

@@ -23,13 +23,13 @@ describe('createExcerpt', () => {
     ])('returns the whole text for %s', (_label, queryText) => {
         const text = `A compass ${'word '.repeat(100)}`;
 
-        expect(createExcerpt(text, queryText)).toBe(text);
+        expect(createExcerpt(text, queryText, 40)).toBe(text);
     });
 
     it('starts at a word shortly before a late match', () => {
         const text = `${'wandering '.repeat(30)}by compass alone`;
 
-        expect(createExcerpt(text, 'compass')).toBe(
+        expect(createExcerpt(text, 'compass', 40)).toBe(
             '…wandering wandering wandering by compass alone',
         );
     });
@@ -43,11 +43,17 @@ describe('createExcerpt', () => {
         (_label, queryText) => {
             const text = `compass ${'word '.repeat(100)}harbor ${'word '.repeat(200_000)}`;
 
-            expect(createExcerpt(text, queryText)).toHaveLength(MAX_EXCERPT_LENGTH);
+            expect(createExcerpt(text, queryText, 40)).toHaveLength(MAX_EXCERPT_LENGTH);
         },
     );
 
+    it('keeps a match near the start for a short context', () => {
+        expect(createExcerpt('A Natural History of Small Harbors', 'harb', 10)).toBe(
+            '…Small Harbors',
+        );
+    });
+
     it('does not split a surrogate pair in text without spaces', () => {
-        expect(createExcerpt(`${'𠀀'.repeat(100)}書`, '書')).toBe(`…${'𠀀'.repeat(40)}書`);
+        expect(createExcerpt(`${'𠀀'.repeat(100)}書`, '書', 40)).toBe(`…${'𠀀'.repeat(40)}書`);
     });
 });

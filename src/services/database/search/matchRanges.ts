@@ -5,9 +5,6 @@ import { foldText, parseQueryPhrases, splitTokens } from './normalizeText';
 /** One character with what normalization composes into it: marks, jamo and half-width voicing. */
 const CHARACTER_CLUSTERS = /[^][\p{M}\u1160-\u11ff\uff9e\uff9f]*/gu;
 
-/** Characters shown before the first match, and the offset up to which a text is shown whole. */
-const EXCERPT_CONTEXT_LENGTH = 40;
-const MAX_VISIBLE_MATCH_OFFSET = 80;
 /** A passage can hold 1 MB, which takes seconds to map. An excerpt looks no further than this. */
 const MAX_MATCH_OFFSET = 10_000;
 /** More than a list row shows. */
@@ -87,15 +84,16 @@ function mergeRanges(ranges: TextRange[]): TextRange[] {
     return mergedRanges;
 }
 
-/** Returns a part of `text` in whose first lines the first match is visible. */
-export function createExcerpt(text: string, queryText: string): string {
+/**
+ * Returns a part of `text` that starts about `contextLength` characters before the first match, or
+ * at the start of `text` when that is at most twice as far.
+ */
+export function createExcerpt(text: string, queryText: string, contextLength: number): string {
     const [firstMatch] = findMatchRanges(text.slice(0, MAX_MATCH_OFFSET), queryText);
-    if (!firstMatch || firstMatch.start <= MAX_VISIBLE_MATCH_OFFSET) {
+    if (!firstMatch || firstMatch.start <= 2 * contextLength) {
         return text.slice(0, MAX_EXCERPT_LENGTH);
     }
-    const context = Array.from(text.slice(0, firstMatch.start))
-        .slice(-EXCERPT_CONTEXT_LENGTH)
-        .join('');
+    const context = Array.from(text.slice(0, firstMatch.start)).slice(-contextLength).join('');
     // Text without spaces, such as Chinese, can start at any character.
     const wholeWords = context.replace(/^\S*\s+/, '');
     return `…${wholeWords}${text.slice(firstMatch.start)}`.slice(0, MAX_EXCERPT_LENGTH);
