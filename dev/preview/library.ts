@@ -10,7 +10,6 @@ import { developmentClock } from '../clock/developmentClock';
 import { loadSqlite } from './sqlite';
 
 const STORAGE_KEY = 'library';
-const SLOW_READ_MS = 20_000;
 
 export const READ_OUTCOMES = ['normal', 'slow', 'failing'] as const;
 export type ReadOutcome = (typeof READ_OUTCOMES)[number];
@@ -18,10 +17,19 @@ export type ReadOutcome = (typeof READ_OUTCOMES)[number];
 /** Lets the development menu and the screenshots show loading and error states. */
 export const useReadOutcomeStore = create<{ outcome: ReadOutcome }>(() => ({ outcome: 'normal' }));
 
+function waitForOutcomeChange(): Promise<void> {
+    return new Promise((resolve) => {
+        const unsubscribe = useReadOutcomeStore.subscribe(() => {
+            unsubscribe();
+            resolve();
+        });
+    });
+}
+
 async function applyReadOutcome(): Promise<void> {
     const { outcome } = useReadOutcomeStore.getState();
     if (outcome === 'failing') throw new Error('The read outcome is "failing".');
-    if (outcome === 'slow') await new Promise((resolve) => setTimeout(resolve, SLOW_READ_MS));
+    if (outcome === 'slow') await waitForOutcomeChange();
 }
 
 /** My Library in memory, saved to IndexedDB after each write so that a reload keeps it. */

@@ -1,4 +1,4 @@
-import { test } from '@playwright/test';
+import { expect, type Page, test } from '@playwright/test';
 
 import { buildSampleRecords } from '@/services/sample/sampleLibrary';
 
@@ -23,4 +23,34 @@ test('export sheet of an empty library', async ({ page }) => {
     await openTab(page, 'Settings');
     await pressControl(page, 'Export');
     await captureScreen(page, 'export-empty');
+});
+
+/** The preview hands every exported or shared file to the browser through an object URL. */
+function breakFileWrites(page: Page): Promise<void> {
+    return page.evaluate(() => {
+        URL.createObjectURL = () => {
+            throw new Error('ENOSPC');
+        };
+    });
+}
+
+test('a failed export', async ({ page }) => {
+    await openPreview(page, { records: buildSampleRecords(Date.now()) });
+    await openTab(page, 'Settings');
+    await pressControl(page, 'Export');
+    await breakFileWrites(page);
+    await pressControl(page, /^Export \d+ notes/);
+    const message = page.getByText(/^There isn’t enough free space/);
+    await expect(message).toBeVisible();
+    await captureScreen(page, 'export-failure', message);
+});
+
+test('a failed share', async ({ page }) => {
+    await openPreview(page, { records: buildSampleRecords(Date.now()) });
+    await pressControl(page, 'Share');
+    await breakFileWrites(page);
+    await pressControl(page, 'Share text');
+    const message = page.getByText(/^Couldn’t share that/);
+    await expect(message).toBeVisible();
+    await captureScreen(page, 'share-failure', message);
 });

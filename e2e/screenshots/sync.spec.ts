@@ -132,3 +132,14 @@ test('wireless failures', async ({ page }) => {
     await pressControl(page, 'Refresh');
     await captureWhenShown(page, 'Refreshing…', 'wireless-refreshing');
 });
+
+test('wireless while the eReaders load', async ({ page }) => {
+    await openPreview(page, { stores: subscriberStores });
+    await openTab(page, 'Settings');
+    await pressControl(page, /^Account/);
+    await expect(page.getByText(/^Active until/)).toBeVisible();
+    await chooseInMenu(page, 'API outcome', 'timeout');
+    await openWireless(page);
+    await expect(page.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
+    await captureScreen(page, 'wireless-loading');
+});

@@ -8,8 +8,6 @@ import { useTranslation } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
-import { ErrorState } from '@/components/ErrorState';
-import { ScrollScreen } from '@/components/ScrollScreen';
 import { ToastHost } from '@/components/toast';
 import { ServicesContext } from '@/hooks/useServices';
 import { waitForStoreHydration } from '@/stores/createPersistedStore';
@@ -17,6 +15,7 @@ import { SERIF_BOLD_FONT, SERIF_FONT } from '@/theme/theme';
 import type { AppServices } from '@/types/appServices';
 
 import { AppThemeProvider } from './AppThemeProvider';
+import { ErrorScreen } from './ErrorScreen';
 import { LibraryProvider } from './LibraryProvider';
 import { LocaleProvider } from './LocaleProvider';
 import { QueryProvider } from './QueryProvider';
@@ -30,13 +29,11 @@ function RecoveryScreen({ resetErrorBoundary }: FallbackProps) {
         hideSplashScreen();
     }, []);
     return (
-        <ScrollScreen>
-            <ErrorState
-                title={t('common.crash.title')}
-                message={t('common.crash.message')}
-                onRetry={resetErrorBoundary}
-            />
-        </ScrollScreen>
+        <ErrorScreen
+            title={t('common.crash.title')}
+            message={t('common.crash.message')}
+            onRetry={resetErrorBoundary}
+        />
     );
 }
 

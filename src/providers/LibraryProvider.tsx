@@ -3,10 +3,10 @@ import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ErrorState } from '@/components/ErrorState';
-import { ScrollScreen } from '@/components/ScrollScreen';
 import { MyLibraryContext } from '@/hooks/useLibrary';
 import { useServices } from '@/hooks/useServices';
+
+import { ErrorScreen } from './ErrorScreen';
 
 /** Opens My Library behind the splash screen, and refetches its queries after each change. */
 export function LibraryProvider({ children }: { children: ReactNode }) {
@@ -40,12 +40,10 @@ export function LibraryProvider({ children }: { children: ReactNode }) {
     if (library) return <MyLibraryContext value={library}>{children}</MyLibraryContext>;
     if (!isFetched) return null;
     return (
-        <ScrollScreen>
-            <ErrorState
-                title={t('common.openError.title')}
-                message={t('common.openError.message')}
-                onRetry={refetch}
-            />
-        </ScrollScreen>
+        <ErrorScreen
+            title={t('common.openError.title')}
+            message={t('common.openError.message')}
+            onRetry={refetch}
+        />
     );
 }
