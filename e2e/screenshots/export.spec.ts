@@ -40,9 +40,8 @@ test('a failed export', async ({ page }) => {
     await pressControl(page, 'Export');
     await breakFileWrites(page);
     await pressControl(page, /^Export \d+ notes/);
-    const message = page.getByText(/^There isn’t enough free space/);
-    await expect(message).toBeVisible();
-    await captureScreen(page, 'export-failure', message);
+    await expect(page.getByText(/^There isn’t enough free space/)).toBeVisible();
+    await captureScreen(page, 'export-failure');
 });
 
 test('a failed share', async ({ page }) => {
@@ -50,7 +49,6 @@ test('a failed share', async ({ page }) => {
     await pressControl(page, 'Share');
     await breakFileWrites(page);
     await pressControl(page, 'Share text');
-    const message = page.getByText(/^Couldn’t share that/);
-    await expect(message).toBeVisible();
-    await captureScreen(page, 'share-failure', message);
+    await expect(page.getByText(/^Couldn’t share that/)).toBeVisible();
+    await captureScreen(page, 'share-failure');
 });
