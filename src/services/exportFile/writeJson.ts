@@ -10,7 +10,7 @@ import { SCHEMA_VERSION } from './schemaVersion';
 /** Covers past this total are left out, so that they never make a file too large to import. */
 const MAX_TOTAL_COVER_LENGTH = MAX_EXPORT_FILE_BYTES / 2;
 /** Each chunk costs its consumer one write call. */
-const MIN_CHUNK_LENGTH = 128 * 1024;
+const MIN_CHUNK_LENGTH = 256 * 1024;
 
 export interface JsonSource {
     exportedAt: number;

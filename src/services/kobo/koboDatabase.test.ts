@@ -3,6 +3,7 @@ import { readFileSync, statSync, truncateSync, writeFileSync } from 'node:fs';
 import { createSeededRandom } from '@/services/dailyPick/seededRandom';
 import { toImportFailure } from '@/services/import/importError';
 import { importFromEReader } from '@/services/import/importFromEReader';
+import type { FixtureBook } from '@dev/kobo/koboFixture';
 import { createLargeFixture } from '@dev/kobo/largeFixture';
 import { KOBO_PAGE_SIZE } from '@dev/kobo/writeKoboDatabase';
 import { getDatabasePath, overwritePage } from '@dev/kobo/writeKoboVolume';
@@ -84,6 +85,30 @@ it('warns when a corrupt page header hides a note without an error', async () =>
 
     expect(run).toMatchObject({ added: 39, warnings: ['notesDamaged'] });
 });
+
+it.each([
+    ['Bookmark', 'notesDamaged', (book) => book.bookmarkRows[9]!.Text],
+    ['content', 'bookDetailsDamaged', (book) => book.contentRows[9]!.Title],
+] satisfies [string, string, (book: FixtureBook) => unknown][])(
+    'warns when a page of %s was overwritten by another of its pages',
+    async (_tableName, expectedWarning, getText) => {
+        const volume = await createTestVolume(largeFixture);
+        const bytes = readFileSync(getDatabasePath(volume.rootDirectory));
+        const [sourceIndex, targetIndex] = [0, 2].map((bookIndex) =>
+            Math.floor(
+                bytes.lastIndexOf(`${getText(largeFixture.books[bookIndex]!)}`) / KOBO_PAGE_SIZE,
+            ),
+        );
+        const sourcePage = bytes
+            .subarray(sourceIndex! * KOBO_PAGE_SIZE)
+            .subarray(0, KOBO_PAGE_SIZE);
+        await overwritePage(volume.rootDirectory, targetIndex! + 1, sourcePage);
+
+        const { run } = await importIntoEmptyLibrary(volume);
+
+        expect(run.warnings).toEqual([expectedWarning]);
+    },
+);
 
 it('loses only the chapters of the book on a corrupt content page', async () => {
     const fixture = createLargeFixture(200);

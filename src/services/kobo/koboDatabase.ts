@@ -2,6 +2,7 @@ import type { SqlExecutor } from '@/services/database/sqlDatabase';
 import { ImportError } from '@/services/import/importError';
 import type { ImportWarning } from '@/types/import';
 
+import { areTablesIntact, checkTable } from './integrityChecks';
 import {
     BOOK_COLUMNS,
     BOOKMARK_COLUMNS,
@@ -27,23 +28,26 @@ export interface KoboDatabase {
 export async function openKoboDatabase(database: SqlExecutor): Promise<KoboDatabase> {
     const { bookmarks, books, contents } = await openTables(database);
     if (!REQUIRED_BOOKMARK_COLUMNS.every(bookmarks.hasColumn)) {
-        const isIntact = await checkIntegrity(database);
+        const isIntact = await areTablesIntact(database);
         throw new ImportError(isIntact ? 'unsupportedEReader' : 'damagedDatabase');
     }
     const bookmarkRowIds = await bookmarks.groupRowIds('VolumeID');
     if (!bookmarkRowIds) throw new ImportError('damagedDatabase');
+    // Each table is checked right after its scan, while its pages are cached.
+    const bookmarkCondition = await checkTable(database, 'Bookmark');
     const volumeIds = [...bookmarkRowIds.keys()];
     const bookRowIds = await books.groupRowIds('ContentID', volumeIds);
     const contentRowIds = await contents.groupRowIds('BookID', volumeIds);
-    const bookmarkCount = [...bookmarkRowIds.values()].flat().length;
+    const contentCondition = await checkTable(database, 'content');
+    const isIntact =
+        bookmarkCondition === 'intact' &&
+        contentCondition === 'intact' &&
+        (await areTablesIntact(database, ['Bookmark', 'content']));
 
-    const isIntact = await checkIntegrity(database);
     const warnings = new Set<ImportWarning>();
-    // A corrupt page header can hide rows without an error.
-    if (!isIntact && ((await bookmarks.countIndexedRows()) ?? 0) > bookmarkCount) {
-        warnings.add('notesDamaged');
-    }
-    if (volumeIds.length > 0 && !(bookRowIds && contentRowIds)) warnings.add('bookDetailsDamaged');
+    if (bookmarkCondition === 'hiddenRows') warnings.add('notesDamaged');
+    const lacksBookDetails = contentCondition === 'hiddenRows' || !bookRowIds || !contentRowIds;
+    if (volumeIds.length > 0 && lacksBookDetails) warnings.add('bookDetailsDamaged');
 
     const getBookmarkRowIds = (volumeId: string) => bookmarkRowIds.get(volumeId) ?? [];
     const getContentRowIds = (volumeId: string) => contentRowIds?.get(volumeId) ?? [];
@@ -81,7 +85,7 @@ export async function openKoboDatabase(database: SqlExecutor): Promise<KoboDatab
     }
 
     return {
-        bookmarkCount,
+        bookmarkCount: [...bookmarkRowIds.values()].flat().length,
         readBookRows,
         listWarnings: () =>
             warnings.size === 0 && !isIntact ? ['unrelatedDamage'] : [...warnings],
@@ -102,16 +106,6 @@ async function openTables(database: SqlExecutor) {
         };
     } catch (cause) {
         throw new ImportError('damagedDatabase', { cause });
-    }
-}
-
-async function checkIntegrity(database: SqlExecutor): Promise<boolean> {
-    try {
-        const [row] = await database.selectAll<{ quick_check: string }>('PRAGMA quick_check(1)');
-        return row?.quick_check === 'ok';
-    } catch {
-        // With some kinds of corruption the check throws instead of returning a row.
-        return false;
     }
 }
 

@@ -1,9 +1,6 @@
-import {
-    countRows,
-    selectBatch,
-    type SqlExecutor,
-    type SqlValue,
-} from '@/services/database/sqlDatabase';
+import { selectBatch, type SqlExecutor, type SqlValue } from '@/services/database/sqlDatabase';
+
+import { catchCorruption } from './integrityChecks';
 
 type RowIdsByKey = Map<string, number[]>;
 
@@ -14,15 +11,8 @@ export interface KoboTable<Row> {
      * when both the table and the column's index are corrupt.
      */
     groupRowIds(keyColumn: string, keys?: readonly string[]): Promise<RowIdsByKey | null>;
-    /** SQLite counts through an index where the table has one. Null when that is corrupt. */
-    countIndexedRows(): Promise<number | null>;
     /** Resolves to the rows of each group, or to null for a group with an unreadable row. */
     readGroups(rowIdGroups: readonly (readonly number[])[]): Promise<(Row[] | null)[]>;
-}
-
-/** The statements are fixed and the file is a local copy, so a failure means corruption. */
-function catchCorruption<Result>(query: Promise<Result>): Promise<Result | null> {
-    return query.catch(() => null);
 }
 
 /** Reads those of `allowedColumns` that this firmware has. Tolerates corrupt pages. */
@@ -92,8 +82,5 @@ export async function openKoboTable<Column extends string>(
         ];
     }
 
-    const countIndexedRows = () =>
-        catchCorruption(countRows(database, `SELECT * FROM ${tableName}`));
-
-    return { hasColumn, groupRowIds, countIndexedRows, readGroups };
+    return { hasColumn, groupRowIds, readGroups };
 }
