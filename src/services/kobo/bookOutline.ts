@@ -35,7 +35,7 @@ export function createBookOutline(volumeId: string, rows: readonly ContentRow[])
     const tocByFile = groupByFile(toc);
     const sectionsByFile = spine.length > 0 ? spineByFile : tocByFile;
 
-    function findChapter({ filePath, fragment }: ContentTarget): string | null {
+    function findChapter(filePath: string, fragment: string): string | null {
         const entries = tocByFile.get(filePath);
         if (!entries) return null;
         // In a KEPUB, entries with one target are nested, as a part and its first chapter are.
@@ -85,7 +85,7 @@ export function createBookOutline(volumeId: string, rows: readonly ContentRow[])
             };
         }
         const filePath = resolveFilePath(target.filePath);
-        const chapter = findChapter({ ...target, filePath });
+        const chapter = findChapter(filePath, target.fragment);
         const row = sectionsByFile.get(filePath)?.[0];
         if (row) {
             const isUnlisted = !tocByFile.has(filePath);

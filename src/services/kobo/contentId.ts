@@ -16,12 +16,11 @@ const TOC_INDEX_LAYOUT = /^#\((\d+)\)/;
  * prefix must go before any split, since a book's file name can contain `!` and `#`.
  */
 export function stripVolumeId(contentId: string, volumeId: string): string | null {
-    if (contentId.slice(0, volumeId.length) === volumeId) return contentId.slice(volumeId.length);
+    if (contentId.startsWith(volumeId)) return contentId.slice(volumeId.length);
+    if (!isSideloaded(volumeId)) return null;
     // A sideloaded KEPUB's ContentID omits the scheme.
-    const prefixLength = volumeId.length - FILE_SCHEME.length;
-    const hasPrefix =
-        prefixLength > 0 && FILE_SCHEME + contentId.slice(0, prefixLength) === volumeId;
-    return hasPrefix ? contentId.slice(prefixLength) : null;
+    const bookPath = volumeId.slice(FILE_SCHEME.length);
+    return contentId.startsWith(bookPath) ? contentId.slice(bookPath.length) : null;
 }
 
 export function isSideloaded(volumeId: string): boolean {
