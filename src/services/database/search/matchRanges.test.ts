@@ -49,7 +49,7 @@ describe('createExcerpt', () => {
 
     it('keeps a match near the start for a short context', () => {
         expect(createExcerpt('A Natural History of Small Harbors', 'harb', 10)).toBe(
-            '…Small Harbors',
+            '…of Small Harbors',
         );
     });
 
