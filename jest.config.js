@@ -59,6 +59,9 @@ const nativeProjects = ['ios', 'android'].map((platform) => ({
 module.exports = {
     projects: [nodeProject, ...nativeProjects],
     testTimeout: 60_000,
-    // After the component tests a worker holds gigabytes, and needs over the default 500 ms to exit.
+    // On two cores the default is no worker at all, and one process then runs every test.
+    maxWorkers: '100%',
+    // Each component test file leaves its modules in memory, which slows the worker and its exit.
+    workerIdleMemoryLimit: '1GB',
     workerGracefulExitTimeout: 5_000,
 };

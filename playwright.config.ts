@@ -11,6 +11,7 @@ const previewUrl = process.env.PREVIEW_URL;
 export default defineConfig({
     outputDir: process.env.TEST_OUTPUT_DIRECTORY ?? 'test-results',
     fullyParallel: true,
+    workers: 2,
     forbidOnly: Boolean(process.env.CI),
     timeout: 120_000,
     expect: { timeout: 20_000 },
