@@ -74,6 +74,10 @@ describe('selectBatch', () => {
         expect(rows).toEqual([{ value }]);
     });
 
+    it('returns no rows for an empty source', async () => {
+        expect(await selectBatch(await createDatabase(), 'value', 'items')).toEqual([]);
+    });
+
     it('keeps the order of its source', async () => {
         const database = await createDatabase();
         await database.execute("INSERT INTO items VALUES ('b'), ('c'), ('a')");

@@ -119,9 +119,8 @@ function parsePosition({ containerPath, startOffset, chapterProgress }: Bookmark
 }
 
 function formatLocationKey(sectionIndex: number, fileRank: number, position: number[]): string {
-    let key = `${formatKeyInteger(sectionIndex)}.${formatKeyInteger(fileRank)}`;
-    for (const value of position) key += `.${formatKeyInteger(value)}`;
-    return key;
+    const filePart = `${formatKeyInteger(sectionIndex)}.${formatKeyInteger(fileRank)}`;
+    return position.reduce((key, value) => `${key}.${formatKeyInteger(value)}`, filePart);
 }
 
 function formatKeyInteger(value: number): string {

@@ -34,10 +34,8 @@ export async function mapKoboBook(
         return { books: [], notes: [], covers: [], skippedByType, warnings: [] };
     }
 
-    const [bookId = '', ...noteIds] = await hasher.hashTexts([
-        volumeId,
-        ...bookmarks.map((bookmark) => volumeId + bookmark.id),
-    ]);
+    const [bookId = ''] = await hasher.hashTexts([volumeId]);
+    const noteIds = await hasher.hashTexts(bookmarks.map((bookmark) => volumeId + bookmark.id));
     const title = toMetadataText(rows.bookRow?.Title);
     const book: Book = {
         id: bookId,
