@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
-import { useWindowDimensions } from 'react-native';
 
 import { useIsLargeText } from '@/hooks/useIsLargeText';
-import { sizes } from '@/theme/theme';
+import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 
 import { Box } from './Box';
 import { Text } from './Text';
@@ -15,7 +14,7 @@ interface PageHeaderProps {
 }
 
 export function PageHeader({ title, subtitle, action }: PageHeaderProps) {
-    const isNarrow = useWindowDimensions().width < sizes.narrowBreakpoint;
+    const isNarrow = useIsNarrowWindow();
     // Beside the action, the subtitle would wrap.
     const isSubtitleFullWidth = useIsLargeText() || isNarrow;
     const subtitleText = subtitle ? <Text variant="caption">{subtitle}</Text> : null;

@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 
 import { Box } from '@/components/Box';
 import { Button } from '@/components/Button';
@@ -10,6 +9,7 @@ import { ScrollScreen } from '@/components/ScrollScreen';
 import { Text } from '@/components/Text';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
+import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 import { useIsTablet } from '@/hooks/useIsTablet';
 import type { ScreenProps } from '@/navigation/routes';
 import { isSubscribed } from '@/services/entitlement/permissions';
@@ -46,7 +46,7 @@ export function PaywallScreen({ route, navigation }: ScreenProps<'Paywall'>) {
     const { t } = useTranslation();
     const hasPlus = isSubscribed(useSubscriptionStatus());
     const [hadPlusOnOpen] = useState(hasPlus);
-    const isNarrow = useWindowDimensions().width < sizes.narrowBreakpoint;
+    const isNarrow = useIsNarrowWindow();
     // With large text, a fixed footer would leave no room for the benefits.
     const isLargeText = useIsLargeText();
     const isTablet = useIsTablet();

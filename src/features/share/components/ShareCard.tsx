@@ -1,13 +1,13 @@
 import { ThemeProvider } from '@shopify/restyle';
 import { LinearGradient } from 'expo-linear-gradient';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 
 import { BookCover } from '@/components/BookCover';
 import { Box } from '@/components/Box';
 import { MarkedText } from '@/components/MarkedText';
 import { Text } from '@/components/Text';
 import { AnnotationLine } from '@/features/note/components/AnnotationLine';
+import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 import { getPassage, getSecondaryText } from '@/services/notes/noteText';
 import { darkTheme, lightTheme, sizes } from '@/theme/theme';
 import type { NoteWithBook } from '@/types/library';
@@ -31,7 +31,7 @@ export function ShareCard({ note, cardStyle, includesAnnotation }: ShareCardProp
     const { t } = useTranslation();
     const theme = cardStyle === 'ink' ? darkTheme : lightTheme;
     const { surfaceMuted, surfaceRaised, surfaceBase } = theme.colors;
-    const isNarrow = useWindowDimensions().width < sizes.narrowBreakpoint;
+    const isNarrow = useIsNarrowWindow();
     const maxLargeTextLength = isNarrow ? MAX_NARROW_LARGE_TEXT_LENGTH : MAX_LARGE_TEXT_LENGTH;
     const passage = getPassage(note);
     const annotation = includesAnnotation ? getSecondaryText(note) : null;
